@@ -1,0 +1,66 @@
+/** Only these schemes open on a tap. */
+const LINK_PATTERN = /\b(?:https?:\/\/|mailto:|tel:)[^\s<>"]+/gi;
+const HOST_PATTERN = /^https?:\/\/(?:[^/?#\\]*@)?(?:www\.)?(\[[^\]]+\]|[^/?#:\\]+)/i;
+const SENTENCE_PUNCTUATION = ".,;:!?'’”»";
+const OPENING_BRACKETS: Record<string, string> = { ")": "(", "]": "[", "}": "{" };
+
+export interface Link {
+    url: string;
+    /** Index of the first character in the text. */
+    index: number;
+}
+
+export interface TextSegment {
+    text: string;
+    isLink: boolean;
+}
+
+/** Removes the punctuation and unmatched brackets that belong to the surrounding sentence. */
+function trimLink(candidate: string): string {
+    let url = candidate;
+    for (;;) {
+        const lastCharacter = url.slice(-1);
+        const openingBracket = OPENING_BRACKETS[lastCharacter];
+        const isUnmatched =
+            openingBracket !== undefined &&
+            url.lastIndexOf(openingBracket) <= url.lastIndexOf(lastCharacter, url.length - 2);
+        if (!isUnmatched && !(url !== "" && SENTENCE_PUNCTUATION.includes(lastCharacter))) {
+            return url;
+        }
+        url = url.slice(0, -1);
+    }
+}
+
+/** Finds the links in `text` that may be opened. */
+export function findLinks(text: string): Link[] {
+    return Array.from(text.matchAll(LINK_PATTERN), (match) => ({ url: trimLink(match[0]), index: match.index })).filter(
+        (link) => /:\/*[^/]/.test(link.url),
+    );
+}
+
+/** Returns the lowercase host of a web link without `www.`, or null for another scheme. */
+export function getLinkHost(url: string): string | null {
+    return HOST_PATTERN.exec(url)?.[1]?.toLowerCase() ?? null;
+}
+
+/** Returns the first `http` or `https` link in `text`, or null. */
+export function findWebLink(text: string): string | null {
+    return findLinks(text).find((link) => getLinkHost(link.url) !== null)?.url ?? null;
+}
+
+/** Returns a web link without the parts that do not identify a page: scheme, `www.`, host case and final slash. */
+export function normalizeWebLink(url: string): string {
+    return url.replace(HOST_PATTERN, (_, host: string) => host.toLowerCase()).replace(/\/$/, "");
+}
+
+/** Splits `text` into links and the text between them. */
+export function splitTextAtLinks(text: string): TextSegment[] {
+    const segments: TextSegment[] = [];
+    let offset = 0;
+    for (const { url, index } of findLinks(text)) {
+        segments.push({ text: text.slice(offset, index), isLink: false }, { text: url, isLink: true });
+        offset = index + url.length;
+    }
+    segments.push({ text: text.slice(offset), isLink: false });
+    return segments.filter((segment) => segment.text !== "");
+}

@@ -1,0 +1,74 @@
+import { buildSearchText } from "./search-text";
+import { normalizeTagKey, parseTags, splitTags, TAG_SEPARATOR_PATTERN } from "./tags";
+import { UserError } from "./user-error";
+
+export const SUGGESTION_COUNT = 20;
+
+const MAX_TERM_COUNT = 100;
+const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
+const NON_WORD_CHARACTER_PATTERN = /[^\p{L}\p{N}]/u;
+
+export type SearchMode = "recent" | "tags" | "text";
+
+export interface SearchRequest {
+    query: string;
+    project: string | null;
+    /** Skips the tag search: "Search inside notes too". */
+    isTextSearch?: boolean;
+}
+
+export interface SearchTerm {
+    /** The term as a tag key. */
+    key: string;
+    /** The term as `buildSearchText` returns it. */
+    text: string;
+    /** Whether the term has a letter or digit. The full-text index holds no other characters. */
+    hasWord: boolean;
+    /** Whether the term is one run of letters and digits, for which an index match is exact. */
+    isSingleWord: boolean;
+}
+
+/** A query split into the finished tags and the tag being typed. */
+export interface PartialQuery {
+    completeTags: string[];
+    prefix: string;
+}
+
+/** Parses `query` into its distinct terms. No character is an operator. */
+export function parseSearchTerms(query: string): SearchTerm[] {
+    const tags = parseTags(query);
+    if (tags.length > MAX_TERM_COUNT) {
+        throw new UserError(`A search can have up to ${MAX_TERM_COUNT} words.`);
+    }
+    return tags.map((tag) => {
+        const key = normalizeTagKey(tag);
+        // A term of only accents has an empty search text, which would match every item.
+        const text = buildSearchText(tag).trim() || key;
+        return {
+            key,
+            text,
+            hasWord: WORD_CHARACTER_PATTERN.test(text),
+            isSingleWord: !NON_WORD_CHARACTER_PATTERN.test(text),
+        };
+    });
+}
+
+/** Splits `query` at its last separator. */
+export function parsePartialQuery(query: string): PartialQuery {
+    const words = query.split(TAG_SEPARATOR_PATTERN);
+    const prefix = splitTags(words.pop() ?? "")[0] ?? "";
+    return { completeTags: parseTags(words.join(" ")), prefix };
+}
+
+/** Returns `query` with `tag` in place of the term being typed, ready for the next term. */
+export function completeQuery(query: string, tag: string): string {
+    return `${[...parsePartialQuery(query).completeTags, tag].join(" ")} `;
+}
+
+/** Removes the sentence punctuation that speech recognition adds, keeping that inside words such as `node.js`. */
+export function removeSentencePunctuation(transcript: string): string {
+    return transcript
+        .replace(/[。、！？，¿¡]|[.,!?;:…]+(?=\s|$)/g, " ")
+        .replace(/\s+/g, " ")
+        .trim();
+}

@@ -1,0 +1,69 @@
+import { countCodePoints, foldText, normalizeText, truncateText } from "./text";
+
+export const MAX_TAG_LENGTH = 64;
+export const MAX_TAG_COUNT = 32;
+
+/** Matches the characters that end a tag: Unicode whitespace and commas. */
+export const TAG_SEPARATOR_PATTERN = /[\s\u0085,，]+/;
+
+export interface TagSummary {
+    name: string;
+    itemCount: number;
+}
+
+/** Returns the key under which all spellings of `tag` match. Accents stay significant. */
+export function normalizeTagKey(tag: string): string {
+    return foldText(tag);
+}
+
+/** Splits `input` into words without their leading `#`, keeping repeats. */
+export function splitTags(input: string): string[] {
+    return normalizeText(input)
+        .split(TAG_SEPARATOR_PATTERN)
+        .map((word) => word.replace(/^#+/, ""))
+        .filter((tag) => tag !== "");
+}
+
+/** Keeps the first of each group of tags with equal keys. */
+export function removeDuplicateTags(tags: readonly string[]): string[] {
+    const keys = new Set<string>();
+    return tags.filter((tag) => {
+        const previousSize = keys.size;
+        return keys.add(normalizeTagKey(tag)).size > previousSize;
+    });
+}
+
+/** Parses typed, spoken or imported text into distinct tags. */
+export function parseTags(input: string): string[] {
+    return removeDuplicateTags(splitTags(input));
+}
+
+/** Returns whether two spellings name one tag. */
+export function isSameTag(first: string, second: string): boolean {
+    return normalizeTagKey(first) === normalizeTagKey(second);
+}
+
+/** Returns the user's message for the first limit that `tags` breaks, or null. */
+export function findTagsProblem(tags: readonly string[]): string | null {
+    if (tags.length === 0) {
+        return "Add at least one tag, so you can find this note again.";
+    }
+    if (tags.length > MAX_TAG_COUNT) {
+        return `A note can have up to ${MAX_TAG_COUNT} tags. This one has ${tags.length}.`;
+    }
+    const longTag = tags.find((tag) => tag.length > MAX_TAG_LENGTH && countCodePoints(tag) > MAX_TAG_LENGTH);
+    if (longTag !== undefined) {
+        const length = countCodePoints(longTag);
+        return `A tag can have up to ${MAX_TAG_LENGTH} characters. “${truncateText(longTag, 16)}…” has ${length}.`;
+    }
+    return null;
+}
+
+/** Returns the user's message when `input` is not exactly one valid tag, or null. */
+export function findSingleTagProblem(input: string): string | null {
+    const tags = splitTags(input);
+    if (tags.length === 0) {
+        return "Type a tag.";
+    }
+    return tags.length > 1 ? "A tag is one word, with no spaces or commas." : findTagsProblem(tags);
+}

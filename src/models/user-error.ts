@@ -1,0 +1,16 @@
+/** An expected refusal. Its `message` is written for the user and is shown unchanged. */
+export class UserError extends Error {}
+
+const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|not enough space|out of space/i;
+
+/** Returns the text that explains `error` to the user. */
+export function describeError(error: unknown): string {
+    if (error instanceof UserError) {
+        return error.message;
+    }
+    const detail = error instanceof Error ? error.message : String(error);
+    if (DISK_FULL_PATTERN.test(detail)) {
+        return "This phone is out of storage. Free some space and try again.";
+    }
+    return `Something went wrong: ${detail}`;
+}

@@ -1,0 +1,18 @@
+/** Each weight is a separate family, because Android cannot select a weight of a font loaded at run time. */
+export const FONT_FAMILIES = {
+    regular: "Inter_400Regular",
+    medium: "Inter_500Medium",
+    semibold: "Inter_600SemiBold",
+    bold: "Inter_700Bold",
+    mono: "JetBrainsMono_400Regular",
+} as const;
+
+/** Font sizes and line heights, in points. */
+export const TYPE_SCALE = {
+    title: { fontSize: 22, lineHeight: 28 },
+    header: { fontSize: 19, lineHeight: 24 },
+    body: { fontSize: 16, lineHeight: 22 },
+    small: { fontSize: 14, lineHeight: 20 },
+    meta: { fontSize: 13, lineHeight: 18 },
+    label: { fontSize: 12, lineHeight: 16 },
+} as const;
