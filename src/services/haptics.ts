@@ -1,0 +1,4 @@
+export interface Haptics {
+    playSuccess(): void;
+    playSelection(): void;
+}
