@@ -1,0 +1,105 @@
+import {
+    buildItem,
+    buildTombstone,
+    formatTimestamp,
+    getEditTimestamp,
+    isSameContent,
+    reviseItem,
+    validateContent,
+    type Item,
+    type ItemContent,
+} from "@/models/item";
+import { parseTags } from "@/models/tags";
+import { compareStrings, normalizeText } from "@/models/text";
+import { UserError } from "@/models/user-error";
+
+import { readItem, readItemsById, readLiveItems } from "./item-queries";
+import { readDeletedEntries, removeRestoredEntries } from "./recently-deleted";
+import type { Store } from "./store";
+import type { Reader } from "./transaction";
+import { writeItems } from "./write-items";
+
+function prepareContent({ text, tags, cipher }: ItemContent): ItemContent {
+    const content = { text: cipher === null ? normalizeText(text) : "", tags: parseTags(tags.join(" ")), cipher };
+    validateContent(content);
+    return content;
+}
+
+/** Returns the live item with this `id`. Throws `UserError` when there is none. */
+export async function requireItem(reader: Reader, id: string): Promise<Item> {
+    const item = await readItem(reader, id);
+    if (item === null) {
+        throw new UserError("This note no longer exists.");
+    }
+    return item;
+}
+
+/** Validates and stores a new item. */
+export function createItem(store: Store, content: ItemContent): Promise<Item> {
+    return store.write(async (transaction) => {
+        const item = buildItem(store.crypto.createUuid(), prepareContent(content), formatTimestamp(transaction.now));
+        await writeItems(transaction, [item]);
+        return item;
+    });
+}
+
+/** Validates and stores an edit. Writes nothing when the content is unchanged. */
+export function editItem(store: Store, id: string, changes: Partial<ItemContent>): Promise<Item> {
+    return store.write(async (transaction) => {
+        const previous = await requireItem(transaction, id);
+        const content = prepareContent({ ...previous, ...changes });
+        if (isSameContent(previous, content)) {
+            return previous;
+        }
+        const item = reviseItem(previous, content, getEditTimestamp(previous, transaction.now));
+        await writeItems(transaction, [item]);
+        return item;
+    });
+}
+
+/** Marks the reminder of an item as done, or reopens it. */
+export function setItemDone(store: Store, id: string, isDone: boolean): Promise<Item> {
+    return store.write(async (transaction) => {
+        const previous = await requireItem(transaction, id);
+        const doneAt = isDone ? formatTimestamp(transaction.now) : null;
+        const item = { ...previous, doneAt, updatedAt: getEditTimestamp(previous, transaction.now) };
+        await writeItems(transaction, [item]);
+        return item;
+    });
+}
+
+/** Moves items to Recently deleted, leaving tombstones. Returns the entry ids that `restoreEntries` takes. */
+export function deleteItems(store: Store, ids: readonly string[]): Promise<number[]> {
+    return store.write(async (transaction) => {
+        const items = await readLiveItems(transaction, ids);
+        const tombstones = items.map((item) => buildTombstone(item, getEditTimestamp(item, transaction.now)));
+        return (await writeItems(transaction, tombstones)).entryIds.deleted;
+    });
+}
+
+/** Restores Recently deleted entries as edits. An entry whose item is live becomes a separate item. */
+export function restoreEntries(store: Store, entryIds: readonly number[]): Promise<Item[]> {
+    return store.write(async (transaction) => {
+        const entries = await readDeletedEntries(transaction, entryIds);
+        // Items with equal timestamps sort in write order, so this preserves their relative order.
+        const copies = entries
+            .map((entry) => entry.item)
+            .sort((first, second) => compareStrings(first.updatedAt, second.updatedAt));
+        const storedItems = await readItemsById(
+            transaction,
+            copies.map((copy) => copy.id),
+        );
+        const items = copies.map((copy) => {
+            const stored = storedItems.get(copy.id);
+            // A second copy of one item must not take the same id.
+            storedItems.delete(copy.id);
+            if (stored === undefined || stored.deletedAt === null) {
+                return { ...copy, id: store.crypto.createUuid(), updatedAt: formatTimestamp(transaction.now) };
+            }
+            return { ...copy, updatedAt: getEditTimestamp(stored, transaction.now) };
+        });
+        await removeRestoredEntries(transaction, entryIds);
+        await writeItems(transaction, items);
+        return items;
+    });
+}

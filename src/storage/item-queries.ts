@@ -1,0 +1,72 @@
+import { processInBatches, yieldToEventLoop } from "@/models/batches";
+import { buildTombstone, type Item } from "@/models/item";
+
+import {
+    BATCH_SIZE,
+    convertItemRow,
+    CURSOR_COLUMN,
+    ITEM_COLUMNS,
+    MAX_SORT_KEY,
+    type CursorRow,
+    type ItemRow,
+} from "./item-rows";
+import { queryCount, type Reader } from "./transaction";
+
+/** Returns the live item with this `id`, or null. */
+export async function readItem(reader: Reader, id: string): Promise<Item | null> {
+    const [row] = await reader.query<ItemRow>(`SELECT ${ITEM_COLUMNS} FROM items WHERE id = ?`, [id]);
+    return row === undefined ? null : convertItemRow(row);
+}
+
+/** Returns the items and tombstones among `ids`, by id. */
+export async function readItemsById(reader: Reader, ids: readonly string[]): Promise<Map<string, Item>> {
+    const items = new Map<string, Item>();
+    await processInBatches(ids, BATCH_SIZE, async (batch) => {
+        const rows = await reader.query<ItemRow & { is_deleted: number }>(
+            `WITH requested (id) AS (SELECT value FROM json_each(?))
+             SELECT ${ITEM_COLUMNS}, 0 AS is_deleted FROM requested CROSS JOIN items USING (id)
+             UNION ALL
+             SELECT id, '', '', NULL, created_at, deleted_at, NULL, 1 FROM requested CROSS JOIN tombstones USING (id)`,
+            [JSON.stringify(batch)],
+        );
+        for (const row of rows) {
+            const item = convertItemRow(row);
+            items.set(row.id, row.is_deleted ? buildTombstone(item, item.updatedAt) : item);
+        }
+    });
+    return items;
+}
+
+/** Returns the live items among `ids`. */
+export async function readLiveItems(reader: Reader, ids: readonly string[]): Promise<Item[]> {
+    const items = await readItemsById(reader, ids);
+    return [...items.values()].filter((item) => item.deletedAt === null);
+}
+
+/** Returns every locked item. */
+export async function readLockedItems(reader: Reader): Promise<Item[]> {
+    const rows = await reader.query<ItemRow>(`SELECT ${ITEM_COLUMNS} FROM items WHERE cipher IS NOT NULL`);
+    return rows.map(convertItemRow);
+}
+
+/** Counts the live items. */
+export function countItems(reader: Reader): Promise<number> {
+    return queryCount(reader, "SELECT count(*) AS count FROM items");
+}
+
+/** Passes every live item to `processBatch`, newest first, yielding to the event loop between batches. */
+export async function scanItems(reader: Reader, processBatch: (items: Item[]) => void): Promise<void> {
+    let cursor: string | undefined = MAX_SORT_KEY;
+    while (cursor !== undefined) {
+        const rows: CursorRow[] = await reader.query<CursorRow>(
+            `SELECT ${ITEM_COLUMNS}, ${CURSOR_COLUMN} FROM items
+             WHERE sort_key < CAST(? AS INTEGER) ORDER BY sort_key DESC LIMIT ${BATCH_SIZE}`,
+            [cursor],
+        );
+        if (rows.length > 0) {
+            processBatch(rows.map(convertItemRow));
+        }
+        cursor = rows[BATCH_SIZE - 1]?.cursor;
+        await yieldToEventLoop();
+    }
+}

@@ -1,0 +1,95 @@
+import { UserError } from "@/models/user-error";
+import type { Database } from "@/services/database";
+
+import { runInTransaction } from "./transaction";
+
+/** Migration N is at index N - 1. A released migration is never edited. */
+const MIGRATIONS: readonly string[] = [
+    `
+    -- sort_key grows with updated_at and is shared with item_tags and item_search, so no search sorts.
+    CREATE TABLE items (
+        sort_key INTEGER PRIMARY KEY,
+        id TEXT NOT NULL UNIQUE,
+        created_at TEXT NOT NULL,
+        updated_at TEXT NOT NULL,
+        done_at TEXT,
+        due_month TEXT,
+        key_created_at INTEGER NOT NULL,
+        content_hash TEXT NOT NULL,
+        tags TEXT NOT NULL,
+        cipher TEXT,
+        text TEXT NOT NULL
+    );
+    CREATE INDEX items_by_created_at ON items (created_at);
+    CREATE INDEX open_items_by_due_month ON items (due_month, created_at)
+        WHERE due_month IS NOT NULL AND done_at IS NULL;
+    CREATE INDEX locked_items ON items (key_created_at) WHERE cipher IS NOT NULL;
+
+    CREATE TABLE tombstones (id TEXT PRIMARY KEY, created_at TEXT NOT NULL, deleted_at TEXT NOT NULL) WITHOUT ROWID;
+
+    CREATE TABLE tags (
+        id INTEGER PRIMARY KEY,
+        key TEXT NOT NULL UNIQUE,
+        name TEXT NOT NULL,
+        search_text TEXT NOT NULL,
+        item_count INTEGER NOT NULL
+    );
+    -- The spelling with the lowest id becomes tags.name.
+    CREATE TABLE tag_spellings (
+        id INTEGER PRIMARY KEY,
+        name TEXT NOT NULL UNIQUE,
+        key TEXT NOT NULL,
+        item_count INTEGER NOT NULL
+    );
+    CREATE INDEX tag_spellings_by_key ON tag_spellings (key);
+    CREATE TABLE item_tags (
+        tag_id INTEGER NOT NULL,
+        sort_key INTEGER NOT NULL,
+        PRIMARY KEY (tag_id, sort_key)
+    ) WITHOUT ROWID;
+
+    CREATE VIRTUAL TABLE item_search USING fts5 (
+        search_text, tag_ids, tokenize = 'unicode61 remove_diacritics 0', columnsize = 0
+    );
+
+    CREATE TABLE recently_deleted (
+        entry_id INTEGER PRIMARY KEY AUTOINCREMENT,
+        reason TEXT NOT NULL CHECK (reason IN ('deleted', 'replaced')),
+        removed_at INTEGER NOT NULL,
+        id TEXT NOT NULL,
+        created_at TEXT NOT NULL,
+        updated_at TEXT NOT NULL,
+        done_at TEXT,
+        tags TEXT NOT NULL,
+        cipher TEXT,
+        text TEXT NOT NULL
+    );
+    CREATE INDEX recently_deleted_by_id ON recently_deleted (id);
+    CREATE INDEX recently_deleted_by_removed_at ON recently_deleted (removed_at);
+
+    CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
+    `,
+];
+
+/** Configures the connection and applies pending migrations. Writes nothing to a database that it refuses. */
+export async function prepareDatabase(database: Database): Promise<void> {
+    const [row] = await database.query<{ user_version: number }>("PRAGMA user_version");
+    const schemaVersion = row?.user_version ?? 0;
+    if (schemaVersion > MIGRATIONS.length) {
+        throw new UserError("Your notes were saved by a newer version of Tagleaf. Update the app to open them.");
+    }
+    // temp_store keeps note text out of temporary files, which secure_delete does not cover.
+    await database.execute(`
+        PRAGMA secure_delete = ON;
+        PRAGMA journal_mode = WAL;
+        PRAGMA synchronous = FULL;
+        PRAGMA temp_store = MEMORY;
+        PRAGMA cache_size = -32000;
+    `);
+    if (schemaVersion < MIGRATIONS.length) {
+        const pendingSql = MIGRATIONS.slice(schemaVersion).join("\n");
+        await runInTransaction(database, () =>
+            database.execute(`${pendingSql} PRAGMA user_version = ${MIGRATIONS.length};`),
+        );
+    }
+}

@@ -1,0 +1,115 @@
+import { getSuccessorTimestamp, reviseItem, type Item } from "@/models/item";
+import {
+    findSingleTagProblem,
+    MAX_TAG_COUNT,
+    normalizeTagKey,
+    isSameTag,
+    removeDuplicateTags,
+    splitTags,
+} from "@/models/tags";
+import { UserError } from "@/models/user-error";
+
+import { readLiveItems } from "./item-queries";
+import { readSetting, writeSetting } from "./settings";
+import type { Store } from "./store";
+import type { Reader, Transaction } from "./transaction";
+import { writeItems } from "./write-items";
+
+export interface BulkResult {
+    changedCount: number;
+    /** Items left unchanged because they would have no tag. */
+    lastTagCount: number;
+    /** Items left unchanged because they would exceed the tag limit. */
+    tagLimitCount: number;
+}
+
+type TagTransform = (tags: string[]) => string[];
+
+function requireSingleTag(input: string): string {
+    const problem = findSingleTagProblem(input);
+    if (problem !== null) {
+        throw new UserError(problem);
+    }
+    return splitTags(input).join("");
+}
+
+async function listTaggedItemIds(reader: Reader, tag: string): Promise<string[]> {
+    const rows = await reader.query<{ id: string }>(
+        `SELECT items.id FROM tags CROSS JOIN item_tags ON tag_id = tags.id CROSS JOIN items USING (sort_key)
+         WHERE key = ? ORDER BY sort_key`,
+        [normalizeTagKey(tag)],
+    );
+    return rows.map((row) => row.id);
+}
+
+/** Each change advances `updatedAt` by 1 ms, so it neither reorders Recent nor beats an edit on another device. */
+async function transformTags(
+    transaction: Transaction,
+    ids: readonly string[],
+    transform: TagTransform,
+): Promise<BulkResult> {
+    const changedItems: Item[] = [];
+    const result: BulkResult = { changedCount: 0, lastTagCount: 0, tagLimitCount: 0 };
+    for (const item of await readLiveItems(transaction, ids)) {
+        const tags = removeDuplicateTags(transform(item.tags));
+        if (tags.length === 0) {
+            result.lastTagCount += 1;
+        } else if (tags.length > MAX_TAG_COUNT) {
+            result.tagLimitCount += 1;
+        } else if (tags.join() !== item.tags.join()) {
+            changedItems.push(reviseItem(item, { ...item, tags }, getSuccessorTimestamp(item)));
+        }
+    }
+    await writeItems(transaction, changedItems);
+    return { ...result, changedCount: changedItems.length };
+}
+
+function createTagRemover(tag: string): TagTransform {
+    return (tags) => tags.filter((name) => !isSameTag(name, tag));
+}
+
+async function replaceProject(transaction: Transaction, tag: string, replacement: string | null): Promise<void> {
+    const project = await readSetting(transaction, "activeProject");
+    if (project !== null && isSameTag(project, tag)) {
+        await writeSetting(transaction, "activeProject", replacement);
+    }
+}
+
+/** Sets the active project to one tag, or clears it when `name` is null. */
+export function setProject(store: Store, name: string | null): Promise<void> {
+    return store.write((transaction) =>
+        writeSetting(transaction, "activeProject", name === null ? null : requireSingleTag(name)),
+    );
+}
+
+/** Adds one tag to the items in `ids`. */
+export function addTagToItems(store: Store, ids: readonly string[], name: string): Promise<BulkResult> {
+    return store.write((transaction) => {
+        const tag = requireSingleTag(name);
+        return transformTags(transaction, ids, (tags) => [...tags, tag]);
+    });
+}
+
+/** Removes one tag from the items in `ids`. */
+export function removeTagFromItems(store: Store, ids: readonly string[], name: string): Promise<BulkResult> {
+    return store.write((transaction) => transformTags(transaction, ids, createTagRemover(requireSingleTag(name))));
+}
+
+/** Removes `tag` from every item, and clears the project if it is that tag. */
+export function removeTag(store: Store, tag: string): Promise<BulkResult> {
+    return store.write(async (transaction) => {
+        await replaceProject(transaction, tag, null);
+        return transformTags(transaction, await listTaggedItemIds(transaction, tag), createTagRemover(tag));
+    });
+}
+
+/** Renames `tag` on every item, merging it into `newName` if that tag exists. The project follows. */
+export function renameTag(store: Store, tag: string, newName: string): Promise<BulkResult> {
+    return store.write(async (transaction) => {
+        const newTag = requireSingleTag(newName);
+        await replaceProject(transaction, tag, newTag);
+        return transformTags(transaction, await listTaggedItemIds(transaction, tag), (tags) =>
+            tags.map((name) => (isSameTag(name, tag) ? newTag : name)),
+        );
+    });
+}

@@ -1,0 +1,33 @@
+import type { TimestampRange } from "@/models/dates";
+import type { Item } from "@/models/item";
+
+import {
+    buildPage,
+    convertItemRow,
+    CURSOR_COLUMN,
+    ITEM_COLUMNS,
+    PAGE_SIZE,
+    type CursorRow,
+    type Page,
+} from "./item-rows";
+import type { Reader } from "./transaction";
+
+/** Sorts after every timestamp. */
+const OPEN_END = "~";
+
+export type TimelineCursor = [createdAt: string, sortKey: string];
+
+/** Reads a page of the items created in `range`, newest first. */
+export async function listTimelineItems(
+    reader: Reader,
+    range: TimestampRange,
+    cursor: TimelineCursor | null,
+): Promise<Page<Item, TimelineCursor>> {
+    const rows = await reader.query<CursorRow>(
+        `SELECT ${ITEM_COLUMNS}, ${CURSOR_COLUMN} FROM items
+         WHERE created_at >= ? AND (created_at, sort_key) < (?, CAST(? AS INTEGER))
+         ORDER BY created_at DESC, sort_key DESC LIMIT ${PAGE_SIZE + 1}`,
+        [range.start ?? "", ...(cursor ?? [range.end ?? OPEN_END, "0"])],
+    );
+    return buildPage(rows, convertItemRow, (row) => [row.created_at, row.cursor]);
+}
