@@ -1,0 +1,71 @@
+import { text as readStream } from "node:stream/consumers";
+
+import { getLocalMonth } from "@/models/due";
+import type { Item } from "@/models/item";
+import { parsePartialQuery } from "@/models/search-query";
+import { parseTags } from "@/models/tags";
+import { UserError } from "@/models/user-error";
+import { listDueItems, type DueCursor } from "@/storage/due-queries";
+import { createItem, deleteItems, editItem, requireItem } from "@/storage/item-actions";
+import { readItemsById, scanItems } from "@/storage/item-queries";
+import type { Page } from "@/storage/item-rows";
+import { readSearchPage, searchItems } from "@/storage/search";
+import { renameTag } from "@/storage/tag-actions";
+import { suggestTags } from "@/storage/tag-queries";
+
+import type { Command } from "./command";
+
+async function readAllPages<Cursor>(
+    firstPage: Page<Item, Cursor>,
+    readPage: (cursor: Cursor) => Promise<Page<Item, Cursor>>,
+): Promise<Item[]> {
+    const items = [...firstPage.values];
+    for (let page = firstPage; page.nextCursor !== null; items.push(...page.values)) {
+        page = await readPage(page.nextCursor);
+    }
+    return items;
+}
+
+export const ITEM_COMMANDS: Record<string, Command> = {
+    async add({ store, getOption }) {
+        const tags = parseTags(getOption("tags"));
+        return createItem(store, { text: await readStream(process.stdin), tags, cipher: null });
+    },
+    async edit({ store, getArgument }) {
+        const item = await store.read((reader) => requireItem(reader, getArgument(0, "ID")));
+        if (item.locked) {
+            throw new UserError("This note is locked. Edit it in the app.");
+        }
+        return editItem(store, item.id, { text: await readStream(process.stdin) });
+    },
+    async delete({ store, getArgument }) {
+        const { id } = await store.read((reader) => requireItem(reader, getArgument(0, "ID")));
+        await deleteItems(store, [id]);
+        return (await store.read((reader) => readItemsById(reader, [id]))).get(id);
+    },
+    async list({ store }) {
+        const items: Item[] = [];
+        await store.read((reader) => scanItems(reader, (batch) => items.push(...batch)));
+        return items;
+    },
+    search: ({ store, getArgument }) =>
+        store.read(async (reader) => {
+            const page = await searchItems(reader, { query: getArgument(0, "QUERY"), project: null });
+            return { mode: page.mode, items: await readAllPages(page, (cursor) => readSearchPage(reader, cursor)) };
+        }),
+    suggest({ store, getArgument }) {
+        const { prefix, completeTags } = parsePartialQuery(getArgument(0, "QUERY"));
+        return store.read((reader) => suggestTags(reader, { prefix, requiredTags: completeTags }));
+    },
+    due: ({ store }) =>
+        store.read(async (reader) => {
+            const currentMonth = getLocalMonth(store.clock.getNow());
+            const readPage = (cursor: DueCursor | null) =>
+                listDueItems(reader, { section: "due", currentMonth }, cursor);
+            return readAllPages(await readPage(null), readPage);
+        }),
+    async "rename-tag"({ store, getArgument }) {
+        const { changedCount } = await renameTag(store, getArgument(0, "OLD"), getArgument(1, "NEW"));
+        return { itemCount: changedCount };
+    },
+};

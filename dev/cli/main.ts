@@ -1,0 +1,47 @@
+import { parseArgs } from "node:util";
+
+import { describeError, UserError } from "@/models/user-error";
+
+import { openNodeStore } from "../node/store";
+import type { Command } from "./command";
+import { ITEM_COMMANDS } from "./item-commands";
+import { LOCK_COMMANDS } from "./lock-commands";
+
+const COMMANDS = new Map<string, Command>(Object.entries({ ...ITEM_COMMANDS, ...LOCK_COMMANDS }));
+
+function requireValue(value: string | undefined, name: string): string {
+    if (value === undefined) {
+        throw new UserError(`Missing ${name}.`);
+    }
+    return value;
+}
+
+async function runCommandLine(): Promise<void> {
+    const { values, positionals } = parseArgs({
+        allowPositionals: true,
+        options: { database: { type: "string" }, tags: { type: "string" }, password: { type: "string" } },
+    });
+    const [commandName = "", ...commandArguments] = positionals;
+    const command = COMMANDS.get(commandName);
+    if (command === undefined) {
+        throw new UserError(`Usage: cli --database FILE COMMAND\nCommands: ${[...COMMANDS.keys()].join(", ")}`);
+    }
+    const store = await openNodeStore(requireValue(values.database, "--database FILE"));
+    try {
+        const result = await command({
+            store,
+            getArgument: (index, name) => requireValue(commandArguments[index], `argument ${name}`),
+            getOption: (name) => requireValue(values[name], `--${name}`),
+        });
+        if (result !== undefined) {
+            console.log(JSON.stringify(result));
+        }
+    } finally {
+        await store.close();
+    }
+}
+
+runCommandLine().catch((error: unknown) => {
+    console.error(describeError(error));
+    process.exitCode = 1;
+});
