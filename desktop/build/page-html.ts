@@ -1,0 +1,62 @@
+import { createHash } from "node:crypto";
+import { join } from "node:path";
+
+import { buildSync } from "esbuild";
+
+import { EMPTY_EXPORT_ELEMENT } from "../../src/backup/desktop-page";
+import { buildTokenCss } from "./tokens";
+
+const PROJECT_DIRECTORY = join(__dirname, "../..");
+
+function bundleFile(entryPath: string): string {
+    const { outputFiles } = buildSync({
+        absWorkingDir: PROJECT_DIRECTORY,
+        entryPoints: [entryPath],
+        bundle: true,
+        minify: true,
+        write: false,
+        format: "esm",
+        jsx: "automatic",
+        target: ["chrome120", "firefox121", "safari17"],
+        loader: { ".svg": "dataurl" },
+    });
+    return outputFiles.map((file) => file.text).join("");
+}
+
+function buildHashSource(content: string): string {
+    return `'sha256-${createHash("sha256").update(content).digest("base64")}'`;
+}
+
+/** Builds the desktop page, without notes, as one HTML document. */
+export function buildPageHtml(): string {
+    // esbuild escapes "</script" but not "<!--", which also changes where an HTML parser ends the element.
+    const script = bundleFile("desktop/main.tsx").replaceAll("<!--", "\\x3C!--");
+    const style = buildTokenCss() + bundleFile("desktop/styles/index.css");
+    const policy = [
+        "default-src 'none'",
+        `script-src ${buildHashSource(script)}`,
+        `style-src ${buildHashSource(style)}`,
+        "img-src data:",
+        "base-uri 'none'",
+        "form-action 'none'",
+    ].join("; ");
+    return `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${policy}">
+<meta http-equiv="x-dns-prefetch-control" content="off">
+<meta name="referrer" content="no-referrer">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>Tagleaf</title>
+<style>${style}</style>
+<script type="module">${script}</script>
+</head>
+<body>
+<div id="root"></div>
+<noscript>This page needs JavaScript to show your notes. Open it in a browser on your computer.</noscript>
+${EMPTY_EXPORT_ELEMENT}
+</body>
+</html>
+`;
+}

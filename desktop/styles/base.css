@@ -1,0 +1,4 @@
+body {
+    background: var(--color-background);
+    color: var(--color-foreground);
+}
