@@ -1,0 +1,48 @@
+import fc from "fast-check";
+
+import { encodeCipher } from "@/models/cipher-layout";
+import { buildItem, formatTimestamp, MAX_TIMESTAMP } from "@/models/item";
+import { findTagsProblem, parseTags } from "@/models/tags";
+import { normalizeText } from "@/models/text";
+
+/** A structurally valid cipher that no password opens. */
+export function buildCipher(keyCreatedAt = 1, fillByte = 0) {
+    const header = { iterationCount: 200_000, salt: new Uint8Array(16), keyCreatedAt };
+    return encodeCipher({ header, iv: new Uint8Array(12), ciphertext: new Uint8Array(20).fill(fillByte) });
+}
+
+export const CIPHER = buildCipher();
+
+const SYNTAX_FRAGMENTS = ["\n", "\n", " ", "\\", "---", "#", "locked:", "<!-- id=x", " -->", "\u2028", "\uFEFF"];
+const fragmentArbitrary = fc.oneof(
+    { arbitrary: fc.constantFrom(...SYNTAX_FRAGMENTS), weight: 4 },
+    { arbitrary: fc.string({ unit: "binary", maxLength: 4 }), weight: 1 },
+);
+const timestampArbitrary = fc.integer({ min: 0, max: MAX_TIMESTAMP }).map(formatTimestamp);
+
+export const textArbitrary = fc
+    .string({ unit: fragmentArbitrary, maxLength: 16 })
+    .map(normalizeText)
+    .filter((text) => text.trim() !== "");
+
+const itemArbitrary = fc
+    .record({
+        id: fc.uuid(),
+        text: textArbitrary,
+        tags: fc
+            .string({ unit: fragmentArbitrary })
+            .map(parseTags)
+            .filter((tags) => findTagsProblem(tags) === null),
+        cipher: fc.constantFrom(null, null, null, CIPHER),
+        createdAt: timestampArbitrary,
+        updatedAt: timestampArbitrary,
+        doneAt: fc.option(timestampArbitrary),
+    })
+    .map(({ id, text, tags, cipher, createdAt, updatedAt, doneAt }) => ({
+        ...buildItem(id, { text: cipher === null ? text : "", tags, cipher }, updatedAt),
+        createdAt,
+        doneAt,
+    }));
+
+/** Valid live items with distinct ids, whose text and tags are full of export syntax. */
+export const itemsArbitrary = fc.uniqueArray(itemArbitrary, { selector: (item) => item.id, minLength: 1 });
