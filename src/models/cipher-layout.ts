@@ -5,9 +5,9 @@ import { UserError } from "./user-error";
 export const SALT_LENGTH = 16;
 export const IV_LENGTH = 12;
 export const MIN_ITERATION_COUNT = 200_000;
+export const MAX_KEY_CREATED_AT = 2 ** 52;
 
 const MAX_ITERATION_COUNT = 2_000_000;
-const MAX_KEY_CREATED_AT = 2 ** 52;
 const FORMAT_VERSION = 1;
 const ITERATION_COUNT_OFFSET = 1;
 const SALT_OFFSET = 5;

@@ -18,16 +18,17 @@ export function isInvalidDueTag(tag: string): boolean {
     return normalizeTagKey(tag).startsWith(DUE_PREFIX) && parseDueTag(tag) === null;
 }
 
+/** Returns the months of the due tags in `tags`, the earliest first. */
+export function listDueMonths(tags: readonly string[]): Month[] {
+    return tags
+        .map(parseDueTag)
+        .filter((month) => month !== null)
+        .sort();
+}
+
 /** Returns the earliest month among the due tags in `tags`, or null. */
 export function findDueMonth(tags: readonly string[]): Month | null {
-    let earliestMonth: Month | null = null;
-    for (const tag of tags) {
-        const month = parseDueTag(tag);
-        if (month !== null && (earliestMonth === null || month < earliestMonth)) {
-            earliestMonth = month;
-        }
-    }
-    return earliestMonth;
+    return listDueMonths(tags)[0] ?? null;
 }
 
 /** Returns `tags` with one due tag for `month` in place of any others, or with none when `month` is null. */

@@ -1,5 +1,6 @@
 import type { Item } from "./item";
 import { findWebLink, getLinkHost } from "./links";
+import { truncateText } from "./text";
 
 export type ItemKind = "link" | "command" | "path" | "note" | "locked";
 
@@ -44,8 +45,7 @@ export function summarizeText(text: string): ItemSummary {
         .split("\n")
         .map((line) => line.trim())
         .filter((line) => line !== "");
-    const title = (lines[0] ?? "").slice(0, MAX_LINE_LENGTH);
-    const subtitle = lines[1]?.slice(0, MAX_LINE_LENGTH) ?? null;
+    const [title = "", subtitle = null] = lines.slice(0, 2).map((line) => truncateText(line, MAX_LINE_LENGTH));
     if (isCommand(title)) {
         return { kind: "command", title, subtitle };
     }

@@ -1,4 +1,4 @@
-import { findDueMonth } from "./due";
+import { listDueMonths } from "./due";
 import { findTagsProblem } from "./tags";
 import { countCodePoints, formatNumber } from "./text";
 import { UserError } from "./user-error";
@@ -43,7 +43,7 @@ export function getSuccessorTimestamp(item: Item): string {
 
 /** Returns the user's message for the limit that `text` breaks, or null. */
 export function findTextProblem(text: string): string | null {
-    if (!/\S/.test(text)) {
+    if (!/[^\s\u0085]/.test(text)) {
         return "Write or paste something to save.";
     }
     if (text.length > MAX_TEXT_LENGTH && countCodePoints(text) > MAX_TEXT_LENGTH) {
@@ -82,9 +82,10 @@ export function buildItem(id: string, { text, tags, cipher }: ItemContent, times
     };
 }
 
-/** Returns `item` with new content. A changed due month reopens the reminder. */
+/** Returns `item` with new content. Any change to its due tags reopens the reminder. */
 export function reviseItem(item: Item, { text, tags, cipher }: ItemContent, updatedAt: string): Item {
-    const doneAt = item.doneAt !== null && findDueMonth(tags) === findDueMonth(item.tags) ? item.doneAt : null;
+    const isStillDone = item.doneAt !== null && listDueMonths(tags).join() === listDueMonths(item.tags).join();
+    const doneAt = isStillDone ? item.doneAt : null;
     return { ...item, text, tags, cipher, locked: cipher !== null, updatedAt, doneAt };
 }
 

@@ -1,5 +1,5 @@
-/** Only these schemes open on a tap. */
-const LINK_PATTERN = /\b(?:https?:\/\/|mailto:|tel:)[^\s<>"]+/gi;
+/** Only these schemes open on a tap. `\b` knows only ASCII letters, so it would find `tel:` in "hôtel:". */
+const LINK_PATTERN = /(?:\bhttps?:\/\/|\b(?<!\p{L})(?:mailto|tel):)[^\s<>"`。、，！？（）「」]+/giu;
 const HOST_PATTERN = /^https?:\/\/(?:[^/?#\\]*@)?(?:www\.)?(\[[^\]]+\]|[^/?#:\\]+)/i;
 const SENTENCE_PUNCTUATION = ".,;:!?'’”»";
 const OPENING_BRACKETS: Record<string, string> = { ")": "(", "]": "[", "}": "{" };
@@ -15,20 +15,30 @@ export interface TextSegment {
     isLink: boolean;
 }
 
+function countCharacter(text: string, character: string): number {
+    return text.split(character).length - 1;
+}
+
 /** Removes the punctuation and unmatched brackets that belong to the surrounding sentence. */
 function trimLink(candidate: string): string {
-    let url = candidate;
-    for (;;) {
-        const lastCharacter = url.slice(-1);
-        const openingBracket = OPENING_BRACKETS[lastCharacter];
-        const isUnmatched =
-            openingBracket !== undefined &&
-            url.lastIndexOf(openingBracket) <= url.lastIndexOf(lastCharacter, url.length - 2);
-        if (!isUnmatched && !(url !== "" && SENTENCE_PUNCTUATION.includes(lastCharacter))) {
-            return url;
+    const unmatchedCounts = new Map<string, number>();
+    let length = candidate.length;
+    for (; length > 0; length -= 1) {
+        const character = candidate.charAt(length - 1);
+        const openingBracket = OPENING_BRACKETS[character];
+        if (openingBracket !== undefined) {
+            const unmatchedCount =
+                unmatchedCounts.get(character) ??
+                countCharacter(candidate, character) - countCharacter(candidate, openingBracket);
+            if (unmatchedCount <= 0) {
+                break;
+            }
+            unmatchedCounts.set(character, unmatchedCount - 1);
+        } else if (!SENTENCE_PUNCTUATION.includes(character)) {
+            break;
         }
-        url = url.slice(0, -1);
     }
+    return candidate.slice(0, length);
 }
 
 /** Finds the links in `text` that may be opened. */

@@ -67,8 +67,10 @@ export function completeQuery(query: string, tag: string): string {
 
 /** Removes the sentence punctuation that speech recognition adds, keeping that inside words such as `node.js`. */
 export function removeSentencePunctuation(transcript: string): string {
+    // The lookbehind starts a match only at the start of a run, which keeps the time linear.
     return transcript
-        .replace(/[。、！？，¿¡]|[.,!?;:…]+(?=\s|$)/g, " ")
+        .replace(/[。、！？，¿¡]/g, " ")
+        .replace(/(?<![.,!?;:…])[.,!?;:…]+(?=\s|$)/g, " ")
         .replace(/\s+/g, " ")
         .trim();
 }

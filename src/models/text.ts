@@ -3,6 +3,8 @@ import { caseFold } from "unicode-case-folding";
 const NON_ASCII_PATTERN = /[\u0080-\uFFFF]/;
 const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const SURROGATE_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+const LONG_MARK_RUN_PATTERN = /[\p{M}\uFF9E\uFF9F]{30}/gu;
+const COMBINING_GRAPHEME_JOINER = "\u034F";
 
 /** Returns whether `text` has only ASCII characters, for which Unicode normalization is the identity. */
 export function isAscii(text: string): boolean {
@@ -37,8 +39,10 @@ export function foldText(text: string): string {
     if (isAscii(text)) {
         return text.toLowerCase();
     }
+    // Normalization is quadratic in a run of combining marks. The joiner ends a run, as in UAX #15's stream-safe format.
+    const streamSafeText = text.replace(LONG_MARK_RUN_PATTERN, `$&${COMBINING_GRAPHEME_JOINER}`);
     // Folding can produce a decomposed sequence, so the result is normalized again.
-    return caseFold(text.normalize("NFKC")).normalize("NFKC");
+    return caseFold(streamSafeText.normalize("NFKC")).normalize("NFKC");
 }
 
 /** Orders strings by UTF-16 code unit, independent of the locale. */

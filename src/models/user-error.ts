@@ -2,6 +2,7 @@
 export class UserError extends Error {}
 
 const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|not enough space|out of space/i;
+const CORRUPTION_PATTERN = /file is not a database|disk image is malformed|malformed database schema/i;
 
 /** Returns the text that explains `error` to the user. */
 export function describeError(error: unknown): string {
@@ -11,6 +12,9 @@ export function describeError(error: unknown): string {
     const detail = error instanceof Error ? error.message : String(error);
     if (DISK_FULL_PATTERN.test(detail)) {
         return "This phone is out of storage. Free some space and try again.";
+    }
+    if (CORRUPTION_PATTERN.test(detail)) {
+        return "The file that holds your notes is damaged. Tagleaf has left it as it is.";
     }
     return `Something went wrong: ${detail}`;
 }

@@ -61,6 +61,9 @@ export function editItem(store: Store, id: string, changes: Partial<ItemContent>
 export function setItemDone(store: Store, id: string, isDone: boolean): Promise<Item> {
     return store.write(async (transaction) => {
         const previous = await requireItem(transaction, id);
+        if (isDone === (previous.doneAt !== null)) {
+            return previous;
+        }
         const doneAt = isDone ? formatTimestamp(transaction.now) : null;
         const item = { ...previous, doneAt, updatedAt: getEditTimestamp(previous, transaction.now) };
         await writeItems(transaction, [item]);
