@@ -1,6 +1,6 @@
 import { formatCountdown } from "@/models/dates";
 import { UserError } from "@/models/user-error";
-import { readSetting, writeSetting } from "@/storage/settings";
+import { readSetting, writeSetting, type LockAttempts } from "@/storage/settings";
 import type { Store } from "@/storage/store";
 import type { Transaction } from "@/storage/transaction";
 
@@ -16,22 +16,30 @@ export function getRetryDelayMs(failedAttempts: number): number {
     return Math.min(FIRST_DELAY_MS * 2 ** (failedAttempts - FREE_ATTEMPT_COUNT), MAX_DELAY_MS);
 }
 
-/** Returns the end of the block, first moving it earlier if the clock was set back. */
-async function clampBlockedUntil(transaction: Transaction): Promise<number | null> {
-    const attempts = await readSetting(transaction, "lockAttempts");
-    if (attempts === null || attempts.lockedUntil === null) {
+/** Returns the end of the block at `now`, or null. After the clock is set back, it is earlier than the stored end. */
+function findBlockEnd(attempts: LockAttempts | null, now: number): number | null {
+    if (attempts === null || attempts.lockedUntil === null || attempts.lockedUntil <= now) {
         return null;
     }
-    const lockedUntil = Math.min(attempts.lockedUntil, transaction.now + getRetryDelayMs(attempts.failedAttempts));
-    if (lockedUntil !== attempts.lockedUntil) {
+    return Math.min(attempts.lockedUntil, now + getRetryDelayMs(attempts.failedAttempts));
+}
+
+/** Stores and returns the end of the block. Otherwise a clock that was set back would restart the wait on each call. */
+async function clampBlockedUntil(transaction: Transaction): Promise<number | null> {
+    const attempts = await readSetting(transaction, "lockAttempts");
+    const lockedUntil = findBlockEnd(attempts, transaction.now);
+    if (attempts !== null && lockedUntil !== null) {
         await writeSetting(transaction, "lockAttempts", { ...attempts, lockedUntil });
     }
-    return lockedUntil > transaction.now ? lockedUntil : null;
+    return lockedUntil;
 }
 
 /** Returns the time, in ms, until which password input is blocked, or null. */
-export function getBlockedUntil(store: Store): Promise<number | null> {
-    return store.write(clampBlockedUntil);
+export async function getBlockedUntil(store: Store): Promise<number | null> {
+    const attempts = await store.read((reader) => readSetting(reader, "lockAttempts"));
+    const blockEnd = findBlockEnd(attempts, store.clock.getNow());
+    // A write notifies subscribers, which call this function again, so it writes only when the end has moved.
+    return blockEnd === null || blockEnd === attempts?.lockedUntil ? blockEnd : store.write(clampBlockedUntil);
 }
 
 /**

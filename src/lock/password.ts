@@ -1,5 +1,11 @@
 import { processInBatches } from "@/models/batches";
-import { decodeCipher, getKeyCreatedAt, MIN_ITERATION_COUNT, SALT_LENGTH } from "@/models/cipher-layout";
+import {
+    decodeCipher,
+    getKeyCreatedAt,
+    MAX_KEY_CREATED_AT,
+    MIN_ITERATION_COUNT,
+    SALT_LENGTH,
+} from "@/models/cipher-layout";
 import type { Item } from "@/models/item";
 import { countCodePoints } from "@/models/text";
 import { UserError } from "@/models/user-error";
@@ -49,7 +55,9 @@ async function createLockKey(transaction: Transaction, password: string, lockedI
         throw new UserError(problem);
     }
     const ciphers = [await readSetting(transaction, "lockVerifier"), ...lockedItems.map((item) => item.cipher)];
-    const keyCreatedAt = ciphers.reduce((time, cipher) => Math.max(time, getKeyCreatedAt(cipher) + 1), transaction.now);
+    const newestKeyCreatedAt = ciphers.reduce((time, cipher) => Math.max(time, getKeyCreatedAt(cipher)), 0);
+    // An imported cipher can hold the maximum, and a key beyond it would give ciphers that never open.
+    const keyCreatedAt = Math.min(Math.max(transaction.now, newestKeyCreatedAt + 1), MAX_KEY_CREATED_AT);
     const salt = transaction.crypto.createRandomBytes(SALT_LENGTH);
     return createKeyDeriver(transaction.crypto, password)({ iterationCount: MIN_ITERATION_COUNT, salt, keyCreatedAt });
 }

@@ -58,6 +58,9 @@ export function adoptKey(store: Store, key: LockKey): Promise<void> {
 export function relockItem(store: Store, id: string, text: string, key: LockKey): Promise<string> {
     return store.write(async (transaction) => {
         const item = await requireItem(transaction, id);
+        if (!item.locked) {
+            throw new UserError("This note is no longer locked.");
+        }
         const cipher = await encryptText(store.crypto, key, text);
         await writeItems(transaction, [{ ...item, cipher }]);
         return cipher;
