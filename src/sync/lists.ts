@@ -4,15 +4,18 @@ import { readItemsById } from "@/storage/item-queries";
 import type { Store } from "@/storage/store";
 
 import type { Channel } from "./channel";
-import type { Message, MessageOfType } from "./messages";
+import type { ManifestEntry, Message } from "./messages";
 import { SyncError } from "./sync-error";
 
 /** Frames stay small, because a phone decodes each one in JavaScript without a JIT. */
 const MAX_VALUES_PER_FRAME = 250;
 const TARGET_CHARACTERS_PER_FRAME = 64_000;
 
-type ListType = "manifest" | "request" | "items";
-type ListValue<Type extends ListType> = MessageOfType<Type>["values"][number];
+interface ListValues {
+    manifest: ManifestEntry;
+    request: string;
+    items: Item;
+}
 
 /** Calls `sendBatch` with consecutive slices of `values`. An empty list takes one empty batch. */
 async function sendBatches<Value>(
@@ -33,11 +36,11 @@ async function sendBatches<Value>(
 export function sendList<Type extends "manifest" | "request">(
     channel: Channel,
     type: Type,
-    values: readonly ListValue<Type>[],
+    values: readonly ListValues[Type][],
     onProgress?: ProgressListener,
 ): Promise<void> {
     const totalCount = values.length;
-    const sendBatch = (batch: ListValue<Type>[]): Promise<void> =>
+    const sendBatch = (batch: ListValues[Type][]): Promise<void> =>
         channel.sendMessage({ type, totalCount, values: batch } as Message);
     return sendBatches(values, sendBatch, onProgress);
 }
@@ -82,22 +85,22 @@ export function sendItems(
 }
 
 /** Receives a whole list, and passes its values to `onValue` in order. */
-export async function receiveList<Type extends ListType>(
+export async function receiveList<Type extends keyof ListValues>(
     channel: Channel,
     type: Type,
-    onValue: (value: ListValue<Type>) => void,
+    onValue: (value: ListValues[Type]) => void,
     onProgress?: ProgressListener,
 ): Promise<void> {
     let receivedCount = 0;
     let totalCount: number | undefined;
     while (receivedCount !== totalCount) {
-        const message: MessageOfType<ListType> = await channel.receiveMessage<ListType>(type);
+        const message = await channel.receiveMessage<keyof ListValues>(type);
         totalCount ??= message.totalCount;
         receivedCount += message.values.length;
         if (message.totalCount !== totalCount || receivedCount > totalCount) {
             throw new SyncError("invalid-data");
         }
-        message.values.forEach((value) => onValue(value));
+        message.values.forEach((value) => onValue(value as ListValues[Type]));
         onProgress?.(receivedCount, totalCount);
     }
 }
