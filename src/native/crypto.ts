@@ -1,16 +1,38 @@
-import type * as NodeCrypto from "node:crypto";
-
 import type { Crypto } from "@/services/crypto";
 
 const KEY_LENGTH = 32;
 const AUTHENTICATION_TAG_LENGTH = 16;
 const ALGORITHM = "aes-256-gcm";
 
+interface GcmCipher {
+    setAAD(additionalData: Uint8Array): unknown;
+    update(data: Uint8Array): Uint8Array;
+    final(): Uint8Array;
+}
+
 /** The part of `node:crypto` that react-native-quick-crypto also implements. */
-export type CryptoModule = Pick<
-    typeof NodeCrypto,
-    "createCipheriv" | "createDecipheriv" | "createHash" | "pbkdf2" | "randomBytes"
->;
+export interface CryptoModule {
+    randomBytes(byteCount: number): Uint8Array;
+    createHash(algorithm: "sha256"): { update(text: string): { digest(encoding: "hex"): string } };
+    pbkdf2(
+        password: Uint8Array,
+        salt: Uint8Array,
+        iterationCount: number,
+        keyLength: number,
+        digest: "sha256",
+        callback: (error: Error | null, key?: Uint8Array) => void,
+    ): void;
+    createCipheriv(
+        algorithm: typeof ALGORITHM,
+        key: Uint8Array,
+        iv: Uint8Array,
+    ): GcmCipher & { getAuthTag(): Uint8Array };
+    createDecipheriv(
+        algorithm: typeof ALGORITHM,
+        key: Uint8Array,
+        iv: Uint8Array,
+    ): GcmCipher & { setAuthTag(tag: Uint8Array): unknown };
+}
 
 function concatenateBytes(...parts: Uint8Array[]): Uint8Array {
     const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
@@ -27,11 +49,11 @@ export function createCrypto(cryptoModule: CryptoModule, createUuid: () => strin
     return {
         createUuid,
         createRandomBytes: (byteCount) => new Uint8Array(cryptoModule.randomBytes(byteCount)),
-        computeSha256: (text) => cryptoModule.createHash("sha256").update(text, "utf8").digest("hex"),
+        computeSha256: (text) => cryptoModule.createHash("sha256").update(text).digest("hex"),
         deriveKey: (password, salt, iterationCount) =>
             new Promise((resolve, reject) => {
                 cryptoModule.pbkdf2(password, salt, iterationCount, KEY_LENGTH, "sha256", (error, key) =>
-                    error ? reject(error) : resolve(new Uint8Array(key)),
+                    key === undefined ? reject(error) : resolve(new Uint8Array(key)),
                 );
             }),
         async encrypt(plaintext, { key, iv, additionalData }) {
@@ -45,8 +67,8 @@ export function createCrypto(cryptoModule: CryptoModule, createUuid: () => strin
             }
             const decipher = cryptoModule.createDecipheriv(ALGORITHM, key, iv);
             decipher.setAAD(additionalData);
-            decipher.setAuthTag(ciphertext.slice(-AUTHENTICATION_TAG_LENGTH));
-            const plaintext = decipher.update(ciphertext.slice(0, -AUTHENTICATION_TAG_LENGTH));
+            decipher.setAuthTag(ciphertext.subarray(-AUTHENTICATION_TAG_LENGTH));
+            const plaintext = decipher.update(ciphertext.subarray(0, -AUTHENTICATION_TAG_LENGTH));
             try {
                 return concatenateBytes(plaintext, decipher.final());
             } catch {
