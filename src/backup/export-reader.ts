@@ -1,9 +1,9 @@
 import { parseIsoDate } from "@/bookmarks/iso-date";
-import { UnreadableFileError } from "@/bookmarks/unreadable-file-error";
+import { createLineError } from "@/bookmarks/unreadable-file-error";
 import { decodeCipher } from "@/models/cipher-layout";
 import { buildItem, formatTimestamp, MAX_TIMESTAMP, validateContent, type Item, type ItemContent } from "@/models/item";
 import { parseTags } from "@/models/tags";
-import { formatNumber, normalizeText, truncateText } from "@/models/text";
+import { normalizeText, truncateText } from "@/models/text";
 import { UserError } from "@/models/user-error";
 
 import { classifyLine, LOCKED_PREFIX, unescapeLine } from "./export-syntax";
@@ -41,10 +41,6 @@ function parseAtLine<Result>(lineNumber: number, parse: () => Result): Result {
     } catch (error) {
         throw error instanceof UserError ? createLineError(lineNumber, error.message) : error;
     }
-}
-
-function createLineError(lineNumber: number, problem: string): UnreadableFileError {
-    return new UnreadableFileError(`Line ${formatNumber(lineNumber)}: ${problem}`);
 }
 
 /** Yields the blocks that are not blank, without their leading blank lines. */

@@ -1,6 +1,7 @@
+import { formatNumber } from "@/models/text";
 import { UserError } from "@/models/user-error";
 
-export const CUT_SHORT_CAUSE = "The file is cut short. Export or download it again.";
+export const CUT_SHORT_CAUSE = "It is cut short. Export or download it again.";
 
 /** The refusal of an imported file. `explanation` names the cause, on the second line of the message. */
 export class UnreadableFileError extends UserError {
@@ -11,3 +12,17 @@ export class UnreadableFileError extends UserError {
 
 /** The file may be intact, but holds something other than bookmarks. A ZIP member of this kind is skipped. */
 export class NotBookmarksError extends UnreadableFileError {}
+
+/** Creates the refusal for a `problem` at `lineNumber`, counted from 1. */
+export function createLineError(lineNumber: number, problem: string): UnreadableFileError {
+    return new UnreadableFileError(`Line ${formatNumber(lineNumber)}: ${problem}`);
+}
+
+/** Creates the refusal for a `problem` at `offset` in `text`. */
+export function createOffsetError(text: string, offset: number, problem: string): UnreadableFileError {
+    let lineNumber = 1;
+    for (let index = text.indexOf("\n"); index !== -1 && index < offset; index = text.indexOf("\n", index + 1)) {
+        lineNumber++;
+    }
+    return createLineError(lineNumber, problem);
+}

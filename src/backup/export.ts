@@ -1,0 +1,26 @@
+import { format } from "date-fns/format";
+
+import type { ProgressListener } from "@/models/batches";
+import type { OutputFile } from "@/services/file-system";
+import { countItems, scanItems } from "@/storage/item-queries";
+import type { Store } from "@/storage/store";
+
+import { formatExportText } from "./export-writer";
+
+/** Describes the export of every live item, newest first. `onProgress` counts items while the file is written. */
+export function buildExportFile(store: Store, onProgress?: ProgressListener): OutputFile {
+    return {
+        name: `tagleaf-notes-${format(store.clock.getNow(), "yyyy-MM-dd")}.txt`,
+        mimeType: "text/plain",
+        writeContent: (appendText) =>
+            store.read(async (reader) => {
+                const totalCount = await countItems(reader);
+                let writtenCount = 0;
+                await scanItems(reader, (items) => {
+                    appendText(formatExportText(items, { isContinuation: writtenCount > 0 }));
+                    writtenCount += items.length;
+                    onProgress?.(writtenCount, totalCount);
+                });
+            }),
+    };
+}
