@@ -1,3 +1,6 @@
 import { createRoot } from "react-dom/client";
 
-createRoot(document.getElementById("root") as HTMLElement).render(<h1>Tagleaf</h1>);
+import { App } from "./App";
+import { readEmbeddedExport } from "./notebook/export-source";
+
+createRoot(document.getElementById("root") as HTMLElement).render(<App embeddedExport={readEmbeddedExport()} />);

@@ -1,9 +1,11 @@
 import { createHash } from "node:crypto";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { buildSync } from "esbuild";
 
 import { EMPTY_EXPORT_ELEMENT } from "../../src/backup/desktop-page";
+import { buildFontCss } from "./fonts";
 import { buildTokenCss } from "./tokens";
 
 const PROJECT_DIRECTORY = join(__dirname, "../..");
@@ -17,7 +19,7 @@ function bundleFile(entryPath: string): string {
         write: false,
         format: "esm",
         jsx: "automatic",
-        target: ["chrome120", "firefox121", "safari17"],
+        target: ["chrome120", "firefox125", "safari17"],
         loader: { ".svg": "dataurl" },
     });
     return outputFiles.map((file) => file.text).join("");
@@ -31,11 +33,13 @@ function buildHashSource(content: string): string {
 export function buildPageHtml(): string {
     // esbuild escapes "</script" but not "<!--", which also changes where an HTML parser ends the element.
     const script = bundleFile("desktop/main.tsx").replaceAll("<!--", "\\x3C!--");
-    const style = buildTokenCss() + bundleFile("desktop/styles/index.css");
+    const style = buildFontCss() + buildTokenCss() + bundleFile("desktop/styles/index.css");
+    const icon = readFileSync(join(PROJECT_DIRECTORY, "assets/icon.svg"), "base64");
     const policy = [
         "default-src 'none'",
         `script-src ${buildHashSource(script)}`,
         `style-src ${buildHashSource(style)}`,
+        "font-src data:",
         "img-src data:",
         "base-uri 'none'",
         "form-action 'none'",
@@ -49,6 +53,7 @@ export function buildPageHtml(): string {
 <meta name="referrer" content="no-referrer">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Tagleaf</title>
+<link rel="icon" href="data:image/svg+xml;base64,${icon}">
 <style>${style}</style>
 <script type="module">${script}</script>
 </head>

@@ -1,1 +1,9 @@
 @import "./base.css";
+@import "./icons.css";
+@import "./controls.css";
+@import "./start.css";
+@import "./sidebar.css";
+@import "./list-header.css";
+@import "./list.css";
+@import "./note.css";
+@import "./layout.css";

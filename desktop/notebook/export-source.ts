@@ -1,0 +1,61 @@
+import { EMBEDDED_EXPORT_ID } from "@/backup/desktop-page";
+import { isExportText, parseExportText } from "@/backup/export-reader";
+import { CUT_SHORT_CAUSE, UnreadableFileError } from "@/bookmarks/unreadable-file-error";
+
+import { buildNotebook, type Notebook } from "./notebook";
+
+/** An export file that has not been read yet. */
+export interface ExportSource {
+    name: string;
+    /** In ms. It dates the notes that have no metadata line. */
+    modifiedAt: number;
+    readText(): Promise<string>;
+}
+
+/** Returns the source for a file that was chosen or dropped. */
+export function createFileSource(file: File): ExportSource {
+    return {
+        name: file.name,
+        modifiedAt: file.lastModified,
+        async readText() {
+            const buffer = await file.arrayBuffer().catch(() => {
+                throw new UnreadableFileError("It is a folder, or it was moved or deleted.");
+            });
+            try {
+                return new TextDecoder("utf-8", { fatal: true }).decode(buffer);
+            } catch {
+                throw new UnreadableFileError("It is not UTF-8 text.");
+            }
+        },
+    };
+}
+
+/** Returns the export that the phone wrote into this page, or null for the page without notes. */
+export function readEmbeddedExport(): ExportSource | null {
+    const json = document.getElementById(EMBEDDED_EXPORT_ID)?.textContent;
+    if (!json) {
+        return null;
+    }
+    return {
+        name: "Notes from your phone",
+        modifiedAt: Date.parse(document.lastModified),
+        async readText() {
+            try {
+                return JSON.parse(json) as string;
+            } catch {
+                throw new UnreadableFileError(CUT_SHORT_CAUSE);
+            }
+        },
+    };
+}
+
+/** Reads and indexes `source`. Throws `UnreadableFileError` with the cause. */
+export async function loadNotebook(source: ExportSource): Promise<Notebook> {
+    const text = await source.readText();
+    if (/\S/.test(text) && !isExportText(text)) {
+        throw new UnreadableFileError(
+            "It is not a Tagleaf export. Choose the text file that Export makes on your phone.",
+        );
+    }
+    return buildNotebook(parseExportText(text, { createId: () => crypto.randomUUID(), now: source.modifiedAt }));
+}

@@ -1,0 +1,115 @@
+.note-list {
+    flex: 1;
+    padding: 0.125rem 1rem 0.5rem;
+    overflow-y: auto;
+    outline: none;
+    scroll-padding-block: 2.5rem;
+
+    .section-label {
+        padding: 0.625rem 0.25rem 0.5rem;
+    }
+    [data-overdue="true"] {
+        color: var(--color-due);
+    }
+}
+
+.list-pane > .empty-state {
+    flex: 1;
+    overflow-y: auto;
+}
+
+.note-row {
+    position: relative;
+    display: flex;
+    gap: 0.75rem;
+    margin-bottom: 0.5rem;
+    padding: 0.75rem;
+    border-radius: var(--radius);
+    background: var(--color-card);
+    cursor: pointer;
+
+    &:hover {
+        box-shadow: inset 0 0 0 1px var(--color-border);
+    }
+    &[aria-selected="true"] {
+        background: var(--color-accent-soft);
+        outline: 1px solid color-mix(in srgb, var(--color-accent) 45%, transparent);
+        outline-offset: -1px;
+    }
+    &[aria-selected="true"] .icon-tile {
+        background: var(--color-background);
+    }
+    :focus-visible > &[aria-selected="true"] {
+        outline: 2px solid var(--color-accent);
+        outline-offset: -2px;
+    }
+    mark {
+        border-radius: 0.1875rem;
+        background: color-mix(in srgb, var(--color-due) 18%, var(--color-due-soft));
+        color: var(--color-foreground);
+    }
+}
+
+.row-text {
+    display: grid;
+    flex: 1;
+    gap: 0.125rem;
+    color: var(--color-secondary);
+    font: var(--font-meta);
+}
+
+.row-title,
+.row-subtitle,
+.row-tags {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+}
+
+.row-title {
+    color: var(--color-foreground);
+    font: 600 var(--font-small);
+
+    &.monospaced {
+        font-family: var(--family-mono);
+        font-variant-ligatures: none;
+        font-weight: 400;
+    }
+}
+
+.row-footer {
+    display: flex;
+    gap: 0.75rem;
+    white-space: nowrap;
+}
+
+.row-tags {
+    flex: 1;
+    color: var(--color-accent);
+
+    bdi {
+        margin-right: 0.25rem;
+    }
+    .due-tag {
+        color: var(--color-due);
+    }
+    .done-tag {
+        color: var(--color-secondary);
+    }
+}
+
+.key-hints {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0.25rem 0.875rem;
+    padding: 0.625rem 1rem;
+    border-top: var(--hairline);
+    color: var(--color-muted);
+    font: var(--font-label);
+
+    span {
+        display: flex;
+        align-items: center;
+        gap: 0.25rem;
+    }
+}
