@@ -1,6 +1,11 @@
 import { EMBEDDED_EXPORT_ID } from "@/backup/desktop-page";
-import { isExportText, parseExportText } from "@/backup/export-reader";
+import { buildEntryItem, isExportText, readExportEntries } from "@/backup/export-reader";
+import { visitTextParts } from "@/bookmarks/checkpoint";
+import { decodeText } from "@/bookmarks/decode-text";
+import { MAX_EXPORT_BYTE_COUNT, validateByteCount } from "@/bookmarks/limits";
 import { CUT_SHORT_CAUSE, UnreadableFileError } from "@/bookmarks/unreadable-file-error";
+import { yieldToEventLoop } from "@/models/batches";
+import { formatTimestamp, type Item } from "@/models/item";
 
 import { buildNotebook, type Notebook } from "./notebook";
 
@@ -18,14 +23,11 @@ export function createFileSource(file: File): ExportSource {
         name: file.name,
         modifiedAt: file.lastModified,
         async readText() {
+            validateByteCount(file.size, MAX_EXPORT_BYTE_COUNT);
             const buffer = await file.arrayBuffer().catch(() => {
                 throw new UnreadableFileError("It is a folder, or it was moved or deleted.");
             });
-            try {
-                return new TextDecoder("utf-8", { fatal: true }).decode(buffer);
-            } catch {
-                throw new UnreadableFileError("It is not UTF-8 text.");
-            }
+            return decodeText(new Uint8Array(buffer), yieldToEventLoop);
         },
     };
 }
@@ -57,5 +59,10 @@ export async function loadNotebook(source: ExportSource): Promise<Notebook> {
             "It is not a Tagleaf export. Choose the text file that Export makes on your phone.",
         );
     }
-    return buildNotebook(parseExportText(text, { createId: () => crypto.randomUUID(), now: source.modifiedAt }));
+    const defaultTimestamp = formatTimestamp(source.modifiedAt);
+    const items: Item[] = [];
+    await visitTextParts(readExportEntries(text), text.length, yieldToEventLoop, ({ entry }) =>
+        items.push(buildEntryItem(entry, () => crypto.randomUUID(), defaultTimestamp)),
+    );
+    return buildNotebook(items);
 }

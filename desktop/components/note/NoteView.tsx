@@ -68,6 +68,7 @@ export function NoteView({ ref, item, now, revealedTexts, onSelectTag, onBack }:
     return (
         <>
             <div className="note-toolbar">
+                {onBack && <h1 className="visually-hidden">Open note</h1>}
                 {onBack && <IconButton icon="back" label="Back to the list" onClick={onBack} />}
                 <IconTile name={isRevealed ? "unlocked" : kind} />
                 <span className="name">{isRevealed ? "Unlocked" : kind === "link" ? subtitle : KIND_LABELS[kind]}</span>
