@@ -16,3 +16,6 @@ export const TYPE_SCALE = {
     meta: { fontSize: 13, lineHeight: 18 },
     label: { fontSize: 12, lineHeight: 16 },
 } as const;
+
+/** The largest text scale in headers and the tab bar, whose controls share one line. */
+export const CHROME_FONT_SCALE = 1.2;

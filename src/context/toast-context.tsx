@@ -1,0 +1,44 @@
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { AccessibilityInfo, Keyboard } from "react-native";
+
+import { createRequiredContext } from "./required-context";
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 7000;
+const SHORT_MESSAGE_LENGTH = 30;
+
+export interface Toast {
+    message: string;
+    onUndo?(): Promise<unknown>;
+}
+
+/** Replaces the current toast. Null hides it. */
+type ShowToast = (toast: Toast | null) => void;
+
+const [ToastContext, useToastState] = createRequiredContext<{ toast: Toast | null }>("ToastContext");
+const [ShowToastContext, useShowToast] = createRequiredContext<ShowToast>("ShowToastContext");
+
+export { useShowToast, useToastState };
+
+/** Holds the current toast, which outlives the screen that showed it. */
+export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+    const [toast, setToast] = useState<Toast | null>(null);
+
+    useEffect(() => {
+        if (toast === null) {
+            return undefined;
+        }
+        // The keyboard would cover the toast.
+        Keyboard.dismiss();
+        AccessibilityInfo.announceForAccessibility(toast.message);
+        const isShort = toast.onUndo === undefined && toast.message.length <= SHORT_MESSAGE_LENGTH;
+        const timer = setTimeout(() => setToast(null), isShort ? SHORT_DURATION_MS : LONG_DURATION_MS);
+        return () => clearTimeout(timer);
+    }, [toast]);
+
+    return (
+        <ShowToastContext value={setToast}>
+            <ToastContext value={{ toast }}>{children}</ToastContext>
+        </ShowToastContext>
+    );
+}
