@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+
+import { Icon, type IconName } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { Touchable } from "./Touchable";
+
+const VARIANTS = {
+    primary: { backgroundClass: "bg-accent", color: "on-accent" },
+    secondary: { backgroundClass: "bg-card", color: "accent" },
+    destructive: { backgroundClass: "bg-card", color: "error" },
+} as const;
+
+interface ButtonProps {
+    label: string;
+    icon?: IconName;
+    variant?: keyof typeof VARIANTS;
+    disabled?: boolean;
+    className?: string;
+    onPress(): void;
+}
+
+/** A filled button. */
+export function Button({
+    label,
+    icon,
+    variant = "primary",
+    disabled,
+    className = "",
+    onPress,
+}: ButtonProps): ReactNode {
+    const { backgroundClass, color } = VARIANTS[variant];
+    return (
+        <Touchable
+            aria-label={label}
+            disabled={disabled}
+            onPress={onPress}
+            className={`flex-row items-center justify-center gap-1.5 rounded-lg px-3 py-3.5 ${backgroundClass} ${className}`}
+        >
+            {icon && <Icon name={icon} color={color} />}
+            <Text variant="bodyStrong" color={color} className="shrink text-center">
+                {label}
+            </Text>
+        </Touchable>
+    );
+}

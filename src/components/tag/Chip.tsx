@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { formatNumber } from "@/models/text";
+
+import { Touchable } from "../controls/Touchable";
+import { Icon, type IconName } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { SOFT_BACKGROUND_CLASSES, type Tone } from "../ui/tones";
+
+interface ChipProps {
+    name: string;
+    /** Says what a press does. Read by screen readers. */
+    label: string;
+    tone?: Tone;
+    isFilled?: boolean;
+    icon?: IconName;
+    itemCount?: number;
+    isRemovable?: boolean;
+    onPress(): void;
+}
+
+/** A tag as a pill. Its touch target extends above and below the pill. */
+export function Chip({
+    name,
+    label,
+    tone = "accent",
+    isFilled,
+    icon,
+    itemCount,
+    isRemovable,
+    onPress,
+}: ChipProps): ReactNode {
+    const color = isFilled ? "on-accent" : tone;
+    const backgroundClass = isFilled ? "bg-accent" : SOFT_BACKGROUND_CLASSES[tone];
+    return (
+        <Touchable aria-label={label} onPress={onPress} className="max-w-60 shrink justify-center py-1">
+            <View
+                className={`flex-row items-center justify-center gap-1.5 rounded-full px-3 py-1.5 ${backgroundClass}`}
+            >
+                {icon && <Icon name={icon} color={color} size={14} />}
+                <Text variant="smallMedium" color={color} numberOfLines={1} className="shrink">
+                    {name}
+                </Text>
+                {itemCount !== undefined && (
+                    <Text variant="labelPlain" color="secondary">
+                        {formatNumber(itemCount)}
+                    </Text>
+                )}
+                {isRemovable && <Icon name="close" color={color} size={16} />}
+            </View>
+        </Touchable>
+    );
+}

@@ -1,0 +1,84 @@
+import { useMutation } from "@tanstack/react-query";
+import { useRef, useState, type ReactNode } from "react";
+import type { TextInput } from "react-native";
+
+import { useTagSuggestions, type Suggestion } from "@/hooks/use-suggestions";
+import { findSingleTagProblem, normalizeTagKey, splitTags } from "@/models/tags";
+import { describeError, UserError } from "@/models/user-error";
+
+import { Button } from "../controls/Button";
+import { TextField } from "../controls/TextField";
+import { Dialog } from "../ui/Dialog";
+import { Text } from "../ui/Text";
+import { SuggestionRow } from "./SuggestionRow";
+
+const MAX_VISIBLE_CHOICE_COUNT = 30;
+
+interface TagPromptProps {
+    title: string;
+    message: string;
+    submitLabel: string;
+    initialName?: string;
+    /** Limits the suggestions to these tags. */
+    choices?: readonly Suggestion[];
+    /** The dialog closes when it resolves, and shows the error when it rejects. */
+    onSubmit(name: string): Promise<void>;
+    onClose(): void;
+}
+
+/** A dialog that asks for one tag. */
+export function TagPrompt({
+    title,
+    message,
+    submitLabel,
+    initialName = "",
+    choices,
+    onSubmit,
+    onClose,
+}: TagPromptProps): ReactNode {
+    const inputRef = useRef<TextInput>(null);
+    const [input, setInput] = useState(initialName);
+    const name = splitTags(input).join("");
+    const storedSuggestions = useTagSuggestions(input, [initialName]);
+    const matchingChoices = choices?.filter((choice) => normalizeTagKey(choice.name).startsWith(normalizeTagKey(name)));
+    const submission = useMutation({
+        async mutationFn() {
+            const problem = findSingleTagProblem(input);
+            if (problem !== null) {
+                throw new UserError(problem);
+            }
+            await onSubmit(name);
+        },
+        onSuccess: onClose,
+    });
+
+    function changeInput(text: string): void {
+        setInput(text);
+        submission.reset();
+    }
+
+    return (
+        <Dialog title={title} onClose={onClose} onShow={() => inputRef.current?.focus()}>
+            <Text variant="small" color="secondary" className="pb-1">
+                {message}
+            </Text>
+            <TextField
+                ref={inputRef}
+                aria-label="Tag"
+                placeholder="Tag"
+                icon="pricetag-outline"
+                isClearable
+                returnKeyType="done"
+                value={input}
+                error={submission.error && describeError(submission.error)}
+                onChangeText={changeInput}
+                onSubmitEditing={() => submission.mutate()}
+            />
+            <SuggestionRow
+                suggestions={matchingChoices?.slice(0, MAX_VISIBLE_CHOICE_COUNT) ?? storedSuggestions}
+                onSelect={changeInput}
+            />
+            <Button label={submitLabel} disabled={submission.isPending} onPress={() => submission.mutate()} />
+        </Dialog>
+    );
+}

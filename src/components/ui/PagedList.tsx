@@ -1,0 +1,51 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useLayoutEffect, useRef, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { PagedResult } from "@/hooks/use-store-query";
+
+import { ErrorState } from "./ErrorState";
+import { Skeleton } from "./Skeleton";
+
+interface PagedListProps<Row> extends FlashListProps<Row> {
+    data: readonly Row[];
+    source: PagedResult<unknown>;
+    /** Replaces the list when `data` is empty. */
+    emptyState: ReactNode;
+    /** The list scrolls to its top when this value changes. */
+    scrollResetKey?: string;
+}
+
+/** The bottom padding lets the last row scroll clear of the round button and a toast. */
+const styles = StyleSheet.create({ content: { paddingBottom: 88 } });
+
+/** New rows belong at the top, in view, so the list must not hold its position when they arrive. */
+const NO_POSITION_ANCHOR = { disabled: true };
+
+/** A recycling list that loads pages as it scrolls, with loading, error and empty states. */
+export function PagedList<Row>({ source, emptyState, scrollResetKey, ...listProps }: PagedListProps<Row>): ReactNode {
+    const listRef = useRef<FlashListRef<Row>>(null);
+    useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
+
+    if (source.error !== null) {
+        return <ErrorState error={source.error} onRetry={source.retry} />;
+    }
+    if (source.firstPage === undefined) {
+        return <Skeleton />;
+    }
+    if (listProps.data.length === 0) {
+        return emptyState;
+    }
+    return (
+        <FlashList
+            ref={listRef}
+            contentContainerStyle={styles.content}
+            maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            onEndReached={source.loadNextPage}
+            onEndReachedThreshold={2}
+            {...listProps}
+        />
+    );
+}

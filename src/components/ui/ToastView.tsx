@@ -1,0 +1,38 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useShowToast, useToastState } from "@/context/toast-context";
+import { useRunAction } from "@/hooks/use-run-action";
+
+import { TextButton } from "../controls/TextButton";
+import { Text } from "./Text";
+
+/** Shows the current toast on the focused screen. */
+export function ToastView(): ReactNode {
+    const { toast } = useToastState();
+    const showToast = useShowToast();
+    const runAction = useRunAction();
+    if (!useIsFocused() || toast === null) {
+        return null;
+    }
+    const { message, onUndo } = toast;
+    return (
+        <View className="min-h-12 flex-row items-center gap-3 rounded-lg bg-foreground px-4">
+            <Text variant="small" color="background" className="flex-1 py-3">
+                {message}
+            </Text>
+            {onUndo && (
+                <TextButton
+                    label="Undo"
+                    color="background"
+                    isStrong
+                    onPress={() => {
+                        showToast(null);
+                        runAction(onUndo);
+                    }}
+                />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,10 @@
+/** The soft background that goes with each meaningful text color. */
+export const SOFT_BACKGROUND_CLASSES = {
+    accent: "bg-accent-soft",
+    due: "bg-due-soft",
+    lock: "bg-lock-soft",
+    error: "bg-error-soft",
+    success: "bg-success-soft",
+};
+
+export type Tone = keyof typeof SOFT_BACKGROUND_CLASSES;
