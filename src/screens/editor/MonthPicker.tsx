@@ -1,0 +1,68 @@
+import { format } from "date-fns/format";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/controls/IconButton";
+import { TextButton } from "@/components/controls/TextButton";
+import { Touchable } from "@/components/controls/Touchable";
+import { Dialog } from "@/components/ui/Dialog";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/context/today-context";
+import { formatMonth } from "@/models/dates";
+import { getLocalMonth, getMonthStart, type Month } from "@/models/due";
+
+interface MonthPickerProps {
+    month: Month | null;
+    /** Null removes the reminder. */
+    onChange(month: Month | null): void;
+    onClose(): void;
+}
+
+/** A dialog with the twelve months of a year. The system's date pickers have no month-only mode. */
+export function MonthPicker({ month: selectedMonth, onChange, onClose }: MonthPickerProps): ReactNode {
+    const currentMonth = getLocalMonth(useToday());
+    const [year, setYear] = useState(() => getMonthStart(selectedMonth ?? currentMonth).getFullYear());
+    const months = Array.from({ length: 12 }, (_, monthIndex) => getLocalMonth(new Date(year, monthIndex)));
+
+    return (
+        <Dialog title="Remind me in" onClose={onClose}>
+            <View className="flex-row items-center justify-between">
+                <IconButton
+                    icon="chevron-back"
+                    label="Previous year"
+                    color="accent"
+                    onPress={() => setYear(year - 1)}
+                />
+                <Text variant="bodyStrong" aria-live="polite">
+                    {year}
+                </Text>
+                <IconButton icon="chevron-forward" label="Next year" color="accent" onPress={() => setYear(year + 1)} />
+            </View>
+            <View className="flex-row flex-wrap gap-2">
+                {months.map((month) => {
+                    const isSelected = month === selectedMonth;
+                    const unselectedColor = month < currentMonth ? "muted" : "foreground";
+                    const borderClass = month === currentMonth ? "border-accent" : "border-transparent";
+                    return (
+                        <Touchable
+                            key={month}
+                            aria-label={`${formatMonth(month)}${isSelected ? ", selected" : ""}`}
+                            onPress={() => onChange(month)}
+                            className={`w-[30%] grow items-center justify-center rounded-lg border py-3 ${borderClass} ${isSelected ? "bg-accent" : "bg-card"}`}
+                        >
+                            <Text variant="bodyMedium" color={isSelected ? "on-accent" : unselectedColor}>
+                                {format(getMonthStart(month), "MMM")}
+                            </Text>
+                        </Touchable>
+                    );
+                })}
+            </View>
+            <Text variant="meta" color="muted" className="pt-1 text-center">
+                The note shows under Due from that month. There is no alert.
+            </Text>
+            {selectedMonth !== null && (
+                <TextButton label="Remove reminder" color="error" onPress={() => onChange(null)} />
+            )}
+        </Dialog>
+    );
+}
