@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/controls/Button";
+import { groupItems } from "@/components/item/grouped-rows";
+import { ItemRow } from "@/components/item/ItemRow";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PagedList } from "@/components/ui/PagedList";
+import { Screen } from "@/components/ui/Screen";
+import { SectionLabel } from "@/components/ui/SectionLabel";
+import { useToday } from "@/context/today-context";
+import { useRowActions } from "@/hooks/use-row-actions";
+import { useTimelineItems } from "@/hooks/use-timeline-items";
+import { formatDayHeading, formatTime, getLocalDayKey, type DayRange } from "@/models/dates";
+import { useStackNavigation } from "@/navigation/routes";
+
+import { DateField } from "./DateField";
+
+const OPEN_RANGE: DayRange = { from: null, to: null };
+
+/** Every item by the day of its creation, newest first. */
+export function TimelineScreen(): ReactNode {
+    const [range, setRange] = useState(OPEN_RANGE);
+    const navigation = useStackNavigation();
+    const today = useToday();
+    const items = useTimelineItems(range);
+    const actions = useRowActions();
+    const rows = groupItems(items.values, (item) => getLocalDayKey(item.createdAt));
+
+    const emptyState =
+        range.from === null && range.to === null ? (
+            <EmptyState
+                icon="time-outline"
+                title="Your timeline is empty"
+                message="Everything that you save shows here, day by day."
+            >
+                <Button label="New" icon="add" onPress={() => navigation.navigate("Editor", {})} />
+            </EmptyState>
+        ) : (
+            <EmptyState
+                icon="calendar-outline"
+                title="Nothing saved in this range"
+                message="Pick other days, or look at all of them."
+            >
+                <Button label="Show all days" variant="secondary" onPress={() => setRange(OPEN_RANGE)} />
+            </EmptyState>
+        );
+
+    return (
+        <Screen title="Timeline">
+            <View className="flex-row gap-2 px-4">
+                <DateField
+                    label="From"
+                    value={range.from}
+                    maximumDate={range.to}
+                    onChange={(from) => setRange({ ...range, from })}
+                />
+                <DateField
+                    label="To"
+                    value={range.to}
+                    minimumDate={range.from}
+                    onChange={(to) => setRange({ ...range, to })}
+                />
+            </View>
+            <PagedList
+                source={items}
+                data={rows}
+                emptyState={emptyState}
+                scrollResetKey={JSON.stringify(range)}
+                keyExtractor={(row) => row.key}
+                getItemType={(row) => row.type}
+                stickyHeaderIndices={rows.flatMap((row, index) => (row.type === "heading" ? [index] : []))}
+                renderItem={({ item: row }) =>
+                    row.type === "heading" ? (
+                        <View className="bg-background px-4">
+                            <SectionLabel label={formatDayHeading(row.group, today)} />
+                        </View>
+                    ) : (
+                        <ItemRow item={row.item} caption={formatTime(row.item.createdAt)} actions={actions} />
+                    )
+                }
+            />
+        </Screen>
+    );
+}
