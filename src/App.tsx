@@ -1,0 +1,98 @@
+import "../global.css";
+
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular";
+import { ActionSheetProvider } from "@expo/react-native-action-sheet";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactNode } from "react";
+import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { LockProvider } from "@/context/lock-context";
+import { ServicesContext, useServices } from "@/context/services-context";
+import { StoreProvider } from "@/context/store-context";
+import { ThemeProvider, useTheme } from "@/context/theme-context";
+import { ToastProvider } from "@/context/toast-context";
+import { TodayProvider } from "@/context/today-context";
+import { useOpenStore } from "@/hooks/use-open-store";
+import { RootNavigator } from "@/navigation/RootNavigator";
+import { FailureScreen } from "@/screens/failure/FailureScreen";
+import type { Services } from "@/services/services";
+
+const FONTS = {
+    Inter_400Regular,
+    Inter_500Medium,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    JetBrainsMono_400Regular,
+    ...Ionicons.font,
+};
+
+function RenderFailure({ error, resetErrorBoundary }: FallbackProps): ReactNode {
+    return <FailureScreen title="Tagleaf ran into a problem" error={error} onRetry={resetErrorBoundary} />;
+}
+
+/** Opens the database and loads the fonts behind the splash screen, then shows the navigator or the failure. */
+function AppContent(): ReactNode {
+    const { system } = useServices();
+    const opening = useOpenStore();
+    const [areFontsLoaded, fontError] = useFonts(FONTS);
+    const isReady = opening.status !== "opening" && (areFontsLoaded || fontError !== null);
+
+    useEffect(() => {
+        if (isReady) {
+            system.hideSplashScreen();
+        }
+    }, [isReady, system]);
+
+    if (!isReady) {
+        return null;
+    }
+    if (opening.status === "failed") {
+        return <FailureScreen title="Could not open your notes" error={opening.error} onRetry={opening.retry} />;
+    }
+    return (
+        <ErrorBoundary FallbackComponent={RenderFailure}>
+            <TodayProvider>
+                <ToastProvider>
+                    <StoreProvider store={opening.store}>
+                        <LockProvider>
+                            <ActionSheetProvider>
+                                <RootNavigator />
+                            </ActionSheetProvider>
+                        </LockProvider>
+                    </StoreProvider>
+                </ToastProvider>
+            </TodayProvider>
+        </ErrorBoundary>
+    );
+}
+
+function ThemedStatusBar(): ReactNode {
+    return <StatusBar style={useTheme().scheme === "dark" ? "light" : "dark"} />;
+}
+
+/** The whole app, on the device capabilities that its entry point supplies. */
+export function App({ services }: { services: Services }): ReactNode {
+    return (
+        <ServicesContext value={services}>
+            <GestureHandlerRootView>
+                <SafeAreaProvider>
+                    <KeyboardProvider>
+                        <ThemeProvider>
+                            <ThemedStatusBar />
+                            <AppContent />
+                        </ThemeProvider>
+                    </KeyboardProvider>
+                </SafeAreaProvider>
+            </GestureHandlerRootView>
+        </ServicesContext>
+    );
+}
