@@ -3,11 +3,15 @@ import { parseArgs } from "node:util";
 import { describeError, UserError } from "@/models/user-error";
 
 import { openNodeStore } from "../node/store";
+import { BACKUP_COMMANDS } from "./backup-commands";
 import type { Command } from "./command";
 import { ITEM_COMMANDS } from "./item-commands";
 import { LOCK_COMMANDS } from "./lock-commands";
+import { SYNC_COMMANDS } from "./sync-commands";
 
-const COMMANDS = new Map<string, Command>(Object.entries({ ...ITEM_COMMANDS, ...LOCK_COMMANDS }));
+const COMMANDS = new Map<string, Command>(
+    Object.entries({ ...ITEM_COMMANDS, ...LOCK_COMMANDS, ...BACKUP_COMMANDS, ...SYNC_COMMANDS }),
+);
 
 function requireValue(value: string | undefined, name: string): string {
     if (value === undefined) {

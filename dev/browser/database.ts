@@ -1,0 +1,54 @@
+import type initializeSqlite from "@sqlite.org/sqlite-wasm";
+import wasmAsset from "@sqlite.org/sqlite-wasm/sqlite3.wasm";
+import { Asset } from "expo-asset";
+
+import type { Database, SqlValue } from "@/services/database";
+
+// Metro cannot bundle the package's main entry. This build defines a global initializer instead.
+import "../../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js";
+
+type Sqlite = Awaited<ReturnType<typeof initializeSqlite>>;
+
+async function loadSqlite(): Promise<Sqlite> {
+    const response = await fetch(Asset.fromModule(wasmAsset).uri);
+    const { sqlite3InitModule } = globalThis as unknown as { sqlite3InitModule(options: object): Promise<Sqlite> };
+    return sqlite3InitModule({ wasmBinary: await response.arrayBuffer() });
+}
+
+/** Opens SQLite in memory, from and to a snapshot named `fileName` in the origin's private file system. */
+export async function openBrowserDatabase(fileName: string): Promise<Database> {
+    const { oo1, capi, wasm } = await loadSqlite();
+    const connection = new oo1.DB(":memory:");
+    const file = await (await navigator.storage.getDirectory()).getFileHandle(fileName, { create: true });
+    const snapshot = new Uint8Array(await (await file.getFile()).arrayBuffer());
+    if (snapshot.length > 0) {
+        const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+        const pointer = wasm.allocFromTypedArray(snapshot);
+        connection.checkRc(
+            capi.sqlite3_deserialize(connection, "main", pointer, snapshot.length, snapshot.length, flags),
+        );
+    }
+    let savedChangeCount = 0;
+
+    async function saveSnapshotIfChanged(): Promise<void> {
+        if (capi.sqlite3_txn_state(connection, "main") === capi.SQLITE_TXN_NONE && connection.changes(true) !== savedChangeCount) {
+            savedChangeCount = connection.changes(true);
+            const stream = await file.createWritable();
+            await stream.write(capi.sqlite3_js_db_export(connection) as Uint8Array<ArrayBuffer>);
+            await stream.close();
+        }
+    }
+
+    async function runStatement(sql: string, parameters: readonly SqlValue[] = []): Promise<void> {
+        connection.exec({ sql, bind: [...parameters] });
+        await saveSnapshotIfChanged();
+    }
+
+    return {
+        execute: runStatement,
+        run: runStatement,
+        query: async <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
+            connection.exec({ sql, bind: [...parameters], rowMode: "object", returnValue: "resultRows" }) as Row[],
+        close: async () => connection.close(),
+    };
+}

@@ -1,0 +1,87 @@
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+
+import type { Clock } from "@/services/clock";
+import type { Crypto } from "@/services/crypto";
+import type { Services } from "@/services/services";
+import type { System } from "@/services/system";
+import { buildColorVariables } from "@/styles/colors";
+
+import { webEncryption } from "../../desktop/web-encryption";
+import { createTabScanner } from "./code-scanner";
+import { openBrowserDatabase } from "./database";
+import { browserDatePicker } from "./date-picker";
+import { browserFileSystem, downloadFile } from "./files";
+import { createTabNetwork } from "./network";
+import { seedDatabase } from "./seed";
+import { createScriptedRecognizer } from "./speech-recognizer";
+
+function doNothing(): void {}
+
+const browserCrypto: Crypto = {
+    ...webEncryption,
+    createUuid: () => crypto.randomUUID(),
+    computeSha256: (text) => bytesToHex(sha256(utf8ToBytes(text))),
+};
+
+const browserSystem: System = {
+    applyTheme(_setting, scheme, backgroundColor) {
+        const { style } = document.documentElement;
+        Object.entries(buildColorVariables(scheme)).forEach(([name, value]) => style.setProperty(name, value));
+        Object.assign(style, { colorScheme: scheme, backgroundColor });
+    },
+    hideSplashScreen: doNothing,
+    keepScreenAwake: () => doNothing,
+    openUrl: async (url) => void window.open(url, "_blank", "noopener"),
+    openSettings: async () => alert("A phone opens its settings here."),
+};
+
+/** Returns a running clock that starts at the local time `startTime`, or the real clock when it is null. */
+function createClock(startTime: string | null): Clock {
+    const offsetMs = startTime === null ? 0 : new Date(startTime).getTime() - Date.now();
+    return { getNow: () => Date.now() + offsetMs };
+}
+
+/** Builds the stand-ins for a browser. The page's query `parameters` select the states that a phone would cause. */
+export function createBrowserServices(parameters: URLSearchParams): Services {
+    const clock = createClock(parameters.get("now"));
+    const seed = parameters.get("seed");
+    const storeName = `tagleaf-${parameters.get("device") ?? "a"}-${seed ?? "own"}`;
+    const copyText = (text: string): Promise<void> => navigator.clipboard.writeText(text);
+    let sharedText = parameters.get("share");
+
+    return {
+        async openDatabase() {
+            const database = await openBrowserDatabase(`${storeName}.sqlite`);
+            if (seed !== null) {
+                await seedDatabase(database, seed, { clock, crypto: browserCrypto });
+            }
+            return database;
+        },
+        clipboard: { copyText, copySecret: copyText },
+        clock,
+        codeScanner: createTabScanner({ isPermitted: parameters.get("camera") !== "denied" }),
+        crypto: browserCrypto,
+        datePicker: browserDatePicker,
+        fileSystem: browserFileSystem,
+        haptics: { playSuccess: doNothing, playSelection: doNothing },
+        network: createTabNetwork({ isWifiOn: parameters.get("wifi") !== "off" }),
+        preferences: {
+            readValue: async (key) => localStorage.getItem(`${storeName}-${key}`),
+            writeValue: async (key, value) => localStorage.setItem(`${storeName}-${key}`, value),
+        },
+        screenProtection: { protectScreen: () => doNothing },
+        shareInbox: {
+            subscribe(listener) {
+                if (sharedText !== null) {
+                    listener(sharedText);
+                    sharedText = null;
+                }
+                return doNothing;
+            },
+        },
+        shareSheet: { shareText: async (text) => alert(`A phone shares:\n\n${text}`), shareFile: downloadFile },
+        speechRecognizer: createScriptedRecognizer(parameters.get("voice") ?? "Recipe."),
+        system: browserSystem,
+    };
+}
