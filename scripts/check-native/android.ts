@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
 import { join } from "node:path";
-import { test } from "node:test";
+import type { TestContext } from "node:test";
 
 import { AndroidConfig, XML } from "expo/config-plugins";
 
@@ -49,14 +49,14 @@ async function readPermissions(manifestPath: string): Promise<string[]> {
 }
 
 /** Checks the Android project that was generated in `directory`. */
-export async function checkAndroidProject(directory: string): Promise<void> {
+export async function checkAndroidProject(context: TestContext, directory: string): Promise<void> {
     const sourceDirectory = join(directory, "android/app/src/main");
     const androidManifest = await Manifest.readAndroidManifestAsync(join(sourceDirectory, "AndroidManifest.xml"));
     const application = Manifest.getMainApplicationOrThrow(androidManifest);
     const activity = Manifest.getMainActivityOrThrow(androidManifest);
     const expoProjects = readAutolinking<ExpoModules>("resolve", "android").modules.flatMap(({ projects }) => projects);
 
-    await test("Android: the app and its libraries request only the expected permissions", async () => {
+    await context.test("Android: the app and its libraries request only the expected permissions", async () => {
         const { dependencies } = readAutolinking<ReactNativeModules>("react-native-config", "android");
         const libraries = [
             ...expoProjects,
@@ -70,7 +70,7 @@ export async function checkAndroidProject(directory: string): Promise<void> {
         assert.deepEqual([...requested].filter((name) => !removed.includes(name)).sort(), EXPECTED_PERMISSIONS);
     });
 
-    await test("Android: no data is backed up or transferred", async () => {
+    await context.test("Android: no data is backed up or transferred", async () => {
         assert.equal(application.$["android:allowBackup"], "false");
         const resourceName = String(application.$["android:dataExtractionRules"]).replace("@", "");
         const xml = await XML.readXMLAsync({ path: join(sourceDirectory, "res", `${resourceName}.xml`) });
@@ -83,21 +83,21 @@ export async function checkAndroidProject(directory: string): Promise<void> {
         }
     });
 
-    await test("Android: the scanner's telemetry and download are removed", () => {
+    await context.test("Android: the scanner's telemetry and download are removed", () => {
         assert.deepEqual(getRemovedNames([...(application.service ?? []), ...(application["meta-data"] ?? [])]), [
             "com.google.android.datatransport.runtime.backends.TransportBackendDiscovery",
             "com.google.mlkit.vision.DEPENDENCIES",
         ]);
     });
 
-    await test("Android: updates are off", () => {
+    await context.test("Android: updates are off", () => {
         assert.equal(
             Manifest.getMainApplicationMetaDataValue(androidManifest, "expo.modules.updates.ENABLED"),
             "false",
         );
     });
 
-    await test("Android: the running activity receives shared text", () => {
+    await context.test("Android: the running activity receives shared text", () => {
         const filter = activity["intent-filter"]?.find(({ action }) =>
             getNames(action).includes("android.intent.action.SEND"),
         );
@@ -108,15 +108,15 @@ export async function checkAndroidProject(directory: string): Promise<void> {
         assert.equal(activity.$["android:launchMode"], "singleTask");
     });
 
-    await test("Android: the keyboard resizes the window", () => {
+    await context.test("Android: the keyboard resizes the window", () => {
         assert.equal(activity.$["android:windowSoftInputMode"], "adjustResize");
     });
 
-    await test("Android: the back gesture reaches the app", () => {
+    await context.test("Android: the back gesture reaches the app", () => {
         assert.equal(application.$["android:enableOnBackInvokedCallback"], "false");
     });
 
-    await test("Android: the privacy module is autolinked", () => {
+    await context.test("Android: the privacy module is autolinked", () => {
         const classNames = expoProjects.flatMap(({ modules }) => modules.map(({ classifier }) => classifier));
         assert.ok(classNames.includes("expo.modules.privacy.PrivacyModule"));
     });

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { basename, join } from "node:path";
-import { test } from "node:test";
+import type { TestContext } from "node:test";
 
 import { FONT_FAMILIES } from "@/styles/typography";
 
@@ -26,7 +26,7 @@ export function exportBundles(directory: string): void {
 }
 
 /** Checks the bundles that were exported to `directory`. */
-export async function checkBundles(directory: string): Promise<void> {
+export async function checkBundles(context: TestContext, directory: string): Promise<void> {
     const readJson = <Content>(path: string): Content => JSON.parse(readFileSync(join(directory, path), "utf8"));
     const { fileMetadata } = readJson<ExportMetadata>("metadata.json");
     const assetMap = readJson<AssetMap>("assetmap.json");
@@ -37,24 +37,24 @@ export async function checkBundles(directory: string): Promise<void> {
         const getAssetNames = (...extensions: string[]): (string | undefined)[] =>
             assets.filter(({ ext }) => extensions.includes(ext)).map(({ path }) => assetMap[basename(path)]?.name);
 
-        await test(`${platform} bundle: it is Hermes bytecode of the app with its native services`, () => {
+        await context.test(`${platform} bundle: it is Hermes bytecode of the app with its native services`, () => {
             assert.match(bundle, /\.hbc$/);
             assert.ok(sources.includes("/src/App.tsx"));
             assert.ok(sources.includes("/src/native/services.ts"));
         });
 
-        await test(`${platform} bundle: it holds no development or test code`, () => {
+        await context.test(`${platform} bundle: it holds no development or test code`, () => {
             assert.deepEqual(
                 sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
                 [],
             );
         });
 
-        await test(`${platform} bundle: it holds only the icon font and the text fonts`, () => {
+        await context.test(`${platform} bundle: it holds only the icon font and the text fonts`, () => {
             assert.deepEqual(getAssetNames("ttf", "otf").sort(), EXPECTED_FONTS);
         });
 
-        await test(`${platform} bundle: it holds the desktop page`, () => {
+        await context.test(`${platform} bundle: it holds the desktop page`, () => {
             assert.deepEqual(getAssetNames("html"), ["tagleaf"]);
         });
     }

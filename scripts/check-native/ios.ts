@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { test } from "node:test";
+import type { TestContext } from "node:test";
 
 import plist from "@expo/plist";
 
@@ -20,7 +20,7 @@ interface ExpoModules {
 }
 
 /** Checks the iOS project that was generated in `directory`. */
-export async function checkIosProject(directory: string): Promise<void> {
+export async function checkIosProject(context: TestContext, directory: string): Promise<void> {
     const readPlist = (path: string): ReturnType<typeof plist.parse> =>
         plist.parse(readFileSync(join(directory, "ios", path), "utf8"));
     const appInfo = readPlist("Tagleaf/Info.plist");
@@ -28,27 +28,27 @@ export async function checkIosProject(directory: string): Promise<void> {
     const extensionInfo = readPlist("expo-sharing-extension/Info.plist");
     const usageKeys = Object.keys(appInfo).filter((key) => key.endsWith("UsageDescription"));
 
-    await test("iOS: the app declares only the expected permissions", () => {
+    await context.test("iOS: the app declares only the expected permissions", () => {
         assert.deepEqual(usageKeys.sort(), EXPECTED_USAGE_KEYS);
     });
 
-    await test("iOS: no usage text is a library's default", () => {
+    await context.test("iOS: no usage text is a library's default", () => {
         usageKeys.forEach((key) => assert.match(appInfo[key], /^Tagleaf /));
     });
 
-    await test("iOS: the app has no iCloud or push entitlement", () => {
+    await context.test("iOS: the app has no iCloud or push entitlement", () => {
         assert.deepEqual(Object.keys(appEntitlements), [APP_GROUPS_KEY]);
     });
 
-    await test("iOS: the Files app cannot reach the database", () => {
+    await context.test("iOS: the Files app cannot reach the database", () => {
         assert.notEqual(appInfo.UIFileSharingEnabled, true);
     });
 
-    await test("iOS: updates are off", () => {
+    await context.test("iOS: updates are off", () => {
         assert.equal(readPlist("Tagleaf/Supporting/Expo.plist").EXUpdatesEnabled, false);
     });
 
-    await test("iOS: the share extension accepts text and links under the app's name", () => {
+    await context.test("iOS: the share extension accepts text and links under the app's name", () => {
         assert.equal(extensionInfo.CFBundleDisplayName, "Tagleaf");
         assert.deepEqual(
             { ...extensionInfo.NSExtension.NSExtensionAttributes.NSExtensionActivationRule },
@@ -56,14 +56,14 @@ export async function checkIosProject(directory: string): Promise<void> {
         );
     });
 
-    await test("iOS: the share extension and the app use one app group", () => {
+    await context.test("iOS: the share extension and the app use one app group", () => {
         const extensionEntitlements = readPlist("expo-sharing-extension/expo-sharing-extension.entitlements");
         assert.deepEqual(appEntitlements[APP_GROUPS_KEY], [appInfo.ExpoShareIntoAppGroupId]);
         assert.deepEqual(extensionEntitlements[APP_GROUPS_KEY], [appInfo.ExpoShareIntoAppGroupId]);
         assert.equal(extensionInfo.AppGroupId, appInfo.ExpoShareIntoAppGroupId);
     });
 
-    await test("iOS: the privacy module is autolinked", () => {
+    await context.test("iOS: the privacy module is autolinked", () => {
         const { modules } = readAutolinking<ExpoModules>("resolve", "apple");
         const privacy = modules.find(({ pods }) => pods.some(({ podName }) => podName === "TagleafPrivacy"));
         assert.deepEqual(

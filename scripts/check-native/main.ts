@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { test, type TestContext } from "node:test";
 import { parseArgs } from "node:util";
 
 import { checkAndroidProject } from "./android";
@@ -8,23 +9,24 @@ import { checkBundles, exportBundles } from "./bundles";
 import { checkIosProject } from "./ios";
 import { generateNativeProjects } from "./project";
 
-async function checkNativeBuilds(): Promise<void> {
-    const { values } = parseArgs({ options: { "skip-bundles": { type: "boolean" } } });
-    const temporaryDirectory = mkdtempSync(join(tmpdir(), "tagleaf-native-"));
-    try {
-        const projectDirectory = join(temporaryDirectory, "project");
-        generateNativeProjects(projectDirectory);
-        await checkAndroidProject(projectDirectory);
-        await checkIosProject(projectDirectory);
+const { values: options } = parseArgs({ options: { "skip-bundles": { type: "boolean", default: false } } });
 
-        if (!values["skip-bundles"]) {
-            const exportDirectory = join(temporaryDirectory, "export");
-            exportBundles(exportDirectory);
-            await checkBundles(exportDirectory);
-        }
-    } finally {
-        rmSync(temporaryDirectory, { recursive: true });
-    }
+/** Creates a directory that is deleted when the test of `context` ends. */
+function createTemporaryDirectory(context: TestContext): string {
+    const directory = mkdtempSync(join(tmpdir(), "tagleaf-native-"));
+    context.after(() => rmSync(directory, { recursive: true }));
+    return directory;
 }
 
-void checkNativeBuilds();
+void test("generated native projects", async (context) => {
+    const directory = createTemporaryDirectory(context);
+    generateNativeProjects(directory);
+    await checkAndroidProject(context, directory);
+    await checkIosProject(context, directory);
+});
+
+void test("phone bundles", { skip: options["skip-bundles"] }, async (context) => {
+    const directory = createTemporaryDirectory(context);
+    exportBundles(directory);
+    await checkBundles(context, directory);
+});
