@@ -9,6 +9,8 @@ import { UserError } from "@/models/user-error";
 import { classifyLine, LOCKED_PREFIX, unescapeLine } from "./export-syntax";
 
 const ID_PATTERN = /^[\w-]{1,64}$/;
+/** The form that the writer uses, which needs no formatting. */
+const WRITTEN_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const TIMESTAMP_FIELDS = new Map<string, "createdAt" | "updatedAt" | "doneAt">([
     ["created", "createdAt"],
     ["updated", "updatedAt"],
@@ -68,10 +70,10 @@ function* splitBlocks(text: string): Generator<Block> {
 
 function parseTimestamp(value: string): string {
     const time = parseIsoDate(value);
-    if (time === null || time < 0 || time > MAX_TIMESTAMP) {
-        throw new UserError(`“${truncateText(value, 40)}” is not a date from 1970 to 2199, like 2027-01-03T18:02Z.`);
+    if (time === null || time > MAX_TIMESTAMP) {
+        throw new UserError(`“${truncateText(value, 40)}” is not a date before 2200, like 2027-01-03T18:02Z.`);
     }
-    return formatTimestamp(time);
+    return WRITTEN_TIMESTAMP_PATTERN.test(value) ? value : formatTimestamp(time);
 }
 
 function parseMetadata(line: string): Metadata {

@@ -1,10 +1,11 @@
 import { createCheckpoint, scaleCheckpoint, visitValues, type Checkpoint } from "@/bookmarks/checkpoint";
 import type { ProgressListener } from "@/models/batches";
-import type { Item } from "@/models/item";
+import { formatTimestamp, type Item } from "@/models/item";
 import { removeRestoredEntries } from "@/storage/recently-deleted";
 import type { Store } from "@/storage/store";
 import { writeItems } from "@/storage/write-items";
 
+import { buildEntryItem } from "./export-reader";
 import { planImport, type MergeCounts } from "./import-plan";
 import type { ImportPreview } from "./import-preview";
 
@@ -38,12 +39,17 @@ async function sortForWriting(items: readonly Item[], checkpoint: Checkpoint): P
 export function applyImport(store: Store, preview: ImportPreview, onProgress?: ProgressListener): Promise<MergeCounts> {
     const checkpoint = createCheckpoint(preview.entries.length, onProgress);
     return store.write(async (transaction) => {
-        const context = { reader: transaction, crypto: transaction.crypto, now: transaction.now };
-        const plan = await planImport(context, preview.entries, scaleCheckpoint(checkpoint, 0, 0.1));
-        const items = await sortForWriting(plan.items, scaleCheckpoint(checkpoint, 0.1, 0.15));
+        const { crypto, now } = transaction;
+        const plan = await planImport(transaction, crypto, preview.entries, scaleCheckpoint(checkpoint, 0, 0.08));
+        const importTimestamp = formatTimestamp(now);
+        const items = plan.mergedItems;
+        await visitValues(plan.addedEntries, scaleCheckpoint(checkpoint, 0.08, 0.11), (entry) =>
+            items.push(buildEntryItem(entry, () => crypto.createUuid(), importTimestamp)),
+        );
+        const sortedItems = await sortForWriting(items, scaleCheckpoint(checkpoint, 0.11, 0.15));
         const writeCheckpoint = scaleCheckpoint(checkpoint, 0.15, 1);
         await removeRestoredEntries(transaction, plan.restoredEntryIds);
-        await writeItems(transaction, items, {
+        await writeItems(transaction, sortedItems, {
             isMerge: true,
             onProgress: (completedCount, totalCount) => void writeCheckpoint(completedCount / totalCount),
         });

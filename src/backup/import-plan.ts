@@ -1,14 +1,14 @@
 import { scaleCheckpoint, visitValues, type Checkpoint } from "@/bookmarks/checkpoint";
 import { processInBatches } from "@/models/batches";
-import { formatTimestamp, isSameContent, type Item, type ItemContent } from "@/models/item";
-import { normalizeTagKey } from "@/models/tags";
+import { isSameContent, type Item } from "@/models/item";
 import type { Crypto } from "@/services/crypto";
 import { countItems, readItemsById, scanItems } from "@/storage/item-queries";
 import { BATCH_SIZE } from "@/storage/item-rows";
 import { readDeletedEntriesOfItems } from "@/storage/recently-deleted";
 import type { Reader } from "@/storage/transaction";
 
-import { buildEntryItem, type ExportEntry } from "./export-reader";
+import { ContentSet, getBody } from "./content-set";
+import type { ExportEntry } from "./export-reader";
 import { mergeWithLiveItem, mergeWithTombstone } from "./import-merge";
 
 /** Each entry of a file is in exactly one count. */
@@ -26,33 +26,18 @@ export interface MergeCounts {
 }
 
 export interface ImportPlan {
-    /** The items to write: updated and restored ones, then added ones, each in file order. */
-    items: Item[];
+    /** The new versions of updated and restored items. */
+    mergedItems: Item[];
+    addedEntries: ExportEntry[];
     /** The Recently deleted entries whose content becomes live again. */
     restoredEntryIds: number[];
     counts: MergeCounts;
 }
 
-interface PlanContext {
-    reader: Reader;
-    crypto: Crypto;
-    /** In ms. The date of entries that have none. */
-    now: number;
-}
-
-function getBody(content: ItemContent): string {
-    return content.cipher ?? content.text;
-}
-
-/** Equal for exact duplicates: the same text or cipher, and the same set of tag keys. */
-function buildDuplicateKey(content: ItemContent): string {
-    const tagKeys = content.tags.map(normalizeTagKey).sort();
-    return `${tagKeys.join("\t")}\n${Number(content.cipher !== null)}${getBody(content)}`;
-}
-
 /** Adds the entries with a known id to `plan`, and returns the others. */
 async function planKnownEntries(
-    { reader, crypto }: PlanContext,
+    reader: Reader,
+    crypto: Crypto,
     entries: readonly ExportEntry[],
     plan: ImportPlan,
     checkpoint: Checkpoint,
@@ -75,13 +60,13 @@ async function planKnownEntries(
                 const result = mergeWithLiveItem(entry, stored, crypto);
                 plan.counts[`${result.outcome}Count`]++;
                 if (result.outcome === "updated") {
-                    plan.items.push(result.item);
+                    plan.mergedItems.push(result.item);
                 }
             } else {
                 const copy = copiesById.get(stored.id);
                 const item = mergeWithTombstone(entry, stored, copy?.item, crypto);
                 plan.counts.restoredCount++;
-                plan.items.push(item);
+                plan.mergedItems.push(item);
                 if (copy !== undefined && isSameContent(copy.item, item)) {
                     plan.restoredEntryIds.push(copy.entryId);
                 }
@@ -92,44 +77,42 @@ async function planKnownEntries(
     return unknownEntries;
 }
 
-/** Returns the duplicate keys that `entries` could match, in the store as it will be after `plannedItems`. */
-async function readDuplicateKeys(
+/** Reads the contents that `entries` could duplicate, in the store as it will be once `mergedItems` are written. */
+async function readStoredContents(
     reader: Reader,
     entries: readonly ExportEntry[],
-    plannedItems: readonly Item[],
+    mergedItems: readonly Item[],
     checkpoint: Checkpoint,
-): Promise<Set<string>> {
-    const keys = new Set<string>();
+): Promise<ContentSet> {
+    const contents = new ContentSet();
     const storedCount = await countItems(reader);
-    if (entries.length === 0 || storedCount + plannedItems.length === 0) {
-        return keys;
+    if (entries.length === 0 || storedCount + mergedItems.length === 0) {
+        return contents;
     }
     const bodies = new Set<string>();
     await visitValues(entries, scaleCheckpoint(checkpoint, 0, 0.1), (entry) => bodies.add(getBody(entry)));
-    function addKey(item: Item): void {
-        if (bodies.has(getBody(item))) {
-            keys.add(buildDuplicateKey(item));
-        }
-    }
-    const plannedIds = new Set<string>();
-    await visitValues(plannedItems, scaleCheckpoint(checkpoint, 0.1, 0.2), (item) => {
-        plannedIds.add(item.id);
-        addKey(item);
+    const mergedIds = new Set<string>();
+    await visitValues(mergedItems, scaleCheckpoint(checkpoint, 0.1, 0.2), (item) => {
+        mergedIds.add(item.id);
+        contents.add(item);
     });
     const scanCheckpoint = scaleCheckpoint(checkpoint, 0.2, 1);
     let scannedCount = 0;
     await scanItems(reader, (items) => {
-        items.filter((item) => !plannedIds.has(item.id)).forEach(addKey);
+        items
+            .filter((item) => bodies.has(getBody(item)) && !mergedIds.has(item.id))
+            .forEach((item) => contents.add(item));
         scannedCount += items.length;
         // scanItems yields on its own, so only the report is needed.
         void scanCheckpoint(scannedCount / storedCount);
     });
-    return keys;
+    return contents;
 }
 
-/** Decides what importing `entries` does to the store as `context.reader` sees it. Writes nothing. */
+/** Decides what importing `entries` does to the store as `reader` sees it. Writes nothing. */
 export async function planImport(
-    context: PlanContext,
+    reader: Reader,
+    crypto: Crypto,
     entries: readonly ExportEntry[],
     checkpoint: Checkpoint,
 ): Promise<ImportPlan> {
@@ -141,22 +124,20 @@ export async function planImport(
         olderCount: 0,
         duplicateCount: 0,
     };
-    const plan: ImportPlan = { items: [], restoredEntryIds: [], counts };
-    const unknownEntries = await planKnownEntries(context, entries, plan, scaleCheckpoint(checkpoint, 0, 0.3));
-    const scanCheckpoint = scaleCheckpoint(checkpoint, 0.3, 0.6);
-    const storedKeys = await readDuplicateKeys(context.reader, unknownEntries, plan.items, scanCheckpoint);
-    const addedKeys = new Set<string>();
-    const importTimestamp = formatTimestamp(context.now);
-    await visitValues(unknownEntries, scaleCheckpoint(checkpoint, 0.6, 1), (entry) => {
-        const key = buildDuplicateKey(entry);
+    const plan: ImportPlan = { mergedItems: [], addedEntries: [], restoredEntryIds: [], counts };
+    const unknownEntries = await planKnownEntries(reader, crypto, entries, plan, scaleCheckpoint(checkpoint, 0, 0.3));
+    const scanCheckpoint = scaleCheckpoint(checkpoint, 0.3, 0.7);
+    const storedContents = await readStoredContents(reader, unknownEntries, plan.mergedItems, scanCheckpoint);
+    const addedContents = new ContentSet();
+    await visitValues(unknownEntries, scaleCheckpoint(checkpoint, 0.7, 1), (entry) => {
         // Equal entries with ids of their own were separate items when exported, and both come back.
-        if (storedKeys.has(key) || (entry.id === null && addedKeys.has(key))) {
+        if (storedContents.has(entry) || (entry.id === null && addedContents.has(entry))) {
             counts.duplicateCount++;
-            return;
+        } else {
+            counts.addedCount++;
+            addedContents.add(entry);
+            plan.addedEntries.push(entry);
         }
-        addedKeys.add(key);
-        counts.addedCount++;
-        plan.items.push(buildEntryItem(entry, () => context.crypto.createUuid(), importTimestamp));
     });
     return plan;
 }

@@ -41,16 +41,12 @@ export async function previewImport(
         now,
         scaleCheckpoint(checkpoint, 0, 0.8),
     );
-    const plan = await store.read((reader) =>
-        planImport({ reader, crypto, now }, entries, scaleCheckpoint(checkpoint, 0.8, 1)),
-    );
+    const plan = await store.read((reader) => planImport(reader, crypto, entries, scaleCheckpoint(checkpoint, 0.8, 1)));
     await checkpoint(1);
-    const sampleItems =
-        plan.items.length > 0
-            ? plan.items.slice(0, SAMPLE_ITEM_COUNT)
-            : entries
-                  .slice(0, SAMPLE_ITEM_COUNT)
-                  .map((entry) => buildEntryItem(entry, () => crypto.createUuid(), formatTimestamp(now)));
-    const changeCount = plan.items.length;
+    const changeCount = plan.addedEntries.length + plan.mergedItems.length;
+    const newItems = (changeCount > 0 ? plan.addedEntries : entries)
+        .slice(0, SAMPLE_ITEM_COUNT)
+        .map((entry) => buildEntryItem(entry, () => crypto.createUuid(), formatTimestamp(now)));
+    const sampleItems = [...newItems, ...plan.mergedItems.slice(0, SAMPLE_ITEM_COUNT - newItems.length)];
     return { source, sourceName, counts: { ...plan.counts, ...counts }, changeCount, sampleItems, entries };
 }

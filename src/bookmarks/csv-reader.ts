@@ -9,7 +9,7 @@ import {
     GENERIC_CSV_SOURCE,
     type RecordSource,
 } from "./record-sources";
-import { normalizeFieldName } from "./records";
+import { normalizeFieldName, type SourceRecord } from "./records";
 import { NotBookmarksError } from "./unreadable-file-error";
 
 /** Tab is first, so that a file with one column keeps the commas in its links. */
@@ -61,18 +61,26 @@ function findHeader(text: string): CsvHeader {
     return header;
 }
 
+/** Maps column names to the cells that are not blank. Extra cells come from unquoted delimiters in the last column. */
+function buildRecord(cells: readonly string[], { columnNames, delimiter }: CsvHeader): SourceRecord {
+    const record: SourceRecord = new Map();
+    const cellCount = cells.findLastIndex((cell) => cell.trim() !== "") + 1;
+    columnNames.forEach((name, index) => {
+        const cell = index < columnNames.length - 1 ? cells[index] : cells.slice(index, cellCount).join(delimiter);
+        if (cell?.trim() && !record.has(name)) {
+            record.set(name, cell);
+        }
+    });
+    return record;
+}
+
 /** Reads a CSV export. Columns are found by name, under any title rows. */
 export async function readCsvBookmarks(text: string, checkpoint: Checkpoint): Promise<BookmarkFile> {
-    const { delimiter, columnNames, source, endOffset } = findHeader(text);
+    const header = findHeader(text);
+    const { delimiter, source, endOffset } = header;
     const bookmarks: Bookmark[] = [];
     await visitTextParts(parseCsvRows(text, delimiter, endOffset), text.length, checkpoint, ({ cells }) => {
-        const record = new Map<string, string>();
-        cells.forEach((cell, index) => {
-            const name = columnNames[index] ?? "";
-            if (cell.trim() !== "" && !record.has(name)) {
-                record.set(name, cell);
-            }
-        });
+        const record = buildRecord(cells, header);
         if (record.size > 0) {
             const bookmark = convertRecord(record, source);
             bookmarks.push(LINK_PATTERN.test(bookmark.url) ? bookmark : { ...bookmark, url: "" });

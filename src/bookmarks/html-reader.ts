@@ -14,9 +14,13 @@ const LINE_BREAK_ELEMENTS = ["br", "p", "div", "li", "blockquote", "pre"];
 const STATUS_TAGS = ["linkding:bookmarks.archived"];
 const NOTE_MARKER_PATTERN = /\[\/?linkding-notes\]/g;
 
-const NEXT_STRUCTURE = String.raw`<dt>\s*<(?:a|h3)\b|<dl>\s*<(?:p|dt)>|<dl>\s*<\/dl>|<\/dl>(?=\s*(?:<p>|<\/?d[lt]>|<h|<\/[hb]|$))`;
-const FORMATTING_ELEMENTS = "a|b|i|u|em|strong|code|span|img|ul|ol|hr|dd|body|html|" + LINE_BREAK_ELEMENTS.join("|");
-const WELL_FORMED_ATTRIBUTES = String.raw`(?:\s+[\w-]+=(?:"[^"<]*"|'[^'<]*'|[^\s"'<>]+)){0,20}\s*\/?`;
+const NEXT_ENTRY = String.raw`<dt\b[^<>]*>\s*<(?:a|h3|hr|img)\b`;
+const LIST_BOUNDARY = String.raw`<\/?dl\b[^<>]*>\s*(?:<|$)`;
+/** The end of a title that lacks its closing tag. If one follows on the line, the title only mentions the element. */
+const UNCLOSED_TITLE_END = String.raw`<\/?(?:dd|dl|ul|ol|li)\b(?![^\n]{0,300}<\/(?:a|h[13])>)`;
+const FORMATTING_ELEMENTS = `a|b|i|u|em|strong|code|span|img|ul|ol|hr|dd|body|html|${LINE_BREAK_ELEMENTS.join("|")}`;
+const ATTRIBUTE = String.raw`\s+[\w-]+=(?:"[^"<]*"|'[^'<]*'|[^\s"'<>]+)`;
+const FORMATTING_TAG = String.raw`<\/?(?:${FORMATTING_ELEMENTS})(?:${ATTRIBUTE}){0,20}\s*\/?>`;
 
 /**
  * The tags that count as markup, by field. Exporters leave `<` unescaped in titles and notes, where `<script>`
@@ -24,9 +28,9 @@ const WELL_FORMED_ATTRIBUTES = String.raw`(?:\s+[\w-]+=(?:"[^"<]*"|'[^'<]*'|[^\s
  */
 const MARKUP_PATTERNS: Record<Field | "none", RegExp> = {
     none: /<!--|<\/?(?:a|h1|h3|dl|dt|dd|ul|ol)[\s>]/iy,
-    title: new RegExp(String.raw`<\/a\s*>|<dd>(?![^<\n]*<\/a>)|<li>\s*<a\s|<\/[uo]l>\s|${NEXT_STRUCTURE}`, "iy"),
-    heading: new RegExp(String.raw`<\/h[13]\s*>|${NEXT_STRUCTURE}`, "iy"),
-    note: new RegExp(String.raw`<\/?(?:${FORMATTING_ELEMENTS})${WELL_FORMED_ATTRIBUTES}>|${NEXT_STRUCTURE}`, "iy"),
+    title: new RegExp(String.raw`<\/a\s*>|<li>\s*<a\s|${NEXT_ENTRY}|${UNCLOSED_TITLE_END}`, "iy"),
+    heading: new RegExp(String.raw`<\/h[13]\s*>|${NEXT_ENTRY}|${UNCLOSED_TITLE_END}`, "iy"),
+    note: new RegExp(`${NEXT_ENTRY}|</dt>|${LIST_BOUNDARY}|${FORMATTING_TAG}`, "iy"),
 };
 
 function isRootContainer(attributes: Attributes): boolean {

@@ -6,12 +6,13 @@ import { UnreadableFileError } from "./unreadable-file-error";
 
 /** Compressed bytes per step. Deflate can expand them a thousandfold. */
 const ZIP_CHUNK_LENGTH = 2 * 1024;
-const MIN_DIRECTORY_ENTRY_LENGTH = 46;
 
 export type ZipMember = Pick<UnzipFileInfo, "name" | "originalSize">;
 
 function createDamagedError(): UnreadableFileError {
-    return new UnreadableFileError("This ZIP file is cut short, damaged or protected by a password.");
+    return new UnreadableFileError(
+        "This ZIP file is cut short, damaged or protected by a password. Try unzipping it first.",
+    );
 }
 
 /** Lists the members of the ZIP file `bytes` from its central directory, without unpacking any. */
@@ -20,10 +21,7 @@ export function listZipMembers(bytes: Uint8Array): ZipMember[] {
     try {
         unzipSync(bytes, {
             filter(member) {
-                // A damaged directory can declare billions of members.
-                if (members.push(member) > bytes.length / MIN_DIRECTORY_ENTRY_LENGTH) {
-                    throw createDamagedError();
-                }
+                members.push(member);
                 return false;
             },
         });
@@ -44,23 +42,25 @@ export async function unpackZipMembers(
     const outputs = new Map(
         members.map(({ name, originalSize }) => [name, { content: new Uint8Array(originalSize), byteCount: 0 }]),
     );
+    let pendingCount = outputs.size;
     const unzip = new Unzip((file) => {
         const output = outputs.get(file.name);
         if (output === undefined) {
             return;
         }
-        file.ondata = (error, chunk) => {
+        file.ondata = (error, chunk, isFinal) => {
             if (error !== null) {
                 throw error;
             }
             // Throws RangeError past the declared size, so the limit holds for a false declaration too.
             output.content.set(chunk, output.byteCount);
             output.byteCount += chunk.length;
+            pendingCount -= Number(isFinal);
         };
         file.start();
     });
     unzip.register(UnzipInflate);
-    for (let offset = 0; offset < bytes.length; offset += ZIP_CHUNK_LENGTH) {
+    for (let offset = 0; offset < bytes.length && pendingCount > 0; offset += ZIP_CHUNK_LENGTH) {
         const endOffset = offset + ZIP_CHUNK_LENGTH;
         try {
             unzip.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { encodeCipher } from "@/models/cipher-layout";
 import { buildItem, formatTimestamp, MAX_TIMESTAMP } from "@/models/item";
@@ -18,7 +18,7 @@ const fragmentArbitrary = fc.oneof(
     { arbitrary: fc.constantFrom(...SYNTAX_FRAGMENTS), weight: 4 },
     { arbitrary: fc.string({ unit: "binary", maxLength: 4 }), weight: 1 },
 );
-const timestampArbitrary = fc.integer({ min: 0, max: MAX_TIMESTAMP }).map(formatTimestamp);
+const timestampArbitrary = fc.integer({ min: Date.UTC(1969, 0, 1), max: MAX_TIMESTAMP }).map(formatTimestamp);
 
 export const textArbitrary = fc
     .string({ unit: fragmentArbitrary, maxLength: 16 })

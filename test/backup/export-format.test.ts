@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { parseExportText } from "@/backup/export-reader";
 import { formatExportText } from "@/backup/export-writer";
