@@ -35,7 +35,8 @@ const itemArbitrary = fc
             .filter((tags) => findTagsProblem(tags) === null),
         cipher: fc.constantFrom(null, null, null, CIPHER),
         createdAt: timestampArbitrary,
-        updatedAt: timestampArbitrary,
+        // Storage orders items only from 1970 on.
+        updatedAt: timestampArbitrary.filter((timestamp) => timestamp >= "1970"),
         doneAt: fc.option(timestampArbitrary),
     })
     .map(({ id, text, tags, cipher, createdAt, updatedAt, doneAt }) => ({
