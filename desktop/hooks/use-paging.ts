@@ -1,7 +1,5 @@
 import { useEffect, useRef, useState, type RefObject } from "react";
 
-const PAGE_SIZE = 24;
-
 export interface Paging {
     visibleCount: number;
     /** For an empty element after the last row. The next page is added when it scrolls into view. */
@@ -9,8 +7,8 @@ export interface Paging {
 }
 
 /** Returns how many of `totalCount` rows to render. The row at `requiredIndex` is always among them. */
-export function usePaging(totalCount: number, requiredIndex = 0): Paging {
-    const [requestedCount, setRequestedCount] = useState(PAGE_SIZE);
+export function usePaging(totalCount: number, pageSize: number, requiredIndex = 0): Paging {
+    const [requestedCount, setRequestedCount] = useState(pageSize);
     const sentinelRef = useRef<HTMLDivElement>(null);
     const visibleCount = Math.min(totalCount, Math.max(requestedCount, requiredIndex + 1));
 
@@ -20,12 +18,12 @@ export function usePaging(totalCount: number, requiredIndex = 0): Paging {
         }
         const observer = new IntersectionObserver((entries) => {
             if (entries.some((entry) => entry.isIntersecting)) {
-                setRequestedCount(visibleCount + PAGE_SIZE);
+                setRequestedCount(visibleCount + pageSize);
             }
         });
         observer.observe(sentinelRef.current);
         return () => observer.disconnect();
-    }, [visibleCount, totalCount]);
+    }, [visibleCount, totalCount, pageSize]);
 
     return { visibleCount, sentinelRef };
 }

@@ -6,10 +6,12 @@ import { compareStrings } from "@/models/text";
 
 const BATCH_SIZE = 1000;
 
-export interface IndexedItem extends Item {
-    /** `text` as `buildSearchText` returns it. */
+/** What a search reads of an item. A scan visits every entry, and is several times faster on this small shape. */
+export interface IndexEntry {
+    item: Item;
+    /** `item.text` as `buildSearchText` returns it. */
     searchText: string;
-    indexedTags: IndexedTag[];
+    tags: IndexedTag[];
 }
 
 export interface IndexedTag extends TagSummary {
@@ -17,56 +19,74 @@ export interface IndexedTag extends TagSummary {
     /** `key` as `buildSearchText` returns it. */
     searchText: string;
     /** Most recently updated first. */
-    items: IndexedItem[];
+    entries: IndexEntry[];
 }
 
 /** The items of one export file, indexed in memory. */
 export interface Notebook {
     /** Most recently updated first. */
-    items: IndexedItem[];
+    entries: IndexEntry[];
     /** Most recently created first. */
-    itemsByCreation: IndexedItem[];
-    /** The most used first, then by key. */
+    entriesByCreation: IndexEntry[];
+    /** The most used first, then by name. */
     tags: IndexedTag[];
     tagsByKey: Map<string, IndexedTag>;
 }
 
-/** Indexes `sourceItems`. Items with equal timestamps keep their order, and a tag takes its oldest spelling. */
-export async function buildNotebook(sourceItems: readonly Item[]): Promise<Notebook> {
-    const items: IndexedItem[] = [];
-    await processInBatches(sourceItems, BATCH_SIZE, (batch) => {
-        items.push(...batch.map((item) => ({ ...item, searchText: buildSearchText(item.text), indexedTags: [] })));
-    });
-    items.sort((first, second) => compareStrings(second.updatedAt, first.updatedAt));
-    const itemsByCreation = items.toSorted((first, second) => compareStrings(second.createdAt, first.createdAt));
-
-    const tagsByKey = new Map<string, IndexedTag>();
-    for (const item of itemsByCreation.toReversed()) {
-        item.indexedTags = item.tags.map((name) => {
-            const key = normalizeTagKey(name);
-            const tag = tagsByKey.get(key) ?? { key, name, searchText: buildSearchText(key), itemCount: 0, items: [] };
-            tagsByKey.set(key, tag);
-            return tag;
-        });
-    }
-    for (const item of items) {
-        for (const tag of item.indexedTags) {
-            tag.items.push(item);
-            tag.itemCount += 1;
-        }
-    }
-    const tags = [...tagsByKey.values()].sort(
-        (first, second) => second.itemCount - first.itemCount || compareStrings(first.key, second.key),
-    );
-    return { items, itemsByCreation, tags, tagsByKey };
+/** Orders tags by name, with an accented letter beside its base letter. */
+export function compareTagNames(first: IndexedTag, second: IndexedTag): number {
+    return compareStrings(first.searchText, second.searchText) || compareStrings(first.key, second.key);
 }
 
-/** Returns the items that carry the tags of all `keys`, most recently updated first. */
-export function findTaggedItems(notebook: Notebook, keys: readonly string[]): IndexedItem[] {
+/** Indexes `items`. Those with equal timestamps keep their order, and a tag takes the spelling on its last item. */
+export async function buildNotebook(items: readonly Item[]): Promise<Notebook> {
+    const tagsByKey = new Map<string, IndexedTag>();
+    const tagsBySpelling = new Map<string, IndexedTag>();
+    function addSpelling(name: string): IndexedTag {
+        const key = normalizeTagKey(name);
+        const tag = tagsByKey.get(key) ?? { key, name, searchText: buildSearchText(key), itemCount: 0, entries: [] };
+        tagsByKey.set(key, tag);
+        tagsBySpelling.set(name, tag);
+        return tag;
+    }
+
+    const entries: IndexEntry[] = [];
+    const sortedItems = items.toSorted((first, second) => compareStrings(second.updatedAt, first.updatedAt));
+    await processInBatches(sortedItems, BATCH_SIZE, (batch) => {
+        for (const item of batch) {
+            const tags = item.tags.map((name) => tagsBySpelling.get(name) ?? addSpelling(name));
+            const entry = { item, searchText: buildSearchText(item.text), tags };
+            entries.push(entry);
+            tags.forEach((tag, index) => {
+                tag.entries.push(entry);
+                tag.itemCount += 1;
+                tag.name = item.tags[index] as string;
+            });
+        }
+    });
+    return {
+        entries,
+        entriesByCreation: entries.toSorted((first, second) =>
+            compareStrings(second.item.createdAt, first.item.createdAt),
+        ),
+        tags: [...tagsByKey.values()].sort(
+            (first, second) => second.itemCount - first.itemCount || compareTagNames(first, second),
+        ),
+        tagsByKey,
+    };
+}
+
+/** Returns the entries that carry the tags of all `keys`, most recently updated first. */
+export function findTaggedEntries(notebook: Notebook, keys: readonly string[]): IndexEntry[] {
     const tags = keys.flatMap((key) => notebook.tagsByKey.get(key) ?? []);
     if (tags.length < keys.length) {
         return [];
     }
     const [rarestTag, ...otherTags] = tags.sort((first, second) => first.itemCount - second.itemCount);
-    return (rarestTag ?? notebook).items.filter((item) => otherTags.every((tag) => item.indexedTags.includes(tag)));
+    return (rarestTag ?? notebook).entries.filter((entry) => otherTags.every((tag) => entry.tags.includes(tag)));
+}
+
+/** Returns the items of `entries`. */
+export function getItems(entries: readonly IndexEntry[]): Item[] {
+    return entries.map((entry) => entry.item);
 }

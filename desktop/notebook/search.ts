@@ -1,6 +1,7 @@
+import type { Item } from "@/models/item";
 import { parseSearchTerms, type SearchMode, type SearchRequest, type SearchTerm } from "@/models/search-query";
 
-import { findTaggedItems, type IndexedItem, type Notebook } from "./notebook";
+import { findTaggedEntries, getItems, type IndexEntry, type Notebook } from "./notebook";
 
 /** The characters that form a token in SQLite's unicode61 tokenizer, which the phone's index uses. */
 const TOKEN_CHARACTERS = "\\p{L}\\p{N}\\p{Co}";
@@ -10,56 +11,57 @@ export interface SearchResult {
     mode: SearchMode;
     terms: SearchTerm[];
     /** Most recently updated first. */
-    items: IndexedItem[];
+    items: Item[];
 }
 
 type MatchText = (searchText: string) => boolean;
 
-/** Matches the tokens of `term` in sequence, as an FTS5 phrase does. */
-function createPhraseMatcher(term: SearchTerm, isPrefix: boolean): MatchText {
+function createSubstringMatcher(term: SearchTerm): MatchText {
+    return (searchText) => searchText.includes(term.text);
+}
+
+/** Matches the tokens of `term` in sequence, as an FTS5 phrase does. A term with punctuation must also match exactly. */
+function createWordMatcher(term: SearchTerm, isPrefix: boolean): MatchText {
+    if (!term.hasWord) {
+        return createSubstringMatcher(term);
+    }
     const [firstToken, ...otherTokens] = term.text.match(TOKEN_PATTERN) ?? [];
     // The lookbehind follows the token, so that the engine scans for a literal and not for a character class.
     const start = `${firstToken}(?<![${TOKEN_CHARACTERS}]${firstToken})`;
     const phrase = [start, ...otherTokens].join(`[^${TOKEN_CHARACTERS}]+`);
     const pattern = new RegExp(isPrefix ? phrase : `${phrase}(?![${TOKEN_CHARACTERS}])`, "u");
-    return (searchText) => pattern.test(searchText);
+    return (searchText) => pattern.test(searchText) && (term.isSingleWord || searchText.includes(term.text));
 }
 
-/** Keeps the `items` that, for every term, carry it as a tag or have text that its matcher accepts. */
-function filterItems(
+/** Returns the entries that, for every term, carry it as a tag or have text that its matcher accepts. */
+function filterEntries(
     notebook: Notebook,
-    items: IndexedItem[],
     terms: readonly SearchTerm[],
     createMatcher: (term: SearchTerm) => MatchText,
-): IndexedItem[] {
-    return terms.reduce((remainingItems, term) => {
+): IndexEntry[] {
+    return terms.reduce((entries, term) => {
         const tag = notebook.tagsByKey.get(term.key);
         const matchText = createMatcher(term);
-        return remainingItems.filter(
-            (item) => matchText(item.searchText) || (tag !== undefined && item.indexedTags.includes(tag)),
+        return entries.filter(
+            (entry) => (tag !== undefined && entry.tags.includes(tag)) || matchText(entry.searchText),
         );
-    }, items);
+    }, notebook.entries);
 }
 
-/** Returns the word matches or, when there are none, the substring matches, of which they are a subset. */
-function searchText(notebook: Notebook, terms: readonly SearchTerm[]): IndexedItem[] {
-    const substringMatches = filterItems(notebook, notebook.items, terms, (term) => (text) => text.includes(term.text));
-    const wordTerms = terms.filter((term) => term.hasWord);
-    const wordMatches = filterItems(notebook, substringMatches, wordTerms, (term) =>
-        createPhraseMatcher(term, term === terms.at(-1)),
-    );
-    return wordMatches.length > 0 ? wordMatches : substringMatches;
+function findTextEntries(notebook: Notebook, terms: readonly SearchTerm[]): IndexEntry[] {
+    const wordMatches = filterEntries(notebook, terms, (term) => createWordMatcher(term, term === terms.at(-1)));
+    return wordMatches.length > 0 ? wordMatches : filterEntries(notebook, terms, createSubstringMatcher);
 }
 
 /** Searches as the phone does: whole tags, then words, then substrings. A query without terms gives every item. */
 export function searchNotebook(notebook: Notebook, request: Omit<SearchRequest, "project">): SearchResult {
     const terms = parseSearchTerms(request.query);
     if (terms.length === 0) {
-        return { mode: "recent", terms, items: notebook.items };
+        return { mode: "recent", terms, items: getItems(notebook.entries) };
     }
     const keys = terms.map((term) => term.key);
-    const taggedItems = request.isTextSearch ? [] : findTaggedItems(notebook, keys);
-    return taggedItems.length > 0
-        ? { mode: "tags", terms, items: taggedItems }
-        : { mode: "text", terms, items: searchText(notebook, terms) };
+    const taggedEntries = request.isTextSearch ? [] : findTaggedEntries(notebook, keys);
+    return taggedEntries.length > 0
+        ? { mode: "tags", terms, items: getItems(taggedEntries) }
+        : { mode: "text", terms, items: getItems(findTextEntries(notebook, terms)) };
 }

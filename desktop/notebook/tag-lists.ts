@@ -1,17 +1,16 @@
 import { parsePartialQuery, SUGGESTION_COUNT } from "@/models/search-query";
 import { buildSearchText } from "@/models/search-text";
 import { normalizeTagKey } from "@/models/tags";
-import { compareStrings } from "@/models/text";
 
-import { findTaggedItems, type IndexedTag, type Notebook } from "./notebook";
+import { compareTagNames, findTaggedEntries, type IndexedTag, type Notebook } from "./notebook";
 
 export type TagOrder = "name" | "count";
 
 /** Returns the other tags of the items that carry all of `keys`, the most used first. */
 function findRelatedTags(notebook: Notebook, keys: readonly string[]): IndexedTag[] {
     const relatedTags = new Set<IndexedTag>();
-    for (const item of findTaggedItems(notebook, keys)) {
-        item.indexedTags.forEach((tag) => relatedTags.add(tag));
+    for (const entry of findTaggedEntries(notebook, keys)) {
+        entry.tags.forEach((tag) => relatedTags.add(tag));
     }
     return notebook.tags.filter((tag) => relatedTags.has(tag) && !keys.includes(tag.key));
 }
@@ -30,12 +29,7 @@ export function suggestQueryTags(notebook: Notebook, query: string): IndexedTag[
 
 /** Returns every tag in `order`. */
 export function sortTags(notebook: Notebook, order: TagOrder): IndexedTag[] {
-    return notebook.tags.toSorted(
-        (first, second) =>
-            (order === "count" ? second.itemCount - first.itemCount : 0) ||
-            compareStrings(first.searchText, second.searchText) ||
-            compareStrings(first.key, second.key),
-    );
+    return order === "count" ? notebook.tags : notebook.tags.toSorted(compareTagNames);
 }
 
 /** Keeps the `tags` that contain `filter`, ignoring case and accents. */

@@ -36,14 +36,18 @@
     }
 }
 
-.icon-button {
-    --icon-size: 1.25rem;
+.icon-button,
+.icon-tile {
     display: grid;
     flex: none;
     place-items: center;
     width: 2.25rem;
     height: 2.25rem;
     border-radius: 0.625rem;
+}
+
+.icon-button {
+    --icon-size: 1.25rem;
     color: var(--color-muted);
 }
 
@@ -132,12 +136,6 @@
 }
 
 .icon-tile {
-    display: grid;
-    flex: none;
-    place-items: center;
-    width: 2.25rem;
-    height: 2.25rem;
-    border-radius: 0.625rem;
     background: var(--color-accent-soft);
     color: var(--color-accent);
 

@@ -12,7 +12,7 @@ test.describe("with the sample notes", () => {
 
     test("full-text results have a label and a highlight", async ({ page, searchBox, rows }) => {
         await searchBox.fill("deploy");
-        await expect(page.getByRole("heading", { level: 1 })).toHaveText("Full-text matches · 1 note");
+        await expect(page.getByRole("heading", { level: 1 })).toHaveText("Full-text search · 1 note");
         await expect(rows.locator("mark")).toHaveText("deploy");
     });
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildDesktopFile, EMPTY_EXPORT_ELEMENT } from "@/backup/desktop-page";
 

@@ -49,6 +49,7 @@ export const test = baseTest.extend({
     locale: "en-US",
     permissions: ["clipboard-read", "clipboard-write"],
 
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
     pageHtml: [({}, provide) => provide(buildPageHtml()), { scope: "worker" }],
 
     /** Opens `html` over file://. The test fails on any other request, and on any uncaught error. */

@@ -15,7 +15,7 @@ function formatListTitle({ criteria, listing }: WorkspaceState): string {
         return `Timeline · ${noteCount}`;
     }
     if (listing.searchMode === "text" && listing.items.length > 0) {
-        return `Full-text matches · ${noteCount}`;
+        return `Full-text search · ${noteCount}`;
     }
     return listing.searchMode === "recent" ? "Recent" : noteCount;
 }

@@ -5,6 +5,9 @@ import type { Listing } from "../../notebook/listing";
 import { NoteRow } from "./NoteRow";
 import { scrollIntoView } from "./scroll-into-view";
 
+/** About one screen, since every keystroke renders the first page again. */
+const PAGE_SIZE = 14;
+
 interface NoteListProps {
     listing: Listing;
     selectedIndex: number;
@@ -14,7 +17,7 @@ interface NoteListProps {
 
 /** The rows of `listing` under their headings, a page at a time. */
 export function NoteList({ listing, selectedIndex, listRef, onOpenIndex }: NoteListProps): ReactNode {
-    const { visibleCount, sentinelRef } = usePaging(listing.items.length, selectedIndex);
+    const { visibleCount, sentinelRef } = usePaging(listing.items.length, PAGE_SIZE, selectedIndex);
     const visibleItems = listing.items.slice(0, visibleCount);
     const headings = visibleItems.map(listing.getHeading);
     return (

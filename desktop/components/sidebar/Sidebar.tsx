@@ -41,7 +41,7 @@ export function Sidebar({ notebook, fileName, criteria, dueCount, onShowList, on
         );
     }
 
-    const itemCount = <span className="count">{formatNumber(notebook.items.length)}</span>;
+    const itemCount = <span className="count">{formatNumber(notebook.entries.length)}</span>;
     const dueBadge = dueCount > 0 && <span className="badge">{formatNumber(dueCount)}</span>;
     return (
         <aside ref={sidebarRef} id={SIDEBAR_ID} className="sidebar" popover="auto">

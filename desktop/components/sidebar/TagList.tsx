@@ -9,6 +9,8 @@ import { filterTags, sortTags, type TagOrder } from "../../notebook/tag-lists";
 import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 
+const PAGE_SIZE = 40;
+
 interface TagSelection {
     activeTags: readonly string[];
     onSelectTag: (tag: string) => void;
@@ -24,7 +26,7 @@ function moveFocus(event: KeyboardEvent): void {
 }
 
 function TagRows({ tags, activeTags, onSelectTag }: TagSelection & { tags: IndexedTag[] }): ReactNode {
-    const { visibleCount, sentinelRef } = usePaging(tags.length);
+    const { visibleCount, sentinelRef } = usePaging(tags.length, PAGE_SIZE);
     return (
         <div className="tag-rows" onKeyDown={moveFocus}>
             {tags.slice(0, visibleCount).map(({ key, name, itemCount }, index) => (
