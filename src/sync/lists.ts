@@ -1,4 +1,4 @@
-import { processInBatches, yieldToEventLoop, type ProgressListener } from "@/models/batches";
+import { processInBatches, type ProgressListener } from "@/models/batches";
 import type { Item } from "@/models/item";
 import { readItemsById } from "@/storage/item-queries";
 import type { Store } from "@/storage/store";
@@ -17,14 +17,16 @@ interface ListValues {
     items: Item;
 }
 
-/** Calls `sendBatch` with consecutive slices of `values`. An empty list takes one empty batch. */
+/** Sends `values` as a list. An empty list takes one empty message. `sendBatch` sends the messages of one slice. */
 async function sendBatches<Value>(
+    channel: Channel,
+    type: keyof ListValues,
     values: readonly Value[],
     sendBatch: (batch: Value[]) => Promise<void>,
     onProgress?: ProgressListener,
 ): Promise<void> {
     if (values.length === 0) {
-        return sendBatch([]);
+        await channel.sendMessage({ type, totalCount: 0, values: [] });
     }
     await processInBatches(values, MAX_VALUES_PER_FRAME, async (batch, startIndex) => {
         await sendBatch(batch);
@@ -39,27 +41,13 @@ export function sendList<Type extends "manifest" | "request">(
     values: readonly ListValues[Type][],
     onProgress?: ProgressListener,
 ): Promise<void> {
-    const totalCount = values.length;
     const sendBatch = (batch: ListValues[Type][]): Promise<void> =>
-        channel.sendMessage({ type, totalCount, values: batch } as Message);
-    return sendBatches(values, sendBatch, onProgress);
+        channel.sendMessage({ type, totalCount: values.length, values: batch } as Message);
+    return sendBatches(channel, type, values, sendBatch, onProgress);
 }
 
-/** Splits `items` into at least one group. A group ends with the item that fills its frame. */
-function groupItemsBySize(items: readonly Item[]): Item[][] {
-    let group: Item[] = [];
-    let characterCount = 0;
-    const groups = [group];
-    for (const item of items) {
-        if (characterCount >= TARGET_CHARACTERS_PER_FRAME) {
-            group = [];
-            characterCount = 0;
-            groups.push(group);
-        }
-        group.push(item);
-        characterCount += (item.cipher ?? item.text).length + item.tags.join().length;
-    }
-    return groups;
+function countCharacters(item: Item): number {
+    return (item.cipher ?? item.text).length + item.tags.join().length;
 }
 
 /** Sends the stored items and tombstones with these `ids`, reading one batch at a time. */
@@ -69,6 +57,9 @@ export function sendItems(
     ids: readonly string[],
     onProgress: ProgressListener,
 ): Promise<void> {
+    const sendFrame = (values: Item[]): Promise<void> =>
+        channel.sendMessage({ type: "items", totalCount: ids.length, values });
+
     async function sendBatch(batchIds: string[]): Promise<void> {
         const itemsById = await store.read((reader) => readItemsById(reader, batchIds));
         const items = batchIds.flatMap((id) => itemsById.get(id) ?? []);
@@ -76,12 +67,9 @@ export function sendItems(
         if (items.length < batchIds.length) {
             throw new SyncError("invalid-data");
         }
-        for (const values of groupItemsBySize(items)) {
-            await channel.sendMessage({ type: "items", totalCount: ids.length, values });
-            await yieldToEventLoop();
-        }
+        await processInBatches(items, TARGET_CHARACTERS_PER_FRAME, sendFrame, countCharacters);
     }
-    return sendBatches(ids, sendBatch, onProgress);
+    return sendBatches(channel, "items", ids, sendBatch, onProgress);
 }
 
 /** Receives a whole list, and passes its values to `onValue` in order. */

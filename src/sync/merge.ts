@@ -9,7 +9,8 @@ import { writeItems } from "@/storage/write-items";
 
 import type { MergeResult } from "./sync-state";
 
-const COMPARISON_BATCH_SIZE = 250;
+/** Small, because a comparison hashes two texts of up to 100,000 characters. */
+const COMPARISON_BATCH_SIZE = 10;
 
 type Changes = Omit<MergeResult, "unchangedCount" | "replacedCount">;
 
@@ -43,11 +44,11 @@ export function mergeItems(store: Store, items: readonly Item[], onProgress: Pro
             unlockedItemIds: [],
         };
         const newerItems: Item[] = [];
-        await processInBatches(items, COMPARISON_BATCH_SIZE, async (batch) => {
-            const storedItems = await readItemsById(
-                transaction,
-                batch.map((item) => item.id),
-            );
+        const storedItems = await readItemsById(
+            transaction,
+            items.map((item) => item.id),
+        );
+        await processInBatches(items, COMPARISON_BATCH_SIZE, (batch) => {
             for (const item of batch) {
                 const stored = storedItems.get(item.id);
                 if (stored === undefined || isNewer(transaction, item, stored)) {

@@ -10,7 +10,7 @@ import {
     splitWrite,
 } from "../support/fake-network";
 import { readAllDeletedEntries, readAllItems, startReceiver, startSender, syncStores } from "../support/sync";
-import { advanceUntilSettled, buildTestItem, openStorePair, storeItems, useFakeTimeouts } from "./support";
+import { advanceUntilSettled, buildTestItem, openStorePair, storeItems, installFakeTimeouts } from "./support";
 
 /** The frames of a sync between the stores of `openDivergedStores`, in order. */
 const FRAMES = [
@@ -28,7 +28,7 @@ const FRAMES = [
 const SENDER_LAST_ITEMS = FRAMES.indexOf("the sender's last items");
 const RECEIVER_SUMMARY = FRAMES.indexOf("the receiver's summary");
 
-useFakeTimeouts();
+installFakeTimeouts();
 
 /** Each store has changes for the other, with one long note so that its items take two frames. */
 async function openDivergedStores() {

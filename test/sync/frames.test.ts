@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createFrameSplitter, decryptFrameBody, encryptFrame } from "@/sync/frames";
 import { createSessionSecrets } from "@/sync/pairing-code";

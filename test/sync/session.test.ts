@@ -3,11 +3,11 @@ import { decodePairingCode, encodePairingCode } from "@/sync/pairing-code";
 import { applyToWrite, createFakeNetwork } from "../support/fake-network";
 import { addItem, createTestClock, listItems, openTestStore, START_TIME } from "../support/store";
 import { startReceiver, startSender, syncStores } from "../support/sync";
-import { advanceUntilSettled, connectAsSender, HELLO, openStorePair, useFakeTimeouts } from "./support";
+import { advanceUntilSettled, connectAsSender, HELLO, openStorePair, installFakeTimeouts } from "./support";
 
 const INVALID_CODE_STATE = { status: "failed", reason: "invalid-code", message: "Code not valid, show a new code" };
 
-useFakeTimeouts();
+installFakeTimeouts();
 
 let clock, first, second, network;
 

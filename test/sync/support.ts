@@ -42,7 +42,7 @@ export async function connectAsSender(network, code) {
 }
 
 /** Mocks timeouts and intervals only. */
-export function useFakeTimeouts() {
+export function installFakeTimeouts() {
     beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "performance", "queueMicrotask", "setImmediate"] }));
     afterEach(() => jest.useRealTimers());
 }

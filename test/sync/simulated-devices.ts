@@ -1,0 +1,142 @@
+import { createHash } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { buildExportFile } from "@/backup/export";
+import { applyImport } from "@/backup/import-apply";
+import { previewImport } from "@/backup/import-preview";
+import { createKeyDeriver, decryptCipher, encryptText } from "@/lock/cipher";
+import { changePassword, setPassword } from "@/lock/password";
+import { createItem, deleteItems, editItem, restoreEntries } from "@/storage/item-actions";
+import { openStore } from "@/storage/store";
+
+import { openNodeDatabase } from "../../dev/node/database";
+import { nodeCrypto } from "../../dev/node/store";
+import { createRandom, pickValue } from "../../dev/seeded-items";
+import { applyToWrite, createFakeNetwork, dropAfterBytes } from "../support/fake-network";
+import { createTestClock, listItems } from "../support/store";
+import { readAllDeletedEntries, syncStores } from "../support/sync";
+
+const CLOCK_OFFSETS_MS = [-55_000, 0, 55_000];
+/** Without frame 0, the sender's hello, the receiver would keep waiting. */
+const CUT_FRAME_INDEXES = [1, 2, 3, 4, 5, 6, 7];
+
+/** Real AES-GCM, with seeded randomness and a key derivation that takes no time. */
+function createSeededCrypto(random) {
+    const createRandomBytes = (byteCount) => Uint8Array.from({ length: byteCount }, () => random() * 256);
+    return {
+        ...nodeCrypto,
+        createRandomBytes,
+        createUuid: () => Buffer.from(createRandomBytes(16)).toString("hex"),
+        deriveKey: async (password, salt) => createHash("sha256").update(password).update(salt).digest(),
+    };
+}
+
+/** Opens three devices with skewed clocks and different passwords, on database files in `directory`. */
+export async function openSimulation(directory, seed) {
+    const random = createRandom(seed);
+    const crypto = createSeededCrypto(random);
+    const clock = createTestClock();
+    const simulation = { random, crypto, clock, devices: [], passwords: [], exportTexts: [], textCount: 0 };
+    for (const [index, offsetMs] of CLOCK_OFFSETS_MS.entries()) {
+        const path = join(directory, `${index}.db`);
+        const deviceClock = { getNow: () => clock.getNow() + offsetMs };
+        const store = await openStore(openNodeDatabase(path), { crypto, clock: deviceClock });
+        const password = createPassword(simulation);
+        simulation.devices.push({ path, store, password, key: await setPassword(store, password) });
+    }
+    return simulation;
+}
+
+function createPassword({ passwords }) {
+    passwords.unshift(`password ${passwords.length}`);
+    return passwords[0];
+}
+
+/** Returns a new text that is one search token, and is part of no other text. */
+function createText(simulation) {
+    return `text${simulation.textCount++}end`;
+}
+
+/** Returns the text of `item`, decrypted with any password of the simulation. */
+export async function readText({ crypto, passwords }, item) {
+    if (!item.locked) {
+        return item.text;
+    }
+    for (const password of passwords) {
+        const decrypted = await decryptCipher(crypto, createKeyDeriver(crypto, password), item.cipher);
+        if (decrypted !== null) {
+            return decrypted.text;
+        }
+    }
+    throw new Error(`No password opens item ${item.id}.`);
+}
+
+/** Returns the database file and its log, after any pending erasure. */
+export async function readStoredBytes({ store, path }) {
+    await store.read(async () => undefined);
+    return Buffer.concat([readFileSync(path), readFileSync(`${path}-wal`)]);
+}
+
+/** Makes an action that applies `changeItem` to a random live item, if there is one. */
+const withRandomItem = (changeItem) => async (simulation, device) => {
+    const item = pickValue(simulation.random, await listItems(device.store));
+    if (item !== undefined) {
+        await changeItem(simulation, device, item);
+    }
+};
+
+async function saveText({ crypto }, { store, key }, id, text, isLocked) {
+    await editItem(store, id, { text, cipher: isLocked ? await encryptText(crypto, key, text) : null });
+}
+
+function syncWithRandomPeer({ random, devices }, device, network) {
+    const peers = devices.filter((peer) => peer !== device);
+    return syncStores(device.store, pickValue(random, peers).store, network);
+}
+
+/** What the user does on one device. Only `edit` discards a text on purpose. */
+export const ACTIONS = {
+    create: (simulation, { store }) => createItem(store, { text: createText(simulation), tags: ["a"], cipher: null }),
+    edit: withRandomItem((simulation, device, item) =>
+        saveText(simulation, device, item.id, createText(simulation), item.locked),
+    ),
+    toggleLock: withRandomItem(async (simulation, device, item) =>
+        saveText(simulation, device, item.id, await readText(simulation, item), !item.locked),
+    ),
+    retag: withRandomItem(({ random }, { store }, item) =>
+        editItem(store, item.id, { tags: [pickValue(random, ["a", "b", "Café"])] }),
+    ),
+    delete: withRandomItem((_, { store }, item) => deleteItems(store, [item.id])),
+    async restore({ random }, { store }) {
+        const entry = pickValue(random, await readAllDeletedEntries(store));
+        await restoreEntries(store, entry === undefined ? [] : [entry.entryId]);
+    },
+    async changePassword(simulation, device) {
+        const password = createPassword(simulation);
+        device.key = (await changePassword(device.store, device.password, password)).key;
+        device.password = password;
+    },
+    async export({ exportTexts }, { store }) {
+        const chunks = [];
+        await buildExportFile(store).writeContent((text) => chunks.push(text));
+        if ((await listItems(store)).length > 0) {
+            exportTexts.push(chunks.join(""));
+        }
+    },
+    async import({ random, exportTexts }, { store }) {
+        if (exportTexts.length > 0) {
+            const bytes = new TextEncoder().encode(pickValue(random, exportTexts));
+            const file = { name: "notes.txt", byteCount: bytes.length, readBytes: async () => bytes };
+            await applyImport(store, await previewImport(store, file));
+        }
+    },
+    async sync(simulation, device) {
+        const states = await syncWithRandomPeer(simulation, device, createFakeNetwork());
+        expect(states).toMatchObject({ sender: { status: "done" }, receiver: { status: "done" } });
+    },
+    interruptedSync(simulation, device) {
+        const fault = applyToWrite(pickValue(simulation.random, CUT_FRAME_INDEXES), dropAfterBytes(0));
+        return syncWithRandomPeer(simulation, device, createFakeNetwork({ fault }));
+    },
+};
