@@ -107,10 +107,11 @@ export function Workspace({ notebook, fileName, onChooseFile }: WorkspaceProps):
                         <EmptyList workspace={workspace} onChooseFile={onChooseFile} />
                     ) : (
                         <NoteList
-                            key={JSON.stringify(criteria)}
+                            key={JSON.stringify({ ...criteria, findsAllMatches: undefined })}
                             listing={listing}
                             selectedIndex={selectedIndex}
                             listRef={listRef}
+                            onFindAllMatches={workspace.findAllMatches}
                             onOpenIndex={isSinglePane ? openNote : selectIndex}
                         />
                     )}

@@ -14,6 +14,8 @@ export interface WorkspaceState {
     selectedIndex: number;
     selectedItem: Item | null;
     selectIndex(index: number): void;
+    /** Extends a truncated list to every match. */
+    findAllMatches(): void;
     /** Shows the list for `changes` over the default criteria, and selects its first item. */
     showList(changes: Partial<ListCriteria>): void;
 }
@@ -32,6 +34,7 @@ export function useWorkspace(notebook: Notebook, now: number): WorkspaceState {
         selectedIndex,
         selectedItem: listing.items[selectedIndex] ?? null,
         selectIndex,
+        findAllMatches: () => setCriteria({ ...criteria, findsAllMatches: true }),
         showList(changes) {
             setCriteria({ ...DEFAULT_CRITERIA, ...changes });
             selectIndex(0);

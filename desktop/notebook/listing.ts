@@ -8,6 +8,8 @@ import { findTimelineItems, type DueItems } from "./dated-lists";
 import type { Notebook } from "./notebook";
 import { searchNotebook } from "./search";
 
+const INITIAL_MATCH_COUNT = 1000;
+
 export type ViewName = "search" | "due" | "timeline";
 
 /** The user's choices that determine the list. */
@@ -15,6 +17,8 @@ export interface ListCriteria {
     view: ViewName;
     query: string;
     isTextSearch: boolean;
+    /** False until the end of a truncated list is reached, which keeps typing fast. */
+    findsAllMatches: boolean;
     dueSection: keyof DueItems;
     range: DayRange;
 }
@@ -27,6 +31,7 @@ export interface ListHeading {
 /** The content of the list column. */
 export interface Listing {
     items: readonly Item[];
+    isTruncated: boolean;
     /** Null in Due and Timeline. */
     searchMode: SearchMode | null;
     /** The terms to highlight in the rows. */
@@ -42,6 +47,7 @@ export const DEFAULT_CRITERIA: ListCriteria = {
     view: "search",
     query: "",
     isTextSearch: false,
+    findsAllMatches: false,
     dueSection: "due",
     range: { from: null, to: null },
 };
@@ -50,6 +56,7 @@ export const DEFAULT_CRITERIA: ListCriteria = {
 export function buildListing(notebook: Notebook, dueItems: DueItems, criteria: ListCriteria, now: number): Listing {
     const emptyListing: Listing = {
         items: [],
+        isTruncated: false,
         searchMode: null,
         terms: [],
         problem: null,
@@ -75,8 +82,9 @@ export function buildListing(notebook: Notebook, dueItems: DueItems, criteria: L
         };
     }
     try {
-        const { mode, terms, items } = searchNotebook(notebook, criteria);
-        return { ...emptyListing, items, searchMode: mode, terms: mode === "text" ? terms : [] };
+        const maxMatchCount = criteria.findsAllMatches ? Infinity : INITIAL_MATCH_COUNT;
+        const { mode, terms, ...result } = searchNotebook(notebook, criteria, maxMatchCount);
+        return { ...emptyListing, ...result, searchMode: mode, terms: mode === "text" ? terms : [] };
     } catch (error) {
         return { ...emptyListing, problem: describeError(error) };
     }

@@ -1,7 +1,7 @@
 import type { Item } from "@/models/item";
 import { parseSearchTerms, type SearchMode, type SearchRequest, type SearchTerm } from "@/models/search-query";
 
-import { findTaggedEntries, getItems, type IndexEntry, type Notebook } from "./notebook";
+import { findTaggedEntries, getItems, type IndexedTag, type IndexEntry, type Notebook } from "./notebook";
 
 /** The characters that form a token in SQLite's unicode61 tokenizer, which the phone's index uses. */
 const TOKEN_CHARACTERS = "\\p{L}\\p{N}\\p{Co}";
@@ -12,56 +12,64 @@ export interface SearchResult {
     terms: SearchTerm[];
     /** Most recently updated first. */
     items: Item[];
+    /** Whether more matches follow `items`. */
+    isTruncated: boolean;
 }
 
-type MatchText = (searchText: string) => boolean;
-
-function createSubstringMatcher(term: SearchTerm): MatchText {
-    return (searchText) => searchText.includes(term.text);
-}
-
-/** Matches the tokens of `term` in sequence, as an FTS5 phrase does. A term with punctuation must also match exactly. */
-function createWordMatcher(term: SearchTerm, isPrefix: boolean): MatchText {
-    if (!term.hasWord) {
-        return createSubstringMatcher(term);
-    }
+/** Builds the pattern for the tokens of `term` in sequence, which is what an FTS5 phrase matches. */
+function buildPhrasePattern(term: SearchTerm, isPrefix: boolean): RegExp {
     const [firstToken, ...otherTokens] = term.text.match(TOKEN_PATTERN) ?? [];
     // The lookbehind follows the token, so that the engine scans for a literal and not for a character class.
     const start = `${firstToken}(?<![${TOKEN_CHARACTERS}]${firstToken})`;
     const phrase = [start, ...otherTokens].join(`[^${TOKEN_CHARACTERS}]+`);
-    const pattern = new RegExp(isPrefix ? phrase : `${phrase}(?![${TOKEN_CHARACTERS}])`, "u");
-    return (searchText) => pattern.test(searchText) && (term.isSingleWord || searchText.includes(term.text));
+    return new RegExp(isPrefix ? phrase : `${phrase}(?![${TOKEN_CHARACTERS}])`, "u");
 }
 
-/** Returns the entries that, for every term, carry it as a tag or have text that its matcher accepts. */
-function filterEntries(
+function hasTag(entry: IndexEntry, tag: IndexedTag | undefined): boolean {
+    return tag !== undefined && entry.tags.includes(tag);
+}
+
+/** Returns the word matches or, when there are none, the substring matches. A term also matches as a tag. */
+function searchText(notebook: Notebook, terms: SearchTerm[], maxMatchCount: number): SearchResult {
+    const conditions = terms.map((term) => ({
+        text: term.text,
+        tag: notebook.tagsByKey.get(term.key),
+        pattern: term.hasWord ? buildPhrasePattern(term, term === terms.at(-1)) : null,
+    }));
+    const substringMatches: Item[] = [];
+    const wordMatches: Item[] = [];
+    for (const entry of notebook.entries) {
+        // Every word match is a substring match, so one scan finds both.
+        if (!conditions.every(({ text, tag }) => hasTag(entry, tag) || entry.searchText.includes(text))) {
+            continue;
+        }
+        substringMatches.push(entry.item);
+        if (conditions.every(({ pattern, tag }) => hasTag(entry, tag) || (pattern?.test(entry.searchText) ?? true))) {
+            if (wordMatches.length === maxMatchCount) {
+                return { mode: "text", terms, items: wordMatches, isTruncated: true };
+            }
+            wordMatches.push(entry.item);
+        }
+    }
+    return { mode: "text", terms, items: wordMatches.length > 0 ? wordMatches : substringMatches, isTruncated: false };
+}
+
+/**
+ * Searches as the phone does: whole tags, then words, then substrings. A query without terms gives every item.
+ * The scan of the text stops after `maxMatchCount` word matches.
+ */
+export function searchNotebook(
     notebook: Notebook,
-    terms: readonly SearchTerm[],
-    createMatcher: (term: SearchTerm) => MatchText,
-): IndexEntry[] {
-    return terms.reduce((entries, term) => {
-        const tag = notebook.tagsByKey.get(term.key);
-        const matchText = createMatcher(term);
-        return entries.filter(
-            (entry) => (tag !== undefined && entry.tags.includes(tag)) || matchText(entry.searchText),
-        );
-    }, notebook.entries);
-}
-
-function findTextEntries(notebook: Notebook, terms: readonly SearchTerm[]): IndexEntry[] {
-    const wordMatches = filterEntries(notebook, terms, (term) => createWordMatcher(term, term === terms.at(-1)));
-    return wordMatches.length > 0 ? wordMatches : filterEntries(notebook, terms, createSubstringMatcher);
-}
-
-/** Searches as the phone does: whole tags, then words, then substrings. A query without terms gives every item. */
-export function searchNotebook(notebook: Notebook, request: Omit<SearchRequest, "project">): SearchResult {
+    request: Omit<SearchRequest, "project">,
+    maxMatchCount = Infinity,
+): SearchResult {
     const terms = parseSearchTerms(request.query);
     if (terms.length === 0) {
-        return { mode: "recent", terms, items: getItems(notebook.entries) };
+        return { mode: "recent", terms, items: getItems(notebook.entries), isTruncated: false };
     }
     const keys = terms.map((term) => term.key);
     const taggedEntries = request.isTextSearch ? [] : findTaggedEntries(notebook, keys);
     return taggedEntries.length > 0
-        ? { mode: "tags", terms, items: getItems(taggedEntries) }
-        : { mode: "text", terms, items: getItems(findTextEntries(notebook, terms)) };
+        ? { mode: "tags", terms, items: getItems(taggedEntries), isTruncated: false }
+        : searchText(notebook, terms, maxMatchCount);
 }

@@ -1,4 +1,4 @@
-import { expect, NOTES, readClipboard, test } from "./fixtures";
+import { chooseFile, expect, NOTES, readClipboard, test } from "./fixtures";
 
 test.describe("with the sample notes", () => {
     test.beforeEach(({ openNotes }) => openNotes());
@@ -106,4 +106,23 @@ test("a long list renders more rows as it scrolls", async ({ openNotes, rows }) 
         await rows.last().scrollIntoViewIfNeeded();
         expect(await rows.count()).toBe(100);
     }).toPass({ intervals: [50] });
+});
+
+test("a truncated text search finds the remaining matches at the end of the list", async ({
+    page,
+    pageHtml,
+    openHtml,
+    searchBox,
+}) => {
+    await openHtml(pageHtml);
+    await chooseFile(page, "# many\nword\n---\n".repeat(1005));
+    await searchBox.fill("word");
+    const title = page.getByRole("heading", { level: 1 });
+    await expect(title).toHaveText("Full-text search · 1,000+ notes");
+    await page.waitForFunction(() => {
+        const list = document.querySelector(".note-list");
+        list.scrollTop = list.scrollHeight;
+        return list.querySelectorAll(".note-row").length === 1005;
+    });
+    await expect(title).toHaveText("Full-text search · 1,005 notes");
 });

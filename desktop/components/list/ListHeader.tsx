@@ -7,7 +7,8 @@ import { Button } from "../ui/Button";
 import { DayRangeFields } from "./DayRangeFields";
 
 function formatListTitle({ criteria, listing }: WorkspaceState): string {
-    const noteCount = formatCount(listing.items.length, "note");
+    const { length } = listing.items;
+    const noteCount = listing.isTruncated ? `${formatNumber(length)}+ notes` : formatCount(length, "note");
     if (criteria.view === "due") {
         return "Reminders";
     }

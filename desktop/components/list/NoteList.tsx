@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode, type RefObject } from "react";
+import { Fragment, useEffect, type ReactNode, type RefObject } from "react";
 
 import { usePaging } from "../../hooks/use-paging";
 import type { Listing } from "../../notebook/listing";
@@ -13,11 +13,18 @@ interface NoteListProps {
     selectedIndex: number;
     listRef: RefObject<HTMLDivElement | null>;
     onOpenIndex: (index: number) => void;
+    onFindAllMatches: () => void;
 }
 
 /** The rows of `listing` under their headings, a page at a time. */
-export function NoteList({ listing, selectedIndex, listRef, onOpenIndex }: NoteListProps): ReactNode {
+export function NoteList({ listing, selectedIndex, listRef, onOpenIndex, onFindAllMatches }: NoteListProps): ReactNode {
     const { visibleCount, sentinelRef } = usePaging(listing.items.length, PAGE_SIZE, selectedIndex);
+    useEffect(() => {
+        if (listing.isTruncated && visibleCount === listing.items.length) {
+            onFindAllMatches();
+        }
+    }, [listing, visibleCount, onFindAllMatches]);
+
     const visibleItems = listing.items.slice(0, visibleCount);
     const headings = visibleItems.map(listing.getHeading);
     return (
@@ -51,7 +58,7 @@ export function NoteList({ listing, selectedIndex, listRef, onOpenIndex }: NoteL
                             role="option"
                             aria-selected={index === selectedIndex}
                             aria-posinset={index + 1}
-                            aria-setsize={listing.items.length}
+                            aria-setsize={listing.isTruncated ? -1 : listing.items.length}
                             aria-describedby={startsGroup ? `heading-${index}` : undefined}
                             onClick={() => onOpenIndex(index)}
                         >
