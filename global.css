@@ -2,7 +2,7 @@
 @import "nativewind/theme";
 
 @source "./src";
-@plugin "./tailwind-tokens.ts";
+@plugin "./tailwind-colors.ts";
 
 /* In px, because 1rem is 14 on native and 16 in a browser. */
 @theme inline {

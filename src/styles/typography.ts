@@ -17,5 +17,7 @@ export const TYPE_SCALE = {
     label: { fontSize: 12, lineHeight: 16 },
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+
 /** The largest text scale in headers and the tab bar, whose controls share one line. */
 export const CHROME_FONT_SCALE = 1.2;

@@ -2,6 +2,9 @@ import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { useTheme } from "@/context/theme-context";
+import { MAX_FONT_SCALE } from "@/styles/typography";
+
+import { TEXT_STYLES } from "../ui/Text";
 
 export interface PlainTextInputProps extends TextInputProps {
     "aria-label": string;
@@ -19,10 +22,11 @@ export function PlainTextInput({ className = "", ...props }: PlainTextInputProps
             spellCheck={false}
             smartInsertDelete={false}
             keyboardAppearance={scheme}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.muted}
             cursorColor={colors.accent}
-            className={`font-regular text-foreground ${props.multiline ? "type-body" : "type-input"} ${className}`}
+            style={props.multiline ? TEXT_STYLES.body : TEXT_STYLES.input}
+            className={`text-foreground ${className}`}
             {...props}
         />
     );

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { CHROME_FONT_SCALE } from "@/styles/typography";
+import { CHROME_FONT_SCALE, MAX_FONT_SCALE } from "@/styles/typography";
 
 import { Text, type TextColor } from "../ui/Text";
 import { Touchable } from "./Touchable";
@@ -33,7 +33,7 @@ export function TextButton({
             <Text
                 variant={isStrong ? "bodyStrong" : "bodyMedium"}
                 color={color}
-                maxFontSizeMultiplier={isInHeader ? CHROME_FONT_SCALE : 2}
+                maxFontSizeMultiplier={isInHeader ? CHROME_FONT_SCALE : MAX_FONT_SCALE}
                 className="text-center"
             >
                 {label}

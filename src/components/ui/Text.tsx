@@ -1,21 +1,33 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 
-const VARIANT_CLASSES = {
-    title: "type-title font-bold",
-    header: "type-header font-bold",
-    body: "type-body font-regular",
-    bodyMedium: "type-body font-medium",
-    bodyStrong: "type-body font-semibold",
-    small: "type-small font-regular",
-    smallMedium: "type-small font-medium",
-    code: "type-small font-mono",
-    codeLarge: "type-body font-mono",
-    meta: "type-meta font-regular",
-    metaMedium: "type-meta font-medium",
-    label: "type-label font-semibold uppercase tracking-[0.5px]",
-    labelPlain: "type-label font-medium",
-};
+import { FONT_FAMILIES, MAX_FONT_SCALE, TYPE_SCALE } from "@/styles/typography";
+
+/** Without it, the fonts draw `--`, `!=` and `->` as single glyphs, which misleads in a command or password. */
+const LITERAL_GLYPHS: TextStyle = { fontVariant: ["no-contextual"] };
+
+function buildTextStyle(size: keyof typeof TYPE_SCALE, family: keyof typeof FONT_FAMILIES): TextStyle {
+    return { ...TYPE_SCALE[size], fontFamily: FONT_FAMILIES[family], ...LITERAL_GLYPHS };
+}
+
+/** Styles rather than classes, because NativeWind drops `line-height` on a phone. */
+export const TEXT_STYLES = StyleSheet.create({
+    title: buildTextStyle("title", "bold"),
+    header: buildTextStyle("header", "bold"),
+    body: buildTextStyle("body", "regular"),
+    bodyMedium: buildTextStyle("body", "medium"),
+    bodyStrong: buildTextStyle("body", "semibold"),
+    small: buildTextStyle("small", "regular"),
+    smallMedium: buildTextStyle("small", "medium"),
+    code: buildTextStyle("small", "mono"),
+    codeLarge: buildTextStyle("body", "mono"),
+    meta: buildTextStyle("meta", "regular"),
+    metaMedium: buildTextStyle("meta", "medium"),
+    label: { ...buildTextStyle("label", "semibold"), textTransform: "uppercase", letterSpacing: 0.5 },
+    labelPlain: buildTextStyle("label", "medium"),
+    // A line height misaligns a single-line TextInput on iOS.
+    input: { ...buildTextStyle("body", "regular"), lineHeight: undefined },
+});
 
 const COLOR_CLASSES = {
     foreground: "text-foreground",
@@ -32,15 +44,25 @@ const COLOR_CLASSES = {
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-export type TextVariant = keyof typeof VARIANT_CLASSES;
-
 interface TextProps extends NativeTextProps {
-    variant?: TextVariant;
+    variant?: keyof typeof TEXT_STYLES;
     color?: TextColor;
 }
 
-/** Text in one of the app's type styles and colors. It scales up to 200% with the system's text size. */
-export function Text({ variant = "body", color = "foreground", className = "", ...props }: TextProps): ReactNode {
-    const classes = `${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`;
-    return <NativeText maxFontSizeMultiplier={2} className={classes} {...props} />;
+/** Text in one of the app's type styles and colors. It follows the system's text size. */
+export function Text({
+    variant = "body",
+    color = "foreground",
+    className = "",
+    style,
+    ...props
+}: TextProps): ReactNode {
+    return (
+        <NativeText
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className={`${COLOR_CLASSES[color]} ${className}`}
+            style={[TEXT_STYLES[variant], style]}
+            {...props}
+        />
+    );
 }
