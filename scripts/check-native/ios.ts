@@ -63,12 +63,12 @@ export async function checkIosProject(context: TestContext, directory: string): 
         assert.equal(extensionInfo.AppGroupId, appInfo.ExpoShareIntoAppGroupId);
     });
 
-    await context.test("iOS: the privacy module is autolinked", () => {
+    await context.test("iOS: the local modules are autolinked", () => {
         const { modules } = readAutolinking<ExpoModules>("resolve", "apple");
-        const privacy = modules.find(({ pods }) => pods.some(({ podName }) => podName === "TagleafPrivacy"));
-        assert.deepEqual(
-            privacy?.modules.map((module) => module.class),
-            ["PrivacyModule"],
-        );
+        const localModules = modules.filter(({ pods }) => pods.some(({ podName }) => podName.startsWith("Tagleaf")));
+        assert.deepEqual(localModules.flatMap((entry) => entry.modules.map((module) => module.class)).sort(), [
+            "PlainInputModule",
+            "PrivacyModule",
+        ]);
     });
 }
