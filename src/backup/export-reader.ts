@@ -70,7 +70,7 @@ function* splitBlocks(text: string): Generator<Block> {
 
 function parseTimestamp(value: string): string {
     const time = parseIsoDate(value);
-    if (time === null || time > MAX_TIMESTAMP) {
+    if (time === null || time >= MAX_TIMESTAMP) {
         throw new UserError(`“${truncateText(value, 40)}” is not a date before 2200, like 2027-01-03T18:02Z.`);
     }
     return WRITTEN_TIMESTAMP_PATTERN.test(value) ? value : formatTimestamp(time);
