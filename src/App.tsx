@@ -15,7 +15,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { ProgressOverlay } from "@/components/ui/ProgressOverlay";
 import { LockProvider } from "@/context/lock-context";
+import { ProgressProvider, useProgressState } from "@/context/progress-context";
 import { ServicesContext, useServices } from "@/context/services-context";
 import { StoreProvider } from "@/context/store-context";
 import { ThemeProvider, useTheme } from "@/context/theme-context";
@@ -34,6 +36,10 @@ const FONTS = {
     JetBrainsMono_400Regular,
     ...Ionicons.font,
 };
+
+function LongTaskOverlay(): ReactNode {
+    return <ProgressOverlay progress={useProgressState().progress} />;
+}
 
 function RenderFailure({ error, resetErrorBoundary }: FallbackProps): ReactNode {
     return <FailureScreen title="Tagleaf ran into a problem" error={error} onRetry={resetErrorBoundary} />;
@@ -64,9 +70,12 @@ function AppContent(): ReactNode {
                 <ToastProvider>
                     <StoreProvider store={opening.store}>
                         <LockProvider>
-                            <ActionSheetProvider>
-                                <RootNavigator />
-                            </ActionSheetProvider>
+                            <ProgressProvider>
+                                <ActionSheetProvider>
+                                    <RootNavigator />
+                                </ActionSheetProvider>
+                                <LongTaskOverlay />
+                            </ProgressProvider>
                         </LockProvider>
                     </StoreProvider>
                 </ToastProvider>

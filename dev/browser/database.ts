@@ -31,7 +31,10 @@ export async function openBrowserDatabase(fileName: string): Promise<Database> {
     let savedChangeCount = 0;
 
     async function saveSnapshotIfChanged(): Promise<void> {
-        if (capi.sqlite3_txn_state(connection, "main") === capi.SQLITE_TXN_NONE && connection.changes(true) !== savedChangeCount) {
+        if (
+            capi.sqlite3_txn_state(connection, "main") === capi.SQLITE_TXN_NONE &&
+            connection.changes(true) !== savedChangeCount
+        ) {
             savedChangeCount = connection.changes(true);
             const stream = await file.createWritable();
             await stream.write(capi.sqlite3_js_db_export(connection) as Uint8Array<ArrayBuffer>);

@@ -21,7 +21,6 @@ function createQueryClient(): QueryClient {
     return new QueryClient({
         defaultOptions: {
             queries: { networkMode: "always", retry: false, staleTime: Infinity, gcTime: 0 },
-            mutations: { networkMode: "always", gcTime: 0 },
         },
     });
 }

@@ -1,4 +1,5 @@
 import { useActionSheet } from "@expo/react-native-action-sheet";
+import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -28,6 +29,12 @@ export function useActionMenu(): (menu: Menu) => void {
     const { showActionSheetWithOptions } = useActionSheet();
     const { colors, scheme } = useTheme();
     const insets = useSafeAreaInsets();
+
+    // The library reports a choice before it renders itself closed, and would drop a sheet that the choice opens.
+    const [choice, setChoice] = useState<{ run?(): void }>({});
+    useEffect(() => {
+        choice.run?.();
+    }, [choice]);
 
     return ({ title, message, actions, cancelLabel = "Cancel", onCancel }) => {
         Keyboard.dismiss();
@@ -60,7 +67,7 @@ export function useActionMenu(): (menu: Menu) => void {
                     marginTop: 6,
                 },
             },
-            (index = actions.length) => (actions[index]?.onSelect ?? onCancel)?.(),
+            (index = actions.length) => setChoice({ run: actions[index]?.onSelect ?? onCancel }),
         );
     };
 }

@@ -50,6 +50,7 @@ export function useVoiceSearch(onQuery: (query: string) => void): VoiceSearch {
         if (!isPermitted) {
             return;
         }
+        onQuery("");
         setIsListening(true);
         stopRef.current ??= speechRecognizer.startListening({
             onTranscript: (transcript) => onQuery(removeSentencePunctuation(transcript)),

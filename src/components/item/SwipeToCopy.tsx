@@ -15,6 +15,7 @@ export function SwipeToCopy({ onCopy, children }: PropsWithChildren<{ onCopy(): 
     const offset = useSharedValue(0);
     const slidingStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
     const gesture = Gesture.Pan()
+        .withTestId("swipe-to-copy")
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onUpdate((event) => offset.set(Math.max(-MAX_DISTANCE, Math.min(MAX_DISTANCE, event.translationX))))

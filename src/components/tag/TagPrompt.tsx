@@ -1,10 +1,10 @@
-import { useMutation } from "@tanstack/react-query";
 import { useRef, useState, type ReactNode } from "react";
 import type { TextInput } from "react-native";
 
+import { useSubmission } from "@/hooks/use-submission";
 import { useTagSuggestions, type Suggestion } from "@/hooks/use-suggestions";
 import { findSingleTagProblem, normalizeTagKey, splitTags } from "@/models/tags";
-import { describeError, UserError } from "@/models/user-error";
+import { UserError } from "@/models/user-error";
 
 import { Button } from "../controls/Button";
 import { TextField } from "../controls/TextField";
@@ -41,20 +41,19 @@ export function TagPrompt({
     const name = splitTags(input).join("");
     const storedSuggestions = useTagSuggestions(input, [initialName]);
     const matchingChoices = choices?.filter((choice) => normalizeTagKey(choice.name).startsWith(normalizeTagKey(name)));
-    const submission = useMutation({
-        async mutationFn() {
-            const problem = findSingleTagProblem(input);
-            if (problem !== null) {
-                throw new UserError(problem);
-            }
-            await onSubmit(name);
-        },
-        onSuccess: onClose,
+    const suggestions = matchingChoices?.slice(0, MAX_VISIBLE_CHOICE_COUNT) ?? storedSuggestions;
+    const submission = useSubmission(async () => {
+        const problem = findSingleTagProblem(input);
+        if (problem !== null) {
+            throw new UserError(problem);
+        }
+        await onSubmit(name);
+        onClose();
     });
 
     function changeInput(text: string): void {
         setInput(text);
-        submission.reset();
+        submission.clearError();
     }
 
     return (
@@ -70,15 +69,12 @@ export function TagPrompt({
                 isClearable
                 returnKeyType="done"
                 value={input}
-                error={submission.error && describeError(submission.error)}
+                error={submission.error}
                 onChangeText={changeInput}
-                onSubmitEditing={() => submission.mutate()}
+                onSubmitEditing={submission.submit}
             />
-            <SuggestionRow
-                suggestions={matchingChoices?.slice(0, MAX_VISIBLE_CHOICE_COUNT) ?? storedSuggestions}
-                onSelect={changeInput}
-            />
-            <Button label={submitLabel} disabled={submission.isPending} onPress={() => submission.mutate()} />
+            {suggestions.length > 0 && <SuggestionRow suggestions={suggestions} onSelect={changeInput} />}
+            <Button label={submitLabel} className="mt-1" disabled={submission.isPending} onPress={submission.submit} />
         </Dialog>
     );
 }

@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from "react-native";
 import Spinner from "react-native-loading-spinner-overlay";
 
 import { useTheme } from "@/context/theme-context";
-import type { Progress } from "@/hooks/use-long-task";
+import type { Progress } from "@/context/progress-context";
 import { formatNumber } from "@/models/text";
 
 import { TextButton } from "../controls/TextButton";

@@ -5,12 +5,13 @@ import { previewImport, type ImportPreview } from "@/backup/import-preview";
 import { Button } from "@/components/controls/Button";
 import { TextButton } from "@/components/controls/TextButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ProgressOverlay } from "@/components/ui/ProgressOverlay";
+
 import { Screen } from "@/components/ui/Screen";
+import { useRunLongTask } from "@/context/progress-context";
 import { useServices } from "@/context/services-context";
 import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
-import { useLongTask } from "@/hooks/use-long-task";
+
 import { useRunAction } from "@/hooks/use-run-action";
 import { formatCount } from "@/models/text";
 import { describeError } from "@/models/user-error";
@@ -30,28 +31,41 @@ type Step =
 /** Exports all notes, and imports an export file or bookmarks after a preview. */
 export function BackupScreen({ navigation }: StackScreenProps<"Backup">): ReactNode {
     const [step, setStep] = useState<Step>({ name: "menu" });
+    const [isBusy, setIsBusy] = useState(false);
     const { fileSystem, haptics } = useServices();
     const store = useStore();
     const showToast = useShowToast();
     const runAction = useRunAction();
-    const task = useLongTask();
-    const exportItems = useExport(task);
+    const runLongTask = useRunLongTask();
+    const exportItems = useExport();
     const showMenu = (): void => setStep({ name: "menu" });
 
+    /** Disables the buttons meanwhile: the system allows one picker or share sheet at a time. */
+    function runExclusively(action: () => Promise<void>): void {
+        setIsBusy(true);
+        runAction(() => action().finally(() => setIsBusy(false)));
+    }
+
+    async function readPickedFile(): Promise<void> {
+        const file = await fileSystem.pickFile();
+        if (file !== null) {
+            const preview = await runLongTask({ label: "Reading the file…", countsItems: false }, (onProgress) =>
+                previewImport(store, file, onProgress),
+            ).finally(() => file.dispose());
+            setStep({ name: "preview", fileName: file.name, preview });
+        }
+    }
+
+    function showUnreadable(error: unknown): void {
+        setStep({ name: "unreadable", cause: describeError(error).replace(`${UNREADABLE_TITLE}\n`, "") });
+    }
+
     function pickFile(): void {
-        task.runTask({ label: "Reading the file…", countsItems: false }, async (onProgress) => {
-            const file = await fileSystem.pickFile();
-            if (file !== null) {
-                const preview = await previewImport(store, file, onProgress).finally(() => file.dispose());
-                setStep({ name: "preview", fileName: file.name, preview });
-            }
-        }).catch((error: unknown) => {
-            setStep({ name: "unreadable", cause: describeError(error).replace(`${UNREADABLE_TITLE}\n`, "") });
-        });
+        runExclusively(() => readPickedFile().catch(showUnreadable));
     }
 
     async function importItems(preview: ImportPreview): Promise<void> {
-        const counts = await task.runTask({ label: "Importing…", countsItems: true }, (onProgress) =>
+        const counts = await runLongTask({ label: "Importing…", countsItems: true }, (onProgress) =>
             applyImport(store, preview, onProgress),
         );
         haptics.playSuccess();
@@ -78,8 +92,8 @@ export function BackupScreen({ navigation }: StackScreenProps<"Backup">): ReactN
             <Button
                 label={label}
                 className="grow"
-                disabled={task.isRunning}
-                onPress={() => runAction(() => importItems(preview))}
+                disabled={isBusy}
+                onPress={() => runExclusively(() => importItems(preview))}
             />
         );
     }
@@ -92,18 +106,17 @@ export function BackupScreen({ navigation }: StackScreenProps<"Backup">): ReactN
         >
             {step.name === "menu" && (
                 <BackupMenu
-                    isBusy={task.isRunning}
-                    onExport={(request) => runAction(() => exportItems(request))}
+                    isBusy={isBusy}
+                    onExport={(request) => runExclusively(() => exportItems(request))}
                     onImport={pickFile}
                 />
             )}
             {step.name === "preview" && <ImportPreviewView fileName={step.fileName} preview={step.preview} />}
             {step.name === "unreadable" && (
                 <EmptyState icon="document-outline" tone="error" title={UNREADABLE_TITLE} message={step.cause}>
-                    <Button label="Choose another file" disabled={task.isRunning} onPress={pickFile} />
+                    <Button label="Choose another file" disabled={isBusy} onPress={pickFile} />
                 </EmptyState>
             )}
-            <ProgressOverlay progress={task.progress} />
         </Screen>
     );
 }

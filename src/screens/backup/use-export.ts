@@ -1,9 +1,10 @@
 import { buildDesktopFile } from "@/backup/desktop-page";
 import { buildExportFile } from "@/backup/export";
+import { useRunLongTask } from "@/context/progress-context";
 import { useServices } from "@/context/services-context";
 import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
-import type { LongTask } from "@/hooks/use-long-task";
+
 import { writeSetting } from "@/storage/settings";
 
 export interface ExportRequest {
@@ -12,13 +13,14 @@ export interface ExportRequest {
 }
 
 /** Returns a function that exports every item, and records the time of a plain-text export. */
-export function useExport({ runTask }: LongTask): (request: ExportRequest) => Promise<void> {
+export function useExport(): (request: ExportRequest) => Promise<void> {
     const { fileSystem, shareSheet } = useServices();
+    const runLongTask = useRunLongTask();
     const store = useStore();
     const showToast = useShowToast();
 
     return ({ format, destination }) =>
-        runTask({ label: "Exporting…", countsItems: true }, async (onProgress) => {
+        runLongTask({ label: "Exporting…", countsItems: true }, async (onProgress) => {
             const textFile = buildExportFile(store, onProgress);
             const file = format === "text" ? textFile : buildDesktopFile(await fileSystem.readDesktopPage(), textFile);
             if (destination === "share") {

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useDeferredValue, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -12,9 +11,10 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useItemActions } from "@/hooks/use-item-actions";
 import { useLockPrompts } from "@/hooks/use-lock-prompts";
 import { useRunAction } from "@/hooks/use-run-action";
+import { useSubmission } from "@/hooks/use-submission";
 import type { Item } from "@/models/item";
 import { findWebLink, getLinkHost } from "@/models/links";
-import { describeError } from "@/models/user-error";
+
 import { useStackNavigation } from "@/navigation/routes";
 
 import { findDraftProblems, getDraftTags, isSameDraft, type Draft } from "./draft";
@@ -52,19 +52,12 @@ export function EditorForm({ title, item, project, savedDraft, sharedText }: Edi
     const link = findWebLink(linkSource);
     const problems = findDraftProblems(draft, project);
 
-    const saving = useMutation({
-        async mutationFn() {
-            setHasTriedSaving(true);
-            if (
-                problems.text === null &&
-                problems.tags === null &&
-                (await requestAccess()) &&
-                (await saveDraft(draft))
-            ) {
-                allowClose();
-                navigation.goBack();
-            }
-        },
+    const saving = useSubmission(async () => {
+        setHasTriedSaving(true);
+        if (problems.text === null && problems.tags === null && (await requestAccess()) && (await saveDraft(draft))) {
+            allowClose();
+            navigation.goBack();
+        }
     });
 
     function updateDraft(changes: Partial<Draft>): void {
@@ -99,18 +92,12 @@ export function EditorForm({ title, item, project, savedDraft, sharedText }: Edi
             title={title}
             leading={<TextButton label="Cancel" isInHeader onPress={() => navigation.goBack()} />}
             trailing={
-                <TextButton
-                    label="Save"
-                    isInHeader
-                    isStrong
-                    disabled={saving.isPending}
-                    onPress={() => saving.mutate()}
-                />
+                <TextButton label="Save" isInHeader isStrong disabled={saving.isPending} onPress={saving.submit} />
             }
         >
-            {saving.isError && (
+            {saving.error !== null && (
                 <View className="px-4 pb-3">
-                    <Notice icon="warning-outline" tone="error" message={`Not saved. ${describeError(saving.error)}`} />
+                    <Notice icon="warning-outline" tone="error" message={`Not saved. ${saving.error}`} />
                 </View>
             )}
             <ScrollContent>

@@ -71,7 +71,7 @@ export function SearchScreen({ route }: TabScreenProps<"Search">): ReactNode {
         <Screen title="Search" floatingAction={hasOwnNewButton ? null : <NewItemButton />} {...selectionFrame}>
             <View className="px-4">
                 <TextField
-                    aria-label="Search"
+                    aria-label="Search notes"
                     placeholder={voice.isListening ? "Listening…" : "Search by tag"}
                     icon="search-outline"
                     returnKeyType="search"

@@ -1,5 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Svg, { Path } from "react-native-svg";
 
 import { Button } from "@/components/controls/Button";
 import { TextButton } from "@/components/controls/TextButton";
@@ -17,6 +19,21 @@ interface ScannerViewProps {
     isPaused: boolean;
     onCode(code: string): void;
     onRestart(): void;
+}
+
+/** Four corners that show where to hold the code. They are white in both themes, over the camera's picture. */
+function Viewfinder(): ReactNode {
+    return (
+        <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill} aria-hidden>
+            <Path
+                d="M12 28V17q0-5 5-5h11M72 12h11q5 0 5 5v11M88 72v11q0 5-5 5H72M28 88H17q-5 0-5-5V72"
+                fill="none"
+                stroke="white"
+                strokeWidth={1.5}
+                strokeLinecap="round"
+            />
+        </Svg>
+    );
 }
 
 /** The sender's camera, or the reason why it cannot scan. */
@@ -87,7 +104,12 @@ export function ScannerView({ isPaused, onCode, onRestart }: ScannerViewProps): 
             message="On your other phone, open Sync and choose Receive. Then point this camera at its code."
             renderSquare={() =>
                 readiness === "ready" &&
-                !isPaused && <codeScanner.Preview onScan={handleScan} onError={() => setHasCameraFailed(true)} />
+                !isPaused && (
+                    <>
+                        <codeScanner.Preview onScan={handleScan} onError={() => setHasCameraFailed(true)} />
+                        <Viewfinder />
+                    </>
+                )
             }
         >
             {hasSeenForeignCode && (

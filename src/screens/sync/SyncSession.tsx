@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 
 import { ProgressOverlay } from "@/components/ui/ProgressOverlay";
-import type { Progress } from "@/hooks/use-long-task";
+import type { Progress } from "@/context/progress-context";
 import { useSyncState } from "@/hooks/use-sync-state";
 import type { SyncProgress, SyncState } from "@/sync/sync-state";
 
