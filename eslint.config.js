@@ -48,6 +48,7 @@ module.exports = defineConfig([
             ],
         },
     },
+    require("./scripts/eslint-hermes"),
     { files: ["**/*.js"], languageOptions: { globals: globals.node } },
     { files: ["test/**"], languageOptions: { globals: globals.jest } },
 ]);

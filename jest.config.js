@@ -1,11 +1,11 @@
-const ALIASES = { "^@/(.*)$": "<rootDir>/src/$1" };
+const ES_MODULE_PACKAGES = "unicode-case-folding|htmlparser2|entities|dom[a-z-]+|@noble";
 
 /** Logic below the React line, on plain Node. */
 const logicProject = {
     displayName: "logic",
     testEnvironment: "node",
     testMatch: ["<rootDir>/test/**/*.test.ts"],
-    moduleNameMapper: ALIASES,
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
     transform: {
         "\\.m?[jt]s$": [
             "babel-jest",
@@ -16,7 +16,35 @@ const logicProject = {
             },
         ],
     },
-    transformIgnorePatterns: ["/node_modules/(?!(unicode-case-folding|htmlparser2|entities|dom[a-z-]+|@noble)/)"],
+    transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
 };
 
-module.exports = { projects: [logicProject], testTimeout: 60_000 };
+/** The screens as a phone runs them: with React Compiler, and with styles compiled for native. */
+function buildPhoneProject(platform) {
+    const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
+    const overrides = [{ include: `${__dirname}/src`, presets: ["nativewind/babel"] }];
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        testMatch: ["<rootDir>/test/**/*.test.tsx"],
+        resolver: "react-native-worklets/jest/resolver",
+        globalSetup: "<rootDir>/test/support/compile-styles.js",
+        setupFiles: ["react-native-gesture-handler/jestSetup"],
+        setupFilesAfterEnv: ["<rootDir>/test/support/phone-setup.ts"],
+        moduleNameMapper: { "/global\\.css$": "<rootDir>/test/support/inject-styles.ts" },
+        transform: {
+            "\\.[jt]sx?$": ["babel-jest", { caller, overrides }],
+            "\\.mjs$": ["babel-jest", { caller }],
+        },
+        transformIgnorePatterns: [
+            `/node_modules/(?!@?react-native|@?expo|@react-navigation|@shopify|nativewind|react-error-boundary|standard-navigation|${ES_MODULE_PACKAGES})`,
+            "/node_modules/@react-native/babel-preset/",
+        ],
+    };
+}
+
+module.exports = {
+    projects: [logicProject, buildPhoneProject("ios"), buildPhoneProject("android")],
+    testTimeout: 120_000,
+    workerIdleMemoryLimit: "2GB",
+};

@@ -1,0 +1,113 @@
+import { waitFor } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { setProject } from "@/storage/tag-actions";
+
+import { performAction, startApp, startAppWithNotes, startAppWithSecret } from "../support/app";
+import { PASSWORD } from "../support/locked-items";
+import { addItem } from "../support/store";
+import { createTestDevice } from "../support/test-device";
+
+const swipeRow = (translationX) =>
+    performAction(() =>
+        fireGestureHandler(getByGestureTestId("swipe-to-copy"), [
+            { state: State.BEGAN, translationX: 0 },
+            { state: State.ACTIVE, translationX },
+            { state: State.END, translationX },
+        ]),
+    );
+
+test("a suggestion completes the typed tag", async () => {
+    const app = await startAppWithNotes(["Soup", "recipe"], ["Tax", "admin"]);
+    await app.typeText("Search notes", "rec");
+
+    await app.press("Suggestion recipe");
+
+    expect(await app.findField("Search notes")).toHaveDisplayValue("recipe ");
+    await app.expectRows(["Soup"]);
+});
+
+test("a full-text result highlights the match in its line", async () => {
+    const app = await startAppWithNotes(["Staging\nFirst line\nAsk before you Déploy", "server"]);
+
+    await app.typeText("Search notes", "deploy");
+
+    expect(await app.findByTestId("match")).toHaveTextContent("Déploy");
+});
+
+test("tag results offer the notes that only mention the word", async () => {
+    const app = await startAppWithNotes(["Rebase", "git"], ["Why git is slow", "reading"]);
+    await app.typeText("Search notes", "git");
+    await app.expectRows(["Rebase"]);
+
+    await app.press("Search inside notes too");
+
+    await app.expectRows(["Why git is slow", "Rebase"]);
+});
+
+test("a late reply to an earlier keystroke does not replace newer results", async () => {
+    const app = await startAppWithNotes(["Soup", "a"], ["Tax", "b"]);
+    const { query } = app.device.database;
+    const delayedQuery = (...values) => new Promise((resolve) => setTimeout(resolve, 40)).then(() => query(...values));
+    app.device.database.query = delayedQuery;
+
+    await app.typeText("Search notes", "a");
+    await app.typeText("Search notes", "b");
+    await app.expectRows(["Tax"]);
+    await performAction(() => new Promise((resolve) => setTimeout(resolve, 300)));
+
+    expect(app.getRowTitles()).toEqual(["Tax"]);
+});
+
+test("a search with no result inside a project offers all notes", async () => {
+    const device = await createTestDevice();
+    await addItem(device.store, "Soup", "recipe");
+    await setProject(device.store, "work");
+    const app = await startApp(device);
+    await app.typeText("Search notes", "recipe");
+
+    await app.press("Search all notes");
+
+    await app.expectRows(["Soup"]);
+});
+
+test("a swipe copies a row", async () => {
+    const app = await startAppWithNotes(["git status", "git"]);
+    await app.expectRows(["git status"]);
+
+    await swipeRow(-90);
+
+    await waitFor(() => expect(app.device.clipboard).toEqual({ text: "git status", isSecret: false }));
+});
+
+test("a short swipe copies nothing", async () => {
+    const app = await startAppWithNotes(["git status", "git"]);
+    await app.expectRows(["git status"]);
+
+    await swipeRow(-30);
+
+    expect(app.device.clipboard).toBeNull();
+});
+
+test("Copy in the menu of a locked row goes through Unlock", async () => {
+    const app = await startAppWithSecret("s3cret");
+    await app.longPress(/^Locked note/);
+
+    await app.chooseAction("Copy");
+    await app.enterPassword(PASSWORD);
+
+    await waitFor(() => expect(app.device.clipboard).toEqual({ text: "s3cret", isSecret: true }));
+});
+
+test("a failed read shows its cause and can be retried", async () => {
+    const app = await startAppWithNotes(["Soup", "recipe"]);
+    const failure = jest.spyOn(app.device.database, "query").mockRejectedValue(new Error("disk I/O error"));
+    await app.typeText("Search notes", "recipe");
+    await app.expectText(/disk I\/O error/);
+
+    failure.mockRestore();
+    await app.press("Try again");
+
+    await app.expectRows(["Soup"]);
+});

@@ -1,0 +1,113 @@
+import { Platform, View } from "react-native";
+
+import { openStore } from "@/storage/store";
+
+import { openNodeDatabase } from "../../dev/node/database";
+import { nodeCrypto } from "../../dev/node/store";
+import { createFakeNetwork } from "./fake-network";
+import { createTestClock } from "./store";
+
+async function readOutputFile(file) {
+    let content = "";
+    await file.writeContent((text) => (content += text));
+    return { name: file.name, content };
+}
+
+/**
+ * Builds a phone's stand-ins on real SQLite and real crypto. The device records what the app did with them, and its
+ * `store` reads and writes the same database, for arranging and checking what is stored.
+ */
+export async function createTestDevice({ now = undefined, network = createFakeNetwork() } = {}) {
+    const clock = createTestClock(now === undefined ? undefined : new Date(now).getTime());
+    const connection = openNodeDatabase(":memory:");
+    const database = { ...connection, close: async () => undefined };
+    const preferences = new Map();
+    const device = {
+        clock,
+        database,
+        store: await openStore(database, { clock, crypto: nodeCrypto }),
+        clipboard: null,
+        sharedTexts: [],
+        sharedFiles: [],
+        savedFiles: [],
+        pickedFile: null,
+        disposedFileCount: 0,
+        protectionCount: 0,
+        awakeCount: 0,
+        isCameraPermitted: true,
+        speech: { availability: "available", isPermitted: true, handlers: null },
+        pendingShare: null,
+        receiveShare: null,
+    };
+
+    function hold(counterName) {
+        device[counterName] += 1;
+        return () => void (device[counterName] -= 1);
+    }
+
+    const services = {
+        openDatabase: async () => database,
+        clock,
+        crypto: nodeCrypto,
+        network,
+        clipboard: {
+            copyText: async (text) => void (device.clipboard = { text, isSecret: false }),
+            copySecret: async (text) => void (device.clipboard = { text, isSecret: true }),
+        },
+        codeScanner: {
+            requestPermission: async () => device.isCameraPermitted,
+            Preview: (props) => <View testID="camera" {...props} />,
+        },
+        datePicker: {
+            presentation: Platform.OS === "android" ? "dialog" : "inline",
+            Calendar: (props) => <View testID="calendar" {...props} />,
+        },
+        fileSystem: {
+            async pickFile() {
+                const bytes = device.pickedFile === null ? null : new Uint8Array(Buffer.from(device.pickedFile));
+                const dispose = async () => void (device.disposedFileCount += 1);
+                return bytes && { name: "picked-file", byteCount: bytes.length, readBytes: async () => bytes, dispose };
+            },
+            saveFile: async (file) => device.savedFiles.push(await readOutputFile(file)) > 0,
+            readDesktopPage: jest.fn(),
+        },
+        haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
+        preferences: {
+            readValue: async (key) => preferences.get(key) ?? null,
+            writeValue: async (key, value) => void preferences.set(key, value),
+        },
+        screenProtection: { protectScreen: () => hold("protectionCount") },
+        shareInbox: {
+            subscribe(listener) {
+                device.receiveShare = listener;
+                if (device.pendingShare !== null) {
+                    listener(device.pendingShare);
+                }
+                return () => undefined;
+            },
+        },
+        shareSheet: {
+            shareText: async (text) => void device.sharedTexts.push(text),
+            shareFile: async (file) => void device.sharedFiles.push(await readOutputFile(file)),
+        },
+        speechRecognizer: {
+            getAvailability: async () => device.speech.availability,
+            async requestPermission() {
+                device.speech.availability = device.speech.isPermitted ? "available" : "permission-denied";
+                return device.speech.isPermitted;
+            },
+            startListening(handlers) {
+                device.speech.handlers = handlers;
+                return () => handlers.onEnd("finished");
+            },
+        },
+        system: {
+            applyTheme: jest.fn(),
+            hideSplashScreen: jest.fn(),
+            keepScreenAwake: () => hold("awakeCount"),
+            openUrl: jest.fn(async () => undefined),
+            openSettings: jest.fn(async () => undefined),
+        },
+    };
+    return Object.assign(device, { services });
+}
