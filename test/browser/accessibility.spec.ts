@@ -1,0 +1,42 @@
+import { expect, test } from "@playwright/test";
+import axe from "axe-core";
+
+import { SCENES, showScene } from "./scenes";
+
+const MIN_TARGET_SIZE = 44;
+
+/** A phone screen is not a web document: it has no landmarks, and its lists scroll by touch. */
+const AXE_OPTIONS = {
+    runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"],
+    rules: { "scrollable-region-focusable": { enabled: false }, "target-size": { enabled: false } },
+};
+
+async function listViolations(page) {
+    await page.evaluate(axe.source);
+    const { violations } = await page.evaluate((options) => window.axe.run(options), AXE_OPTIONS);
+    return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+function listSmallTargets(page) {
+    const controls = page.locator(
+        ":is([role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]):visible",
+    );
+    return controls.evaluateAll(
+        (elements, minimumSize) =>
+            elements
+                .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minimumSize)
+                .map((element) => `target-size: ${element.ariaLabel ?? element.textContent}`),
+        MIN_TARGET_SIZE,
+    );
+}
+
+for (const name of Object.keys(SCENES)) {
+    test(`${name} is accessible in both themes`, async ({ page }) => {
+        await showScene(page, name);
+        const problems = [...(await listSmallTargets(page)), ...(await listViolations(page))];
+        await page.emulateMedia({ colorScheme: "dark" });
+        await expect(page.locator("html")).toHaveCSS("color-scheme", "dark");
+
+        expect([...problems, ...(await listViolations(page))]).toEqual([]);
+    });
+}
