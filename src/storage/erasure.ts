@@ -13,9 +13,10 @@ export async function runPendingErasure(database: Database): Promise<void> {
     if ((await readSetting(database, "isErasurePending")) === null) {
         return;
     }
-    // Every step is required: FTS5 keeps deleted tokens until a merge, and the log keeps former pages.
+    // Every step is required: FTS5 keeps deleted words, pages keep stale copies of rows, and the log keeps former pages.
+    // 'optimize' is faster than 'rebuild', but keeps the deleted words when all segments are on a lower level.
     await database.execute(`
-        INSERT INTO item_search (item_search) VALUES ('optimize');
+        INSERT INTO item_search (item_search) VALUES ('rebuild');
         VACUUM;
         PRAGMA wal_checkpoint(TRUNCATE);
     `);

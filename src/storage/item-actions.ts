@@ -1,3 +1,4 @@
+import { mapInBatches } from "@/models/batches";
 import {
     buildItem,
     buildTombstone,
@@ -10,10 +11,11 @@ import {
     type ItemContent,
 } from "@/models/item";
 import { parseTags } from "@/models/tags";
-import { compareStrings, normalizeText } from "@/models/text";
+import { normalizeText } from "@/models/text";
 import { UserError } from "@/models/user-error";
 
 import { readItem, readItemsById, readLiveItems } from "./item-queries";
+import { BATCH_SIZE } from "./item-rows";
 import { readDeletedEntries, removeRestoredEntries } from "./recently-deleted";
 import type { Store } from "./store";
 import type { Reader } from "./transaction";
@@ -74,8 +76,9 @@ export function setItemDone(store: Store, id: string, isDone: boolean): Promise<
 /** Moves items to Recently deleted, leaving tombstones. Returns the entry ids that `restoreEntries` takes. */
 export function deleteItems(store: Store, ids: readonly string[]): Promise<number[]> {
     return store.write(async (transaction) => {
-        const items = await readLiveItems(transaction, ids);
-        const tombstones = items.map((item) => buildTombstone(item, getEditTimestamp(item, transaction.now)));
+        const tombstones = await mapInBatches(await readLiveItems(transaction, ids), BATCH_SIZE, (item) =>
+            buildTombstone(item, getEditTimestamp(item, transaction.now)),
+        );
         return (await writeItems(transaction, tombstones)).entryIds.deleted;
     });
 }
@@ -84,15 +87,12 @@ export function deleteItems(store: Store, ids: readonly string[]): Promise<numbe
 export function restoreEntries(store: Store, entryIds: readonly number[]): Promise<Item[]> {
     return store.write(async (transaction) => {
         const entries = await readDeletedEntries(transaction, entryIds);
-        // Items with equal timestamps sort in write order, so this preserves their relative order.
-        const copies = entries
-            .map((entry) => entry.item)
-            .sort((first, second) => compareStrings(first.updatedAt, second.updatedAt));
+        const copies = entries.map((entry) => entry.item);
         const storedItems = await readItemsById(
             transaction,
             copies.map((copy) => copy.id),
         );
-        const items = copies.map((copy) => {
+        const items = await mapInBatches(copies, BATCH_SIZE, (copy) => {
             const stored = storedItems.get(copy.id);
             // A second copy of one item must not take the same id.
             storedItems.delete(copy.id);

@@ -37,10 +37,17 @@ export async function readItemsById(reader: Reader, ids: readonly string[]): Pro
     return items;
 }
 
-/** Returns the live items among `ids`. */
+/** Returns the live items among `ids`, oldest first: the write order that keeps items with equal timestamps in order. */
 export async function readLiveItems(reader: Reader, ids: readonly string[]): Promise<Item[]> {
-    const items = await readItemsById(reader, ids);
-    return [...items.values()].filter((item) => item.deletedAt === null);
+    const rows = await reader.query<{ id: string }>(
+        "SELECT id FROM items WHERE id IN (SELECT value FROM json_each(?)) ORDER BY sort_key",
+        [JSON.stringify(ids)],
+    );
+    const items = await readItemsById(
+        reader,
+        rows.map((row) => row.id),
+    );
+    return [...items.values()];
 }
 
 /** Returns every locked item. */

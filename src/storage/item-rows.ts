@@ -14,6 +14,9 @@ export const CURSOR_COLUMN = "CAST(sort_key AS TEXT) AS cursor";
 /** Greater than every sort key. */
 export const MAX_SORT_KEY = "9223372036854775807";
 
+/** Appended to a prefix, it bounds the range of strings with that prefix. LIKE would scan the table. */
+export const MAX_CODE_POINT = "\u{10FFFF}";
+
 export interface ItemRow {
     id: string;
     text: string;

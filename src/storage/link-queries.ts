@@ -6,13 +6,22 @@ import { removeDuplicateTags } from "@/models/tags";
 
 import { MAX_SORT_KEY } from "./item-rows";
 import { readSearchPage, type SearchCursor } from "./search";
-import { buildWordPlan } from "./search-plans";
+import { buildMatchPlan, buildPhraseMatch } from "./search-plans";
 import type { Reader } from "./transaction";
 
+/** What can precede the host in a link. Without this check, links to subdomains would fill the page. */
+const HOST_PREFIXES = ["//", "//www.", "@", "@www."];
+
 /** The full-text index finds the candidates, so links need no table of their own. */
-function buildLinkCursor(linkPart: string): SearchCursor {
-    const term = { key: "", text: buildSearchText(linkPart), hasWord: true, isSingleWord: false, tagId: undefined };
-    return { plan: buildWordPlan([term], undefined), sortKey: MAX_SORT_KEY };
+function buildLinkCursor(linkStart: string): SearchCursor {
+    const text = buildSearchText(linkStart);
+    const startCondition = `(${HOST_PREFIXES.map(() => "instr(search_text, ?)").join(" OR ")})`;
+    const plan = buildMatchPlan(
+        [buildPhraseMatch(text, false)],
+        [startCondition],
+        HOST_PREFIXES.map((prefix) => prefix + text),
+    );
+    return { plan, sortKey: MAX_SORT_KEY };
 }
 
 /** Returns the newest item other than `excludedId` that holds the web link `url`, or null. */

@@ -17,7 +17,9 @@ const MIGRATIONS: readonly string[] = [
         key_created_at INTEGER NOT NULL,
         content_hash TEXT NOT NULL,
         tags TEXT NOT NULL,
+        tag_ids TEXT NOT NULL, -- A JSON array.
         cipher TEXT,
+        search_text TEXT NOT NULL,
         text TEXT NOT NULL
     );
     CREATE INDEX items_by_created_at ON items (created_at);
@@ -34,14 +36,31 @@ const MIGRATIONS: readonly string[] = [
         search_text TEXT NOT NULL,
         item_count INTEGER NOT NULL
     );
-    -- The spelling with the lowest id becomes tags.name.
+    CREATE INDEX tags_by_name ON tags (search_text, key);
+    CREATE INDEX tags_by_count ON tags (item_count DESC, search_text, key);
+
+    -- The app writes only tag_spellings. Its triggers derive tags, whose name is the spelling with the lowest id.
     CREATE TABLE tag_spellings (
         id INTEGER PRIMARY KEY,
         name TEXT NOT NULL UNIQUE,
         key TEXT NOT NULL,
+        search_text TEXT NOT NULL,
         item_count INTEGER NOT NULL
     );
     CREATE INDEX tag_spellings_by_key ON tag_spellings (key);
+    CREATE TRIGGER add_spelling AFTER INSERT ON tag_spellings BEGIN
+        INSERT INTO tags (key, name, search_text, item_count) VALUES (new.key, new.name, new.search_text, new.item_count)
+            ON CONFLICT (key) DO UPDATE SET item_count = item_count + excluded.item_count;
+    END;
+    CREATE TRIGGER count_spelling AFTER UPDATE ON tag_spellings BEGIN
+        UPDATE tags SET item_count = item_count + new.item_count - old.item_count WHERE key = new.key;
+        DELETE FROM tag_spellings WHERE id = new.id AND item_count = 0;
+    END;
+    CREATE TRIGGER remove_spelling AFTER DELETE ON tag_spellings BEGIN
+        DELETE FROM tags WHERE key = old.key AND item_count = 0;
+        UPDATE tags SET name = (SELECT name FROM tag_spellings WHERE key = old.key ORDER BY id) WHERE key = old.key;
+    END;
+
     CREATE TABLE item_tags (
         tag_id INTEGER NOT NULL,
         sort_key INTEGER NOT NULL,
@@ -49,8 +68,21 @@ const MIGRATIONS: readonly string[] = [
     ) WITHOUT ROWID;
 
     CREATE VIRTUAL TABLE item_search USING fts5 (
-        search_text, tag_ids, tokenize = 'unicode61 remove_diacritics 0', columnsize = 0
+        search_text, tag_ids,
+        content = items, content_rowid = sort_key, tokenize = 'unicode61 remove_diacritics 0', columnsize = 0
     );
+    CREATE VIRTUAL TABLE item_search_words USING fts5vocab (item_search, instance);
+
+    -- A row of items is never updated: every change gives it a new sort_key.
+    CREATE TRIGGER index_item AFTER INSERT ON items BEGIN
+        INSERT INTO item_search (rowid, search_text, tag_ids) VALUES (new.sort_key, new.search_text, new.tag_ids);
+        INSERT INTO item_tags (tag_id, sort_key) SELECT value, new.sort_key FROM json_each(new.tag_ids);
+    END;
+    CREATE TRIGGER unindex_item AFTER DELETE ON items BEGIN
+        INSERT INTO item_search (item_search, rowid, search_text, tag_ids)
+            VALUES ('delete', old.sort_key, old.search_text, old.tag_ids);
+        DELETE FROM item_tags WHERE sort_key = old.sort_key AND tag_id IN (SELECT value FROM json_each(old.tag_ids));
+    END;
 
     CREATE TABLE recently_deleted (
         entry_id INTEGER PRIMARY KEY AUTOINCREMENT,

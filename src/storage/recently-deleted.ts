@@ -94,7 +94,8 @@ export async function keepCopies(
          FROM json_each(?) RETURNING entry_id`,
         [reason, transaction.now, JSON.stringify(values)],
     );
-    return rows.map((row) => row.entry_id);
+    // RETURNING gives rows in no defined order.
+    return rows.map((row) => row.entry_id).sort((first, second) => first - second);
 }
 
 /** Stores the cipher of each of `entries` after a password change. */

@@ -1,5 +1,5 @@
 import type { Item } from "@/models/item";
-import { parseSearchTerms, type SearchMode, type SearchRequest } from "@/models/search-query";
+import { parseSearchTerms, type SearchMode, type SearchRequest, type SearchTerm } from "@/models/search-query";
 import { normalizeTagKey } from "@/models/tags";
 
 import {
@@ -10,11 +10,20 @@ import {
     MAX_SORT_KEY,
     PAGE_SIZE,
     type CursorRow,
+    type ItemRow,
     type Page,
 } from "./item-rows";
-import { ALL_ITEMS_PLAN, buildSubstringPlan, buildTagPlan, buildWordPlan, type SearchPlan } from "./search-plans";
-import { readTagsByKey } from "./tag-queries";
+import {
+    ALL_ITEMS_PLAN,
+    buildSubstringPlan,
+    buildTagPlan,
+    buildWordPlan,
+    type ResolvedTerm,
+    type SearchPlan,
+} from "./search-plans";
+import { readTagsByKey, type StoredTag } from "./tag-queries";
 import { queryCount, type Reader } from "./transaction";
+import { expandWordPrefix } from "./word-queries";
 
 /** Counting stops above this value, which the screen shows as "1,000+". */
 export const MAX_RESULT_COUNT = 1000;
@@ -30,52 +39,73 @@ export interface SearchPage extends Page<Item, SearchCursor> {
     plan: SearchPlan | null;
 }
 
-/** Returns the plans to try, in order: whole tags, then words, then substrings. */
-async function listSearchPlans(reader: Reader, request: SearchRequest): Promise<SearchPlan[]> {
-    const terms = parseSearchTerms(request.query);
-    const projectKey = request.project === null ? null : normalizeTagKey(request.project);
-    const keys = [...new Set([...terms.map((term) => term.key), ...(projectKey === null ? [] : [projectKey])])];
-    if (keys.length === 0) {
-        return [ALL_ITEMS_PLAN];
-    }
-    const tags = await readTagsByKey(reader, keys);
-    const projectId = tags.find((tag) => tag.key === projectKey)?.id;
-    if (projectKey !== null && projectId === undefined) {
-        return [];
-    }
-    if (terms.length === 0) {
-        return [buildTagPlan("recent", tags)];
-    }
-    const resolvedTerms = terms.map((term) => ({ ...term, tagId: tags.find((tag) => tag.key === term.key)?.id }));
-    return [
-        ...(tags.length === keys.length && !request.isTextSearch ? [buildTagPlan("tags", tags)] : []),
-        ...(terms.some((term) => term.hasWord) ? [buildWordPlan(resolvedTerms, projectId)] : []),
-        buildSubstringPlan(resolvedTerms, projectId),
-    ];
+/** Adds to each term its tag and the words that it matches. Only the last term matches as a prefix. */
+async function resolveTerms(reader: Reader, terms: SearchTerm[], tags: StoredTag[]): Promise<ResolvedTerm[]> {
+    const lastTerm = terms.at(-1);
+    const lastWords = lastTerm?.isSingleWord ? await expandWordPrefix(reader, lastTerm.text) : null;
+    return terms.map((term) => ({
+        ...term,
+        tagId: tags.find((tag) => tag.key === term.key)?.id,
+        words: term === lastTerm ? lastWords : [term.text],
+    }));
 }
 
 /** Reads the page of results that follows `cursor`. Recent has one page. */
 export async function readSearchPage(reader: Reader, { plan, sortKey }: SearchCursor): Promise<SearchPage> {
     const rows = await reader.query<CursorRow>(
-        `SELECT ${ITEM_COLUMNS}, ${CURSOR_COLUMN} FROM (
-             SELECT sort_key FROM (${plan.sql}) WHERE sort_key < CAST(? AS INTEGER)
-             ORDER BY sort_key DESC LIMIT ${plan.mode === "recent" ? PAGE_SIZE : PAGE_SIZE + 1}
-         ) CROSS JOIN items USING (sort_key) ORDER BY sort_key DESC`,
+        `SELECT ${ITEM_COLUMNS}, ${CURSOR_COLUMN} FROM (${plan.sql}) CROSS JOIN items USING (sort_key)
+         WHERE sort_key < CAST(? AS INTEGER)
+         ORDER BY sort_key DESC LIMIT ${plan.mode === "recent" ? PAGE_SIZE : PAGE_SIZE + 1}`,
         [...plan.parameters, sortKey],
     );
     return { ...buildPage(rows, convertItemRow, (row) => ({ plan, sortKey: row.cursor })), mode: plan.mode, plan };
 }
 
+/** Returns null when `plan` finds nothing. */
+async function readFirstPage(reader: Reader, plan: SearchPlan): Promise<SearchPage | null> {
+    const page = await readSearchPage(reader, { plan, sortKey: MAX_SORT_KEY });
+    return page.values.length > 0 ? page : null;
+}
+
+async function readRecentItems(reader: Reader): Promise<SearchPage | null> {
+    const rows = await reader.query<ItemRow>(
+        `SELECT ${ITEM_COLUMNS} FROM items ORDER BY sort_key DESC LIMIT ${PAGE_SIZE}`,
+    );
+    const values = rows.map(convertItemRow);
+    return values.length > 0 ? { values, nextCursor: null, mode: "recent", plan: ALL_ITEMS_PLAN } : null;
+}
+
+/** Returns the first page of the first search that finds something: whole tags, then words, then substrings. */
+async function findFirstPage(reader: Reader, terms: SearchTerm[], request: SearchRequest): Promise<SearchPage | null> {
+    const projectKey = request.project === null ? null : normalizeTagKey(request.project);
+    const keys = [...new Set([...terms.map((term) => term.key), ...(projectKey === null ? [] : [projectKey])])];
+    if (keys.length === 0) {
+        return readRecentItems(reader);
+    }
+    const tags = await readTagsByKey(reader, keys);
+    const projectId = tags.find((tag) => tag.key === projectKey)?.id;
+    if (projectKey !== null && projectId === undefined) {
+        return null;
+    }
+    if (terms.length === 0) {
+        return readFirstPage(reader, buildTagPlan("recent", tags));
+    }
+    const isTagSearch = tags.length === keys.length && !request.isTextSearch;
+    const tagPage = isTagSearch ? await readFirstPage(reader, buildTagPlan("tags", tags)) : null;
+    if (tagPage !== null) {
+        return tagPage;
+    }
+    const resolvedTerms = await resolveTerms(reader, terms, tags);
+    const hasWord = terms.some((term) => term.hasWord);
+    const wordPage = hasWord ? await readFirstPage(reader, buildWordPlan(resolvedTerms, projectId)) : null;
+    return wordPage ?? readFirstPage(reader, buildSubstringPlan(resolvedTerms, projectId));
+}
+
 /** Reads the first page of results, most recently updated first. A query without terms gives Recent. */
 export async function searchItems(reader: Reader, request: SearchRequest): Promise<SearchPage> {
-    for (const plan of await listSearchPlans(reader, request)) {
-        const page = await readSearchPage(reader, { plan, sortKey: MAX_SORT_KEY });
-        if (page.values.length > 0) {
-            return page;
-        }
-    }
-    const mode = parseSearchTerms(request.query).length === 0 ? "recent" : "text";
-    return { values: [], nextCursor: null, mode, plan: null };
+    const terms = parseSearchTerms(request.query);
+    const page = await findFirstPage(reader, terms, request);
+    return page ?? { values: [], nextCursor: null, mode: terms.length === 0 ? "recent" : "text", plan: null };
 }
 
 /** Counts the results of `plan`, up to `MAX_RESULT_COUNT + 1`. */

@@ -1,3 +1,4 @@
+import { processInBatches } from "@/models/batches";
 import { getSuccessorTimestamp, reviseItem, type Item } from "@/models/item";
 import {
     findSingleTagProblem,
@@ -10,6 +11,7 @@ import {
 import { UserError } from "@/models/user-error";
 
 import { readLiveItems } from "./item-queries";
+import { BATCH_SIZE } from "./item-rows";
 import { readSetting, writeSetting } from "./settings";
 import type { Store } from "./store";
 import type { Reader, Transaction } from "./transaction";
@@ -36,7 +38,7 @@ function requireSingleTag(input: string): string {
 async function listTaggedItemIds(reader: Reader, tag: string): Promise<string[]> {
     const rows = await reader.query<{ id: string }>(
         `SELECT items.id FROM tags CROSS JOIN item_tags ON tag_id = tags.id CROSS JOIN items USING (sort_key)
-         WHERE key = ? ORDER BY sort_key`,
+         WHERE key = ?`,
         [normalizeTagKey(tag)],
     );
     return rows.map((row) => row.id);
@@ -50,7 +52,7 @@ async function transformTags(
 ): Promise<BulkResult> {
     const changedItems: Item[] = [];
     const result: BulkResult = { changedCount: 0, lastTagCount: 0, tagLimitCount: 0 };
-    for (const item of await readLiveItems(transaction, ids)) {
+    function transformItem(item: Item): void {
         const tags = removeDuplicateTags(transform(item.tags));
         if (tags.length === 0) {
             result.lastTagCount += 1;
@@ -60,6 +62,7 @@ async function transformTags(
             changedItems.push(reviseItem(item, { ...item, tags }, getSuccessorTimestamp(item)));
         }
     }
+    await processInBatches(await readLiveItems(transaction, ids), BATCH_SIZE, (batch) => batch.forEach(transformItem));
     await writeItems(transaction, changedItems);
     return { ...result, changedCount: changedItems.length };
 }

@@ -1,56 +1,52 @@
+import { processInBatches } from "@/models/batches";
 import type { Item } from "@/models/item";
 import { buildSearchText } from "@/models/search-text";
 import { normalizeTagKey } from "@/models/tags";
 
+import { BATCH_SIZE } from "./item-rows";
 import type { Transaction } from "./transaction";
 
-/**
- * Updates `tag_spellings` and `tags` for the replacement of `removedItems` by `addedItems`.
- * Returns the tag id of every spelling on those items, including the ids of tags that it deleted.
- */
+/** The tag id of each spelling. */
+export type TagIds = ReadonlyMap<string, number>;
+
+function addDeltas(deltas: Map<string, number>, items: readonly Item[], delta: number): Promise<void> {
+    return processInBatches(items, BATCH_SIZE, (batch) => {
+        for (const name of batch.flatMap((item) => item.tags)) {
+            deltas.set(name, (deltas.get(name) ?? 0) + delta);
+        }
+    });
+}
+
+/** Updates the tag counts for the replacement of `previousItems` by `nextItems`. Returns the tags' ids. */
 export async function updateTagCounts(
     transaction: Transaction,
-    removedItems: readonly Item[],
-    addedItems: readonly Item[],
-): Promise<Map<string, number>> {
+    previousItems: readonly Item[],
+    nextItems: readonly Item[],
+): Promise<TagIds> {
+    // Additions come first, so that a tag whose spelling changes never drops to zero and keeps its id.
     const deltas = new Map<string, number>();
-    for (const name of addedItems.flatMap((item) => item.tags)) {
-        deltas.set(name, (deltas.get(name) ?? 0) + 1);
-    }
-    for (const name of removedItems.flatMap((item) => item.tags)) {
-        deltas.set(name, (deltas.get(name) ?? 0) - 1);
-    }
-    const spellings = Array.from(deltas, ([name, delta]) => ({ name, delta, key: normalizeTagKey(name) }));
-    const keys = [...new Set(spellings.map((spelling) => spelling.key))];
+    await addDeltas(deltas, nextItems, 1);
+    await addDeltas(deltas, previousItems, -1);
 
-    await transaction.run(
-        `INSERT INTO tag_spellings (name, key, item_count)
-         SELECT value ->> 'name', value ->> 'key', value ->> 'delta' FROM json_each(?) WHERE true
-         ON CONFLICT (name) DO UPDATE SET item_count = item_count + excluded.item_count`,
-        [JSON.stringify(spellings)],
-    );
-    // With min(), SQLite takes the bare column "name" from the row that has the minimum.
-    const tags = await transaction.query<{ id: number; key: string }>(
-        `INSERT INTO tags (key, name, search_text, item_count)
-         SELECT key, name, search_text, item_count FROM (
-             SELECT spelling.key, name, value ->> 1 AS search_text, sum(item_count) AS item_count,
-                 min(spelling.id) FILTER (WHERE item_count > 0)
-             FROM json_each(?) CROSS JOIN tag_spellings AS spelling ON spelling.key = value ->> 0
-             GROUP BY spelling.key
-         ) WHERE true
-         ON CONFLICT (key) DO UPDATE SET name = excluded.name, item_count = excluded.item_count
-         RETURNING id, key`,
-        [JSON.stringify(keys.map((key) => [key, buildSearchText(key)]))],
-    );
-    if (removedItems.length > 0) {
-        for (const table of ["tag_spellings", "tags"]) {
+    const tagIds = new Map<string, number>();
+    await processInBatches([...deltas], BATCH_SIZE, async (batch) => {
+        const changes = batch
+            .filter(([, delta]) => delta !== 0)
+            .map(([name, delta]) => [name, normalizeTagKey(name), buildSearchText(name), delta]);
+        if (changes.length > 0) {
             await transaction.run(
-                `DELETE FROM ${table} WHERE item_count = 0 AND key IN (SELECT value FROM json_each(?))`,
-                [JSON.stringify(keys)],
+                `INSERT INTO tag_spellings (name, key, search_text, item_count)
+                 SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?) WHERE true
+                 ON CONFLICT (name) DO UPDATE SET item_count = item_count + excluded.item_count`,
+                [JSON.stringify(changes)],
             );
         }
-    }
-
-    const idsByKey = new Map(tags.map((tag) => [tag.key, tag.id]));
-    return new Map(spellings.map(({ name, key }) => [name, idsByKey.get(key) as number]));
+        const rows = await transaction.query<{ name: string; id: number }>(
+            `SELECT spelling.name, tags.id FROM json_each(?)
+             CROSS JOIN tag_spellings AS spelling ON spelling.name = value CROSS JOIN tags ON tags.key = spelling.key`,
+            [JSON.stringify(batch.map(([name]) => name))],
+        );
+        rows.forEach(({ name, id }) => tagIds.set(name, id));
+    });
+    return tagIds;
 }

@@ -3,13 +3,15 @@ import { SUGGESTION_COUNT } from "@/models/search-query";
 import { buildSearchText } from "@/models/search-text";
 import { normalizeTagKey, removeDuplicateTags, type TagSummary } from "@/models/tags";
 
-import { buildPage, PAGE_SIZE, type Page } from "./item-rows";
+import { buildPage, MAX_CODE_POINT, PAGE_SIZE, type Page } from "./item-rows";
+import { buildTagPlan, buildTagProbeSql } from "./search-plans";
 import { queryCount, type Reader } from "./transaction";
 
-/** Appended to a prefix, it bounds the range of keys with that prefix. LIKE would scan the table. */
-const MAX_CODE_POINT = "\u{10FFFF}";
+/** Up to this many items, reading their tags is faster than probing every tag that has the prefix. */
+const MAX_SMALL_SCOPE_COUNT = 100;
 const RECENT_TAG_SOURCE_COUNT = 100;
 const SUMMARY_COLUMNS = "name, item_count AS itemCount";
+const ORDER_CLAUSES = { name: "search_text, key", count: "item_count DESC, search_text, key" };
 
 export type TagOrder = "name" | "count";
 
@@ -32,44 +34,63 @@ export function readTagsByKey(reader: Reader, keys: readonly string[]): Promise<
     );
 }
 
-/** Builds the SQL condition that the item whose sort key is in `sortKeyColumn` carries the tag `tagId`. */
-export function buildTagCondition(tagId: number | string, sortKeyColumn: string): string {
-    return `EXISTS (SELECT 1 FROM item_tags AS probe WHERE probe.tag_id = ${tagId} AND probe.sort_key = ${sortKeyColumn})`;
+/** Builds the query for the tags that start with `key` and satisfy `condition`, in suggestion order. */
+function buildCandidateQuery(key: string, condition = "true"): { sql: string; parameters: string[] } {
+    const selection = `SELECT id, ${SUMMARY_COLUMNS} FROM tags WHERE ${condition}`;
+    // With no prefix, tags_by_count gives the order, and nothing is sorted.
+    return key === ""
+        ? { sql: `${selection} ORDER BY ${ORDER_CLAUSES.count}`, parameters: [] }
+        : {
+              sql: `${selection} AND key >= ? AND key < ? ORDER BY key = ? DESC, ${ORDER_CLAUSES.count}`,
+              parameters: [key, key + MAX_CODE_POINT, key],
+          };
 }
 
-/** Builds the SQL condition that an item carries all of `tagIds`. The first id drives the search. */
-function buildCooccurrenceCondition([firstId, ...otherIds]: readonly (number | string)[]): string {
-    const conditions = [
-        `driver.tag_id = ${firstId}`,
-        ...otherIds.map((id) => buildTagCondition(id, "driver.sort_key")),
-    ];
-    return `EXISTS (SELECT 1 FROM item_tags AS driver WHERE ${conditions.join(" AND ")})`;
+/** Suggests the tags that start with `key` and share an item with all of `scope`, which is ordered least used first. */
+async function suggestTagsInScope(reader: Reader, key: string, scope: StoredTag[]): Promise<TagSummary[]> {
+    const scopeIds = scope.map((tag) => tag.id);
+    const plan = buildTagPlan("tags", scope);
+    const [items] = await reader.query<{ count: number; sortKeys: string }>(
+        `SELECT count(*) AS count, json_group_array(sort_key) AS sortKeys
+         FROM (${plan.sql} LIMIT ${MAX_SMALL_SCOPE_COUNT + 1})`,
+        plan.parameters,
+    );
+    const isOutsideScope = `id NOT IN (${scopeIds.join()})`;
+    if (items !== undefined && items.count <= MAX_SMALL_SCOPE_COUNT) {
+        const { sql, parameters } = buildCandidateQuery(
+            key,
+            `${isOutsideScope} AND id IN (
+                 SELECT tag.value FROM json_each(?) AS item CROSS JOIN items ON sort_key = item.value
+                 CROSS JOIN json_each(tag_ids) AS tag
+             )`,
+        );
+        return reader.query(`SELECT name, itemCount FROM (${sql} LIMIT ${SUGGESTION_COUNT})`, [
+            items.sortKeys,
+            ...parameters,
+        ]);
+    }
+    const { sql, parameters } = buildCandidateQuery(key, isOutsideScope);
+    // The inner LIMIT keeps the sort ahead of the probes, so that probing stops at the last suggestion.
+    return reader.query(
+        `SELECT name, itemCount FROM (${sql} LIMIT -1) AS candidate
+         WHERE CASE WHEN itemCount < ${scope[0]?.itemCount}
+             THEN EXISTS (${buildTagProbeSql(["candidate.id", ...scopeIds])})
+             ELSE EXISTS (${buildTagProbeSql([...scopeIds, "candidate.id"])})
+         END LIMIT ${SUGGESTION_COUNT}`,
+        parameters,
+    );
 }
 
 /** Suggests the first 20 tags with a prefix: an exact match first, then the most used. */
 export async function suggestTags(reader: Reader, { prefix, requiredTags }: SuggestionRequest): Promise<TagSummary[]> {
     const key = normalizeTagKey(prefix);
-    const candidatesSql = "FROM tags WHERE key >= ? AND key < ? ORDER BY key = ? DESC, item_count DESC, key";
-    const parameters = [key, key + MAX_CODE_POINT, key];
     if (requiredTags.length === 0) {
-        return reader.query(`SELECT ${SUMMARY_COLUMNS} ${candidatesSql} LIMIT ${SUGGESTION_COUNT}`, parameters);
+        const { sql, parameters } = buildCandidateQuery(key);
+        return reader.query(`SELECT name, itemCount FROM (${sql} LIMIT ${SUGGESTION_COUNT})`, parameters);
     }
-
     const requiredKeys = [...new Set(requiredTags.map(normalizeTagKey))];
     const scope = await readTagsByKey(reader, requiredKeys);
-    if (scope[0] === undefined || scope.length < requiredKeys.length) {
-        return [];
-    }
-    const scopeIds = scope.map((tag) => tag.id);
-    // The inner LIMIT keeps the sort ahead of the probes, so that probing stops at the last suggestion.
-    return reader.query(
-        `SELECT ${SUMMARY_COLUMNS} FROM (SELECT id, name, item_count ${candidatesSql} LIMIT -1) AS candidate
-         WHERE id NOT IN (${scopeIds.join()}) AND CASE WHEN item_count < ${scope[0].itemCount}
-             THEN ${buildCooccurrenceCondition(["candidate.id", ...scopeIds])}
-             ELSE ${buildCooccurrenceCondition([...scopeIds, "candidate.id"])}
-         END LIMIT ${SUGGESTION_COUNT}`,
-        parameters,
-    );
+    return scope.length === requiredKeys.length ? suggestTagsInScope(reader, key, scope) : [];
 }
 
 /** Reads a page of the tags that contain `filter`, ignoring case and accents. The cursor is an offset. */
@@ -81,7 +102,7 @@ export async function listTags(
     const offset = cursor ?? 0;
     const rows = await reader.query<TagSummary>(
         `SELECT ${SUMMARY_COLUMNS} FROM tags WHERE instr(search_text, ?)
-         ORDER BY ${order === "count" ? "item_count DESC," : ""} search_text, key LIMIT ${PAGE_SIZE + 1} OFFSET ?`,
+         ORDER BY ${ORDER_CLAUSES[order]} LIMIT ${PAGE_SIZE + 1} OFFSET ?`,
         [buildSearchText(filter), offset],
     );
     return buildPage(
@@ -111,8 +132,7 @@ export function listTagsOfItems(reader: Reader, ids: readonly string[]): Promise
     return reader.query(
         `SELECT tags.name, count(*) AS itemCount FROM json_each(?) AS requested
          CROSS JOIN items ON items.id = requested.value
-         CROSS JOIN item_search ON item_search.rowid = sort_key
-         CROSS JOIN json_each('[' || replace(tag_ids, ' ', ',') || ']') AS tag
+         CROSS JOIN json_each(tag_ids) AS tag
          CROSS JOIN tags ON tags.id = tag.value
          GROUP BY tags.id ORDER BY itemCount DESC, tags.key`,
         [JSON.stringify(ids)],

@@ -7,7 +7,10 @@ import { readItemsById } from "./item-queries";
 import { BATCH_SIZE } from "./item-rows";
 import { replaceItemRows } from "./item-tables";
 import { deleteUnlockedCopies, keepCopies, type RemovalReason } from "./recently-deleted";
+import { updateTagCounts } from "./tag-counts";
 import type { Transaction } from "./transaction";
+
+const CHARACTERS_PER_WEIGHT_UNIT = 500;
 
 export interface WriteOptions {
     /** Set by sync and import: text that the write replaces is kept in Recently deleted. */
@@ -18,6 +21,11 @@ export interface WriteOptions {
 export interface WriteResult {
     /** The Recently deleted entries that the write created, by reason. */
     entryIds: Record<RemovalReason, number[]>;
+}
+
+/** A typical item weighs about 1 and a long one more, which bounds both the rows and the text in one statement. */
+function getWeight(item: Item | undefined): number {
+    return item === undefined ? 0 : 1 + (item.cipher ?? item.text).length / CHARACTERS_PER_WEIGHT_UNIT;
 }
 
 /** A password change gives a cipher of equal length under another key, and leaves `updatedAt` unchanged. */
@@ -42,16 +50,14 @@ function findRemovalReason(previous: Item, next: Item, isMerge: boolean): Remova
     return isMerge && isTextReplaced && !becomesLocked && !isKeyChange(previous, next) ? "replaced" : null;
 }
 
-async function writeBatch(
+/** Keeps in Recently deleted, or erases, what `items` replace. Adds the new entries to `result`. */
+async function retireVersions(
     transaction: Transaction,
     items: readonly Item[],
+    previousItems: ReadonlyMap<string, Item>,
     isMerge: boolean,
     result: WriteResult,
 ): Promise<void> {
-    const previousItems = await readItemsById(
-        transaction,
-        items.map((item) => item.id),
-    );
     const removedItems: Record<RemovalReason, Item[]> = { deleted: [], replaced: [] };
     const newlyLockedIds: string[] = [];
     let hadPlaintext = false;
@@ -70,7 +76,6 @@ async function writeBatch(
         }
     }
 
-    await replaceItemRows(transaction, [...previousItems.values()], items);
     for (const reason of ["deleted", "replaced"] as const) {
         result.entryIds[reason].push(...(await keepCopies(transaction, removedItems[reason], reason)));
     }
@@ -90,9 +95,20 @@ export async function writeItems(
     { isMerge = false, onProgress }: WriteOptions = {},
 ): Promise<WriteResult> {
     const result: WriteResult = { entryIds: { deleted: [], replaced: [] } };
-    await processInBatches(items, BATCH_SIZE, async (batch, startIndex) => {
-        await writeBatch(transaction, batch, isMerge, result);
+    const previousItems = await readItemsById(
+        transaction,
+        items.map((item) => item.id),
+    );
+    const tagIds = await updateTagCounts(transaction, [...previousItems.values()], items);
+
+    async function writeBatch(batch: Item[], startIndex: number): Promise<void> {
+        const previousBatch = batch.flatMap((item) => previousItems.get(item.id) ?? []);
+        await replaceItemRows(transaction, previousBatch, batch, tagIds);
+        await retireVersions(transaction, batch, previousItems, isMerge, result);
         onProgress?.(startIndex + batch.length, items.length);
-    });
+    }
+    await processInBatches(items, BATCH_SIZE, writeBatch, (item) =>
+        Math.max(getWeight(item), getWeight(previousItems.get(item.id))),
+    );
     return result;
 }
