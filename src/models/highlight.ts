@@ -6,6 +6,8 @@ const LEADING_CONTEXT_LENGTH = 16;
 const EXCERPT_LENGTH = 120;
 /** A long line is searched in overlapping windows, since mapping offsets costs one call per character. */
 const WINDOW_LENGTH = 600;
+/** Matches the half of a surrogate pair that slicing leaves at either end of a window. */
+const SPLIT_PAIR_PATTERN = /^[\uDC00-\uDFFF]|[\uD800-\uDBFF]$/g;
 
 export interface HighlightSegment {
     text: string;
@@ -63,7 +65,10 @@ function buildSegments(text: string, isLineStart: boolean, terms: readonly Searc
 export function findExcerpt(text: string, terms: readonly SearchTerm[]): Excerpt | null {
     for (const [lineIndex, line] of text.trim().split("\n").entries()) {
         for (let offset = 0; offset < line.length; offset += WINDOW_LENGTH / 2) {
-            const windowText = line.slice(offset, offset + WINDOW_LENGTH).trim();
+            const windowText = line
+                .slice(offset, offset + WINDOW_LENGTH)
+                .replace(SPLIT_PAIR_PATTERN, "")
+                .trim();
             if (containsAnyTerm(windowText, terms)) {
                 return { isFirstLine: lineIndex === 0, segments: buildSegments(windowText, offset === 0, terms) };
             }

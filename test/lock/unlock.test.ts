@@ -1,0 +1,92 @@
+import { readVerifier, setPassword, verifyPassword } from "@/lock/password";
+import { adoptKey, relockItem, unlockCipher } from "@/lock/unlock";
+import { createItem, editItem } from "@/storage/item-actions";
+
+import { searchTexts } from "../storage/queries";
+import { listItems, openTestStore, START_TIME } from "../support/store";
+import { addLockedItem, createForeignKey, decryptItems } from "./keys";
+
+let store;
+beforeEach(async () => (store = await openTestStore()));
+afterEach(() => store.close());
+
+async function addForeignItem(password, keyCreatedAt) {
+    return addLockedItem(store, "foreign", await createForeignKey(password, keyCreatedAt));
+}
+
+test("a device with no password opens a note and can adopt its password", async () => {
+    const item = await addForeignItem("their password", 1);
+    const { text, key, offer } = await unlockCipher(store, item.cipher, "their password");
+    expect([text, offer, await readVerifier(store)]).toEqual(["foreign", "adopt", null]);
+    await adoptKey(store, key);
+    expect(await verifyPassword(store, "their password")).toEqual(key);
+    expect(await listItems(store)).toEqual([item]);
+});
+
+describe("on a device with a password", () => {
+    let deviceKey;
+    let item;
+    beforeEach(async () => {
+        deviceKey = await setPassword(store, "password");
+        item = await addLockedItem(store, "hunter2", deviceKey);
+    });
+
+    test("only that password opens its note", async () => {
+        const expected = { text: "hunter2", key: deviceKey, deviceKey, offer: null };
+        expect(await unlockCipher(store, item.cipher, "password")).toEqual(expected);
+        await expect(unlockCipher(store, item.cipher, "guess")).rejects.toThrow("Wrong password");
+    });
+
+    test("search finds a locked note by tag, but not by its text or cipher", async () => {
+        expect(await searchTexts(store, "secret")).toEqual([""]);
+        expect([await searchTexts(store, "hunter2"), await searchTexts(store, item.cipher.slice(0, 6))]).toEqual([
+            [],
+            [],
+        ]);
+    });
+
+    test("says when a note was locked with another password", async () => {
+        const { cipher } = await addForeignItem("their password", 1);
+        await expect(unlockCipher(store, cipher, "password")).rejects.toThrow("locked with another password");
+    });
+
+    test.each([
+        ["their password", START_TIME + 1, "adopt"],
+        ["their password", START_TIME - 1, "relock"],
+        ["password", START_TIME + 1, null],
+    ])("a note under %j with the key date %d gives the offer %s", async (password, keyCreatedAt, offer) => {
+        const { cipher } = await addForeignItem(password, keyCreatedAt);
+        expect(await unlockCipher(store, cipher, password)).toMatchObject({ text: "foreign", offer });
+    });
+
+    test("locking again moves a note to this password and keeps updatedAt", async () => {
+        const foreignItem = await addForeignItem("their password", 1);
+        const cipher = await relockItem(store, foreignItem.id, "foreign", deviceKey);
+        expect(await listItems(store)).toContainEqual({ ...foreignItem, cipher });
+        expect(await decryptItems([{ cipher }], "password")).toEqual(["foreign"]);
+    });
+
+    test("refuses to lock again a note whose lock was removed", async () => {
+        const unlocked = await editItem(store, item.id, { text: "public", cipher: null });
+        await expect(relockItem(store, item.id, "hunter2", deviceKey)).rejects.toThrow("no longer locked");
+        expect(await listItems(store)).toEqual([unlocked]);
+    });
+
+    test.each([
+        [
+            "a changed ciphertext",
+            (cipher) => `${cipher.slice(0, 58)}${cipher[58] === "A" ? "B" : "A"}${cipher.slice(59)}`,
+        ],
+        ["a missing end", (cipher) => cipher.slice(0, -8)],
+        ["only a header", (cipher) => cipher.slice(0, 40)],
+    ])("a cipher with %s is reported as damaged, and nothing changes", async (_, alterCipher) => {
+        await expect(unlockCipher(store, alterCipher(item.cipher), "password")).rejects.toThrow("note is damaged");
+        expect(await listItems(store)).toEqual([item]);
+    });
+
+    test("a cipher with an invalid layout is never stored", async () => {
+        const content = { text: "", tags: ["a"], cipher: item.cipher.slice(0, 40) };
+        await expect(createItem(store, content)).rejects.toThrow("note is damaged");
+        expect(await listItems(store)).toEqual([item]);
+    });
+});

@@ -1,0 +1,65 @@
+import { findSingleTagProblem, findTagsProblem, normalizeTagKey, parseTags } from "@/models/tags";
+
+describe("normalizeTagKey", () => {
+    test.each([
+        ["Straße", "STRASSE"],
+        ["Café", "cafe\u0301"],
+        ["Ёлка", "ёлка"],
+        ["ＷＯＲＫ", "work"],
+        ["ΟΔΟΣ", "οδος"],
+        ["ﬁle", "FILE"],
+    ])("gives %s and %s one key", (first, second) => {
+        expect(normalizeTagKey(first)).toBe(normalizeTagKey(second));
+    });
+
+    test.each([
+        ["café", "cafe"],
+        ["ёлка", "елка"],
+        ["ı", "I"],
+    ])("keeps %s and %s apart", (first, second) => {
+        expect(normalizeTagKey(first)).not.toBe(normalizeTagKey(second));
+    });
+
+    test("ends a run of combining marks after 30, which keeps normalization linear", () => {
+        expect(normalizeTagKey(`x${"\u0316".repeat(31)}`)).toBe(`x${"\u0316".repeat(30)}\u034F\u0316`);
+    });
+});
+
+describe("parseTags", () => {
+    test.each([
+        ["a b,c\td\ne\u00A0f\u3000g，h", ["a", "b", "c", "d", "e", "f", "g", "h"]],
+        ["#one ##two #", ["one", "two"]],
+        ["c# c++ .net 100% a_b 🙂", ["c#", "c++", ".net", "100%", "a_b", "🙂"]],
+        ["Café CAFÉ cafe", ["Café", "cafe"]],
+        ["a\0b", ["ab"]],
+        [" , ", []],
+    ])("parses %j", (input, expected) => {
+        expect(parseTags(input)).toEqual(expected);
+    });
+});
+
+describe("findTagsProblem", () => {
+    const createTags = (count) => Array.from({ length: count }, (_, index) => `tag${index}`);
+
+    test("requires a tag", () => {
+        expect(findTagsProblem([])).toMatch(/at least one tag/);
+    });
+
+    test("allows 32 tags and no more", () => {
+        expect(findTagsProblem(createTags(32))).toBeNull();
+        expect(findTagsProblem(createTags(33))).toBe("A note can have up to 32 tags. This one has 33.");
+    });
+
+    test("allows 64 code points and no more", () => {
+        expect(findTagsProblem(["🙂".repeat(64)])).toBeNull();
+        expect(findTagsProblem(["🙂".repeat(65)])).toMatch(/up to 64 characters.* has 65/);
+    });
+});
+
+test.each([
+    [" #work ", null],
+    ["#", "Type a tag."],
+    ["two words", "A tag is one word, with no spaces or commas."],
+])("findSingleTagProblem(%j)", (input, expected) => {
+    expect(findSingleTagProblem(input)).toBe(expected);
+});
