@@ -22,10 +22,13 @@ async function deleteRows(transaction: Transaction, table: string, items: readon
 async function insertRows(transaction: Transaction, table: string, rows: Record<string, SqlValue>[]): Promise<void> {
     if (rows[0] !== undefined) {
         const columns = Object.keys(rows[0]);
-        const values = columns.map((_, index) => `value ->> ${index}`);
-        await transaction.run(`INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`, [
-            JSON.stringify(rows.map(Object.values)),
-        ]);
+        const values = columns.map((_, index) => `fields ->> ${index}`);
+        // Materializing each row as JSONB parses it once, not once per column.
+        await transaction.run(
+            `WITH source (fields) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+             INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM source`,
+            [JSON.stringify(rows.map(Object.values))],
+        );
     }
 }
 

@@ -51,6 +51,7 @@ async function transformTags(
     transform: TagTransform,
 ): Promise<BulkResult> {
     const changedItems: Item[] = [];
+    const storedItems = new Map<string, Item>();
     const result: BulkResult = { changedCount: 0, lastTagCount: 0, tagLimitCount: 0 };
     function transformItem(item: Item): void {
         const tags = removeDuplicateTags(transform(item.tags));
@@ -59,11 +60,12 @@ async function transformTags(
         } else if (tags.length > MAX_TAG_COUNT) {
             result.tagLimitCount += 1;
         } else if (tags.join() !== item.tags.join()) {
+            storedItems.set(item.id, item);
             changedItems.push(reviseItem(item, { ...item, tags }, getSuccessorTimestamp(item)));
         }
     }
     await processInBatches(await readLiveItems(transaction, ids), BATCH_SIZE, (batch) => batch.forEach(transformItem));
-    await writeItems(transaction, changedItems);
+    await writeItems(transaction, changedItems, { storedItems });
     return { ...result, changedCount: changedItems.length };
 }
 

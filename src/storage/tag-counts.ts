@@ -11,8 +11,8 @@ export type TagIds = ReadonlyMap<string, number>;
 
 function addDeltas(deltas: Map<string, number>, items: readonly Item[], delta: number): Promise<void> {
     return processInBatches(items, BATCH_SIZE, (batch) => {
-        for (const name of batch.flatMap((item) => item.tags)) {
-            deltas.set(name, (deltas.get(name) ?? 0) + delta);
+        for (const { tags } of batch) {
+            tags.forEach((name) => deltas.set(name, (deltas.get(name) ?? 0) + delta));
         }
     });
 }

@@ -16,6 +16,8 @@ export interface WriteOptions {
     /** Set by sync and import: text that the write replaces is kept in Recently deleted. */
     isMerge?: boolean;
     onProgress?: ProgressListener;
+    /** The stored versions of exactly the written items, by id, when the caller has read them in this transaction. */
+    storedItems?: ReadonlyMap<string, Item>;
 }
 
 export interface WriteResult {
@@ -92,13 +94,15 @@ async function retireVersions(
 export async function writeItems(
     transaction: Transaction,
     items: readonly Item[],
-    { isMerge = false, onProgress }: WriteOptions = {},
+    { isMerge = false, onProgress, storedItems }: WriteOptions = {},
 ): Promise<WriteResult> {
     const result: WriteResult = { entryIds: { deleted: [], replaced: [] } };
-    const previousItems = await readItemsById(
-        transaction,
-        items.map((item) => item.id),
-    );
+    const previousItems =
+        storedItems ??
+        (await readItemsById(
+            transaction,
+            items.map((item) => item.id),
+        ));
     const tagIds = await updateTagCounts(transaction, [...previousItems.values()], items);
 
     async function writeBatch(batch: Item[], startIndex: number): Promise<void> {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createItem, deleteItems, editItem } from "@/storage/item-actions";
 import { countSearchResults, listSearchResultIds } from "@/storage/search";
