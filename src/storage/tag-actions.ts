@@ -10,11 +10,11 @@ import {
 } from "@/models/tags";
 import { UserError } from "@/models/user-error";
 
-import { readLiveItems } from "./item-queries";
+import { readLiveItems, readTaggedItems } from "./item-queries";
 import { BATCH_SIZE } from "./item-rows";
 import { readSetting, writeSetting } from "./settings";
 import type { Store } from "./store";
-import type { Reader, Transaction } from "./transaction";
+import type { Transaction } from "./transaction";
 import { writeItems } from "./write-items";
 
 export interface BulkResult {
@@ -35,19 +35,10 @@ function requireSingleTag(input: string): string {
     return splitTags(input).join("");
 }
 
-async function listTaggedItemIds(reader: Reader, tag: string): Promise<string[]> {
-    const rows = await reader.query<{ id: string }>(
-        `SELECT items.id FROM tags CROSS JOIN item_tags ON tag_id = tags.id CROSS JOIN items USING (sort_key)
-         WHERE key = ?`,
-        [normalizeTagKey(tag)],
-    );
-    return rows.map((row) => row.id);
-}
-
 /** Each change advances `updatedAt` by 1 ms, so it neither reorders Recent nor beats an edit on another device. */
 async function transformTags(
     transaction: Transaction,
-    ids: readonly string[],
+    items: readonly Item[],
     transform: TagTransform,
 ): Promise<BulkResult> {
     const changedItems: Item[] = [];
@@ -64,13 +55,13 @@ async function transformTags(
             changedItems.push(reviseItem(item, { ...item, tags }, getSuccessorTimestamp(item)));
         }
     }
-    await processInBatches(await readLiveItems(transaction, ids), BATCH_SIZE, (batch) => batch.forEach(transformItem));
+    await processInBatches(items, BATCH_SIZE, (batch) => batch.forEach(transformItem));
     await writeItems(transaction, changedItems, { storedItems });
     return { ...result, changedCount: changedItems.length };
 }
 
-function createTagRemover(tag: string): TagTransform {
-    return (tags) => tags.filter((name) => !isSameTag(name, tag));
+function createTagRemover(key: string): TagTransform {
+    return (tags) => tags.filter((name) => normalizeTagKey(name) !== key);
 }
 
 async function replaceProject(transaction: Transaction, tag: string, replacement: string | null): Promise<void> {
@@ -89,32 +80,37 @@ export function setProject(store: Store, name: string | null): Promise<void> {
 
 /** Adds one tag to the items in `ids`. */
 export function addTagToItems(store: Store, ids: readonly string[], name: string): Promise<BulkResult> {
-    return store.write((transaction) => {
+    return store.write(async (transaction) => {
         const tag = requireSingleTag(name);
-        return transformTags(transaction, ids, (tags) => [...tags, tag]);
+        return transformTags(transaction, await readLiveItems(transaction, ids), (tags) => [...tags, tag]);
     });
 }
 
 /** Removes one tag from the items in `ids`. */
 export function removeTagFromItems(store: Store, ids: readonly string[], name: string): Promise<BulkResult> {
-    return store.write((transaction) => transformTags(transaction, ids, createTagRemover(requireSingleTag(name))));
+    return store.write(async (transaction) => {
+        const key = normalizeTagKey(requireSingleTag(name));
+        return transformTags(transaction, await readLiveItems(transaction, ids), createTagRemover(key));
+    });
 }
 
 /** Removes `tag` from every item, and clears the project if it is that tag. */
 export function removeTag(store: Store, tag: string): Promise<BulkResult> {
     return store.write(async (transaction) => {
+        const key = normalizeTagKey(tag);
         await replaceProject(transaction, tag, null);
-        return transformTags(transaction, await listTaggedItemIds(transaction, tag), createTagRemover(tag));
+        return transformTags(transaction, await readTaggedItems(transaction, key), createTagRemover(key));
     });
 }
 
 /** Renames `tag` on every item, merging it into `newName` if that tag exists. The project follows. */
 export function renameTag(store: Store, tag: string, newName: string): Promise<BulkResult> {
     return store.write(async (transaction) => {
+        const key = normalizeTagKey(tag);
         const newTag = requireSingleTag(newName);
         await replaceProject(transaction, tag, newTag);
-        return transformTags(transaction, await listTaggedItemIds(transaction, tag), (tags) =>
-            tags.map((name) => (isSameTag(name, tag) ? newTag : name)),
+        return transformTags(transaction, await readTaggedItems(transaction, key), (tags) =>
+            tags.map((name) => (normalizeTagKey(name) === key ? newTag : name)),
         );
     });
 }
