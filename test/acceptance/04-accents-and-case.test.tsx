@@ -6,7 +6,7 @@ test("an accented tag is suggested and found in either case", async () => {
     await app.saveNote("Soup", "recipe");
 
     await app.typeText("Search notes", "CAF");
-    await app.expectLabel("Suggestion Café");
+    await app.expectLabel("Suggestion Café, 1 note");
 
     await app.typeText("Search notes", "café");
     await app.expectRows(["Flat white"]);

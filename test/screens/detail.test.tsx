@@ -4,7 +4,7 @@ import { startAppWithNotes } from "../support/app";
 
 async function openNote(text, tags = "recipe") {
     const app = await startAppWithNotes(["Other", "other"], [text, tags]);
-    await app.fireOnElement((await app.findAllByLabelText(new RegExp(`tags ${tags}`)))[0], "press");
+    await app.fireOnElement((await app.findAllByLabelText(new RegExp(`#${tags}`)))[0], "press");
     return app;
 }
 

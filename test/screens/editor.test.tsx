@@ -47,7 +47,7 @@ test.each(["Text", "Tags"])("the %s field does not correct what is typed", async
 test("a suggestion becomes a chip", async () => {
     const app = await openNewNote("Passport", "admin tr");
 
-    await app.press("Suggestion travel");
+    await app.press("Suggestion travel, 1 note");
     await app.save();
 
     expect((await listItems(app.device.store))[0].tags).toEqual(["admin", "travel"]);

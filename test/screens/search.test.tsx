@@ -22,7 +22,7 @@ test("a suggestion completes the typed tag", async () => {
     const app = await startAppWithNotes(["Soup", "recipe"], ["Tax", "admin"]);
     await app.typeText("Search notes", "rec");
 
-    await app.press("Suggestion recipe");
+    await app.press("Suggestion recipe, 1 note");
 
     expect(await app.findField("Search notes")).toHaveDisplayValue("recipe ");
     await app.expectRows(["Soup"]);

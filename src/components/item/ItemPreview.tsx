@@ -1,29 +1,17 @@
 import type { ReactNode } from "react";
 import { Text as InlineText, View } from "react-native";
 
-import { formatShortMonth } from "@/models/dates";
-import { findDueMonth, replaceDueTag } from "@/models/due";
-import { findExcerpt, type Excerpt } from "@/models/highlight";
-import type { Item } from "@/models/item";
-import { isMonospaced, summarizeItem } from "@/models/item-summary";
-import type { SearchTerm } from "@/models/search-query";
+import type { HighlightSegment } from "@/models/highlight";
+import { isMonospaced } from "@/models/item-summary";
 
 import { Text } from "../ui/Text";
 import { KindIcon } from "./KindIcon";
+import type { RowContent } from "./row-content";
 
-export interface ItemPreviewProps {
-    item: Item;
-    /** Shown after the tags: usually a short date. */
-    caption?: string;
-    /** The terms of a full-text search, whose first matching line is shown highlighted. */
-    highlightedTerms?: readonly SearchTerm[];
-    hidesDueMonth?: boolean;
-    /** Replaces the icon of the item's kind. */
-    leading?: ReactNode;
-}
+const EN_SPACE = "\u2002";
 
-function renderExcerpt(excerpt: Excerpt): ReactNode {
-    return excerpt.segments.map(({ text, isMatch }, index) =>
+function renderLine(segments: readonly HighlightSegment[]): ReactNode {
+    return segments.map(({ text, isMatch }, index) =>
         isMatch ? (
             <InlineText key={index} testID="match" className="bg-due-soft text-due">
                 {text}
@@ -34,45 +22,32 @@ function renderExcerpt(excerpt: Excerpt): ReactNode {
     );
 }
 
-/** Returns what a screen reader says for a row of `item`. */
-export function describeItem(item: Item, caption?: string): string {
-    const { title, subtitle } = summarizeItem(item);
-    return [item.locked ? "Locked note" : title, subtitle, `tags ${item.tags.join(" ")}`, caption]
-        .filter(Boolean)
-        .join(", ");
-}
-
-/** The content of an item's row: icon, first line, second line, tags and caption. */
-export function ItemPreview({ item, caption, highlightedTerms, hidesDueMonth, leading }: ItemPreviewProps): ReactNode {
-    const { kind, title, subtitle } = summarizeItem(item);
-    const excerpt = highlightedTerms === undefined ? null : findExcerpt(item.text, highlightedTerms);
-    const secondLine = excerpt !== null && !excerpt.isFirstLine ? renderExcerpt(excerpt) : subtitle;
-    const dueMonth = findDueMonth(item.tags);
-    const tags = replaceDueTag(item.tags, null).map((tag) => `#${tag}`);
-
+/** The inside of an item's row. `leading` replaces the icon of its kind. */
+export function ItemPreview({ content, leading }: { content: RowContent; leading?: ReactNode }): ReactNode {
+    const { kind, firstLine, secondLine, tags, reminder, caption } = content;
     return (
         <View className="flex-1 flex-row gap-3">
             {leading ?? <KindIcon kind={kind} />}
             <View className="flex-1 gap-0.5">
                 <Text variant={isMonospaced(kind) ? "code" : "bodyStrong"} numberOfLines={1}>
-                    {excerpt?.isFirstLine ? renderExcerpt(excerpt) : title}
+                    {renderLine(firstLine)}
                 </Text>
-                {secondLine !== null && (
+                {secondLine.length > 0 && (
                     <Text variant="meta" color="muted" numberOfLines={1}>
-                        {secondLine}
+                        {renderLine(secondLine)}
                     </Text>
                 )}
-                <View className="flex-row items-center gap-2 pt-0.5">
-                    <Text variant="metaMedium" color="accent" numberOfLines={1} className="flex-1">
-                        {tags.join("\u2002")}
-                        {dueMonth !== null && !hidesDueMonth && (
-                            <InlineText className={item.doneAt === null ? "text-due" : "text-muted"}>
-                                {`${tags.length > 0 ? "\u2002" : ""}${item.doneAt === null ? `due ${formatShortMonth(dueMonth)}` : "done"}`}
+                <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
+                    <Text variant="metaMedium" color="accent" numberOfLines={1} className="min-w-20 flex-1">
+                        {tags.map((tag) => tag + EN_SPACE).join("")}
+                        {reminder && (
+                            <InlineText className={reminder.isDone ? "text-muted" : "text-due"}>
+                                {reminder.text}
                             </InlineText>
                         )}
                     </Text>
                     {caption !== undefined && (
-                        <Text variant="meta" color="muted" maxFontSizeMultiplier={1.5}>
+                        <Text variant="meta" color="muted">
                             {caption}
                         </Text>
                     )}

@@ -2,9 +2,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { RowActions } from "@/hooks/use-row-actions";
+import type { Item } from "@/models/item";
 
 import { Touchable } from "../controls/Touchable";
-import { describeItem, ItemPreview, type ItemPreviewProps } from "./ItemPreview";
+import { ItemPreview } from "./ItemPreview";
+import { buildRowContent, describeRow, type RowOptions } from "./row-content";
 import { SwipeToCopy } from "./SwipeToCopy";
 
 const ACCESSIBILITY_ACTIONS = [
@@ -12,21 +14,29 @@ const ACCESSIBILITY_ACTIONS = [
     { name: "longpress", label: "More actions" },
 ];
 
-interface ItemRowProps extends ItemPreviewProps {
+interface ItemRowProps extends RowOptions {
+    item: Item;
     actions: RowActions;
     trailing?: ReactNode;
 }
 
 /** An item in a list. A tap opens it, a swipe copies it, and a long press shows its menu. */
-export function ItemRow({ actions, trailing, ...previewProps }: ItemRowProps): ReactNode {
-    const { item, caption } = previewProps;
+export function ItemRow({
+    item,
+    actions,
+    trailing,
+    caption,
+    highlightedTerms,
+    hidesDueMonth,
+}: ItemRowProps): ReactNode {
+    const content = buildRowContent(item, { caption, highlightedTerms, hidesDueMonth });
     return (
         <View className="px-4 pb-2">
             <SwipeToCopy onCopy={() => actions.copyItem(item)}>
                 <View className="flex-row items-center rounded-lg bg-card">
                     <Touchable
                         testID="item-row"
-                        aria-label={describeItem(item, caption)}
+                        aria-label={describeRow(content)}
                         accessibilityActions={ACCESSIBILITY_ACTIONS}
                         onAccessibilityAction={({ nativeEvent }) =>
                             nativeEvent.actionName === "copy" ? actions.copyItem(item) : actions.showItemMenu(item)
@@ -35,7 +45,7 @@ export function ItemRow({ actions, trailing, ...previewProps }: ItemRowProps): R
                         onLongPress={() => actions.showItemMenu(item)}
                         className="flex-1 flex-row px-3.5 py-3"
                     >
-                        <ItemPreview {...previewProps} />
+                        <ItemPreview content={content} />
                     </Touchable>
                     {trailing ? <View className="pr-1.5">{trailing}</View> : null}
                 </View>

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import type { Suggestion } from "@/hooks/use-suggestions";
+import { formatCount } from "@/models/text";
 
 import { Chip } from "./Chip";
 
@@ -25,7 +26,7 @@ export function SuggestionRow({ suggestions, onSelect, children }: PropsWithChil
                     <Chip
                         key={index}
                         name={name}
-                        label={`Suggestion ${name}`}
+                        label={`Suggestion ${name}${itemCount === undefined ? "" : `, ${formatCount(itemCount, "note")}`}`}
                         itemCount={itemCount}
                         onPress={() => onSelect(name)}
                     />

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import type { ImportPreview } from "@/backup/import-preview";
 import { ItemPreview } from "@/components/item/ItemPreview";
+import { buildRowContent } from "@/components/item/row-content";
 import { CountTable } from "@/components/ui/CountTable";
 import { IconTile } from "@/components/ui/IconTile";
 import { Notice } from "@/components/ui/Notice";
@@ -54,7 +55,9 @@ export function ImportPreviewView({ fileName, preview }: { fileName: string; pre
                 <RowGroup label="For example">
                     {sampleItems.map((item) => (
                         <View key={item.id} className="flex-row px-3.5 py-3">
-                            <ItemPreview item={item} caption={formatShortDate(item.createdAt, today)} />
+                            <ItemPreview
+                                content={buildRowContent(item, { caption: formatShortDate(item.createdAt, today) })}
+                            />
                         </View>
                     ))}
                 </RowGroup>

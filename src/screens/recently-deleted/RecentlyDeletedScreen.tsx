@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { TextButton } from "@/components/controls/TextButton";
 import { ItemPreview } from "@/components/item/ItemPreview";
+import { buildRowContent } from "@/components/item/row-content";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
@@ -30,6 +31,8 @@ function EntryRow({ entry }: { entry: DeletedEntry }): ReactNode {
     const dayCount = differenceInCalendarDays(entry.expiresAt, today);
     const timeLeft = dayCount > 0 ? `${formatCount(dayCount, "day")} left` : "Last day";
 
+    const caption = entry.reason === "replaced" ? `Replaced · ${timeLeft}` : timeLeft;
+
     async function restoreEntry(): Promise<void> {
         const [item] = await restoreEntries(store, [entry.entryId]);
         showToast({
@@ -52,10 +55,7 @@ function EntryRow({ entry }: { entry: DeletedEntry }): ReactNode {
     return (
         <View testID="deleted-row" className="mx-4 mb-2 rounded-lg bg-card">
             <View className="flex-row px-3.5 py-3">
-                <ItemPreview
-                    item={entry.item}
-                    caption={entry.reason === "replaced" ? `Replaced · ${timeLeft}` : timeLeft}
-                />
+                <ItemPreview content={buildRowContent(entry.item, { caption })} />
             </View>
             <View className="flex-row flex-wrap justify-between gap-x-6 border-t border-border px-3.5">
                 <TextButton label="Delete forever" color="error" onPress={() => runAction(deleteForever)} />

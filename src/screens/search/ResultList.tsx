@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Touchable } from "@/components/controls/Touchable";
 import { ItemRow } from "@/components/item/ItemRow";
+import { buildRowContent } from "@/components/item/row-content";
 import { PagedList } from "@/components/ui/PagedList";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/context/today-context";
@@ -75,13 +76,13 @@ export function ResultList({ results, selection, emptyState, onSearchText }: Res
             ListHeaderComponent={header}
             ListFooterComponent={footer || null}
             renderItem={({ item }) => {
-                const previewProps = { item, highlightedTerms, caption: formatShortDate(item.updatedAt, today) };
+                const options = { highlightedTerms, caption: formatShortDate(item.updatedAt, today) };
                 if (selection.ids === null) {
-                    return <ItemRow {...previewProps} actions={actions} />;
+                    return <ItemRow item={item} {...options} actions={actions} />;
                 }
                 return (
                     <SelectableRow
-                        {...previewProps}
+                        content={buildRowContent(item, options)}
                         isSelected={selection.ids.has(item.id)}
                         onToggle={() => selection.toggle(item.id)}
                     />

@@ -2,16 +2,18 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
-import { describeItem, ItemPreview, type ItemPreviewProps } from "@/components/item/ItemPreview";
+import { ItemPreview } from "@/components/item/ItemPreview";
+import { describeRow, type RowContent } from "@/components/item/row-content";
 import { Icon } from "@/components/ui/Icon";
 
-interface SelectableRowProps extends ItemPreviewProps {
+interface SelectableRowProps {
+    content: RowContent;
     isSelected: boolean;
     onToggle(): void;
 }
 
 /** A result in selection mode. */
-export function SelectableRow({ isSelected, onToggle, ...previewProps }: SelectableRowProps): ReactNode {
+export function SelectableRow({ content, isSelected, onToggle }: SelectableRowProps): ReactNode {
     const checkbox = (
         <View className="h-9 w-9 items-center justify-center">
             <Icon
@@ -26,11 +28,11 @@ export function SelectableRow({ isSelected, onToggle, ...previewProps }: Selecta
             <Touchable
                 role="checkbox"
                 aria-checked={isSelected}
-                aria-label={describeItem(previewProps.item)}
+                aria-label={describeRow(content)}
                 onPress={onToggle}
                 className={`flex-row rounded-lg px-3.5 py-3 ${isSelected ? "bg-accent-soft" : "bg-card"}`}
             >
-                <ItemPreview {...previewProps} leading={checkbox} />
+                <ItemPreview content={content} leading={checkbox} />
             </Touchable>
         </View>
     );

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { TextButton } from "@/components/controls/TextButton";
 import { ItemPreview } from "@/components/item/ItemPreview";
+import { buildRowContent } from "@/components/item/row-content";
 import { CountTable, type Count } from "@/components/ui/CountTable";
 import { IconTile } from "@/components/ui/IconTile";
 import { Notice } from "@/components/ui/Notice";
@@ -39,7 +40,7 @@ function UnlockedItems({ itemIds }: { itemIds: readonly string[] }): ReactNode {
         <RowGroup label="No longer locked">
             {items.map((item) => (
                 <View key={item.id} className="flex-row items-center gap-3 px-3.5 py-3">
-                    <ItemPreview item={item} />
+                    <ItemPreview content={buildRowContent(item, {})} />
                     <TextButton label="Lock again" color="lock" onPress={() => actions.toggleLock(item)} />
                 </View>
             ))}
