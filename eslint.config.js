@@ -34,6 +34,8 @@ module.exports = defineConfig([
         rules: {
             "@typescript-eslint/explicit-module-boundary-types": "error",
             "@typescript-eslint/no-explicit-any": "error",
+            // A function that React Compiler skips returns unstable values, which render every list row again.
+            "react-hooks/todo": "error",
             "import/no-cycle": ["error", { ignoreExternal: true }],
             "jsdoc/require-jsdoc": ["error", { publicOnly: true }],
             "jsdoc/no-types": "error",

@@ -5,8 +5,10 @@ import { createElement } from "react";
 
 import { App } from "@/App";
 
+import { suppressClicksAfterDrags } from "./browser/pointer";
 import { createBrowserServices } from "./browser/services";
 
+suppressClicksAfterDrags();
 const services = createBrowserServices(new URLSearchParams(location.search));
 
 registerRootComponent(() => createElement(App, { services }));

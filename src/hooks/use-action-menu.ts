@@ -67,7 +67,7 @@ export function useActionMenu(): (menu: Menu) => void {
                     marginTop: 6,
                 },
             },
-            (index = actions.length) => setChoice({ run: actions[index]?.onSelect ?? onCancel }),
+            (index) => setChoice({ run: actions[index ?? actions.length]?.onSelect ?? onCancel }),
         );
     };
 }

@@ -47,12 +47,12 @@ export function useVoiceSearch(onQuery: (query: string) => void): VoiceSearch {
             (await speechRecognizer.getAvailability()) === "available" && (await speechRecognizer.requestPermission());
         await refetch();
         setIsTooltipVisible(!isPermitted);
-        if (!isPermitted) {
+        if (!isPermitted || stopRef.current !== null) {
             return;
         }
         onQuery("");
         setIsListening(true);
-        stopRef.current ??= speechRecognizer.startListening({
+        stopRef.current = speechRecognizer.startListening({
             onTranscript: (transcript) => onQuery(removeSentencePunctuation(transcript)),
             onEnd(outcome) {
                 stopRef.current = null;
