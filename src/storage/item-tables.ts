@@ -1,3 +1,4 @@
+import { processInBatches } from "@/models/batches";
 import { findDueMonth } from "@/models/due";
 import type { Item } from "@/models/item";
 import { computeItemVersion } from "@/models/item-version";
@@ -10,12 +11,15 @@ import type { Transaction } from "./transaction";
 /** sort_key = updatedAt in ms × SLOT_COUNT + slot, where the slot separates items of one millisecond. */
 const SLOT_COUNT = 1_000_000;
 
-async function deleteRows(transaction: Transaction, table: string, items: readonly Item[]): Promise<void> {
-    if (items.length > 0) {
-        await transaction.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
-            JSON.stringify(items.map((item) => item.id)),
-        ]);
-    }
+/** FTS5 writes one segment per statement, and an id is small, so deletions go in larger batches than insertions. */
+const DELETION_BATCH_SIZE = 10_000;
+
+function deleteRows(transaction: Transaction, table: string, items: readonly Item[]): Promise<void> {
+    return processInBatches(items, DELETION_BATCH_SIZE, (batch) =>
+        transaction.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
+            JSON.stringify(batch.map((item) => item.id)),
+        ]),
+    );
 }
 
 /** Inserts `rows`, which have the same keys, in one statement. The keys are the column names. */
@@ -64,17 +68,15 @@ function isTombstone(item: Item): boolean {
     return item.deletedAt !== null;
 }
 
-/** Replaces the rows of `previousItems` with those of `nextItems`. Triggers update the tag and full-text indexes. */
-export async function replaceItemRows(
-    transaction: Transaction,
-    previousItems: readonly Item[],
-    nextItems: readonly Item[],
-    tagIds: TagIds,
-): Promise<void> {
-    await deleteRows(transaction, "items", previousItems.filter(isLive));
-    await deleteRows(transaction, "tombstones", previousItems.filter(isTombstone));
+/** Deletes the rows of stored `items`. Triggers update the tag and full-text indexes. */
+export async function deleteItemRows(transaction: Transaction, items: readonly Item[]): Promise<void> {
+    await deleteRows(transaction, "items", items.filter(isLive));
+    await deleteRows(transaction, "tombstones", items.filter(isTombstone));
+}
 
-    const itemRows = (await allocateSortKeys(transaction, nextItems.filter(isLive))).map(([sortKey, item]) => {
+/** Inserts the rows of one batch of `items`, whose ids are not stored. Triggers update the indexes. */
+export async function insertItemRows(transaction: Transaction, items: readonly Item[], tagIds: TagIds): Promise<void> {
+    const itemRows = (await allocateSortKeys(transaction, items.filter(isLive))).map(([sortKey, item]) => {
         const { keyCreatedAt, contentHash } = computeItemVersion(item, transaction.crypto);
         return {
             sort_key: sortKey,
@@ -93,7 +95,7 @@ export async function replaceItemRows(
         };
     });
     await insertRows(transaction, "items", itemRows);
-    const tombstoneRows = nextItems.filter(isTombstone).map(({ id, createdAt, updatedAt }) => {
+    const tombstoneRows = items.filter(isTombstone).map(({ id, createdAt, updatedAt }) => {
         return { id, created_at: createdAt, deleted_at: updatedAt };
     });
     await insertRows(transaction, "tombstones", tombstoneRows);

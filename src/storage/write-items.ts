@@ -5,7 +5,7 @@ import type { Item } from "@/models/item";
 import { scheduleErasure } from "./erasure";
 import { readItemsById } from "./item-queries";
 import { BATCH_SIZE } from "./item-rows";
-import { replaceItemRows } from "./item-tables";
+import { deleteItemRows, insertItemRows } from "./item-tables";
 import { deleteUnlockedCopies, keepCopies, type RemovalReason } from "./recently-deleted";
 import { updateTagCounts } from "./tag-counts";
 import type { Transaction } from "./transaction";
@@ -103,11 +103,12 @@ export async function writeItems(
             transaction,
             items.map((item) => item.id),
         ));
-    const tagIds = await updateTagCounts(transaction, [...previousItems.values()], items);
+    const replacedItems = [...previousItems.values()];
+    const tagIds = await updateTagCounts(transaction, replacedItems, items);
+    await deleteItemRows(transaction, replacedItems);
 
     async function writeBatch(batch: Item[], startIndex: number): Promise<void> {
-        const previousBatch = batch.flatMap((item) => previousItems.get(item.id) ?? []);
-        await replaceItemRows(transaction, previousBatch, batch, tagIds);
+        await insertItemRows(transaction, batch, tagIds);
         await retireVersions(transaction, batch, previousItems, isMerge, result);
         onProgress?.(startIndex + batch.length, items.length);
     }

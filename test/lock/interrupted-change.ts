@@ -28,12 +28,12 @@ export function openObservedStore(path, beforeCall = (sql) => undefined) {
 
 /** Changes the password from "old password" to "new password", and kills this process before `fatalSql`. */
 async function changeUntilKilled(path, fatalSql) {
-    let hasReplacedItems = false;
+    let hasWrittenBatch = false;
     const store = await openObservedStore(path, (sql) => {
-        if (hasReplacedItems && sql.includes(fatalSql)) {
+        if (hasWrittenBatch && sql.includes(fatalSql)) {
             process.kill(process.pid, "SIGKILL");
         }
-        hasReplacedItems ||= sql.includes("DELETE FROM items");
+        hasWrittenBatch ||= sql.includes("INSERT INTO items");
     });
     // A small cache makes SQLite write uncommitted pages to the log.
     await store.read((reader) => reader.execute("PRAGMA cache_size = 5"));
