@@ -34,7 +34,7 @@ export function Button({
             aria-label={label}
             disabled={disabled}
             onPress={onPress}
-            className={`flex-row items-center justify-center gap-1.5 rounded-lg px-3 py-3.5 ${backgroundClass} ${className}`}
+            className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-lg px-3 py-3.5 ${backgroundClass} ${className}`}
         >
             {icon && <Icon name={icon} color={color} />}
             <Text variant="bodyStrong" color={color} className="shrink text-center">

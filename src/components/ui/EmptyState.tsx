@@ -31,7 +31,7 @@ export function EmptyState({ icon, tone, title, message, children }: PropsWithCh
                 {message}
             </Text>
             <View className="mt-6 max-w-full min-w-50 gap-2">{children}</View>
-            <View className="grow-3" />
+            <View className="min-h-14 grow-3" />
         </ScrollView>
     );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 
 import { describeError } from "@/models/user-error";
 
@@ -12,10 +12,16 @@ interface ErrorStateProps {
 }
 
 /** Explains a failed read and offers to repeat it. */
-export function ErrorState({ title = "Could not load this", error, onRetry }: ErrorStateProps): ReactNode {
+export function ErrorState({
+    title = "Could not load this",
+    error,
+    onRetry,
+    children,
+}: PropsWithChildren<ErrorStateProps>): ReactNode {
     return (
         <EmptyState icon="warning-outline" tone="error" title={title} message={describeError(error)}>
             <Button label="Try again" icon="refresh" onPress={onRetry} />
+            {children}
         </EmptyState>
     );
 }

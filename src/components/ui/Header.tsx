@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { CHROME_FONT_SCALE } from "@/styles/typography";
@@ -11,21 +11,34 @@ export interface HeaderProps {
     trailing?: ReactNode;
 }
 
+/** The two sides share the free width equally, which centers the title, but neither gets less than its control. */
+function HeaderSide({ className, children }: PropsWithChildren<{ className: string }>): ReactNode {
+    const [minWidth, setMinWidth] = useState(0);
+    return (
+        <View className={`grow basis-0 flex-row ${className}`} style={{ minWidth }}>
+            <View className="min-w-11 flex-row" onLayout={({ nativeEvent }) => setMinWidth(nativeEvent.layout.width)}>
+                {children}
+            </View>
+        </View>
+    );
+}
+
 /** A centered title between two optional controls. */
 export function Header({ title, leading, trailing }: HeaderProps): ReactNode {
     return (
         <View testID="header" className="min-h-14 flex-row items-center px-1.5">
-            <View className="min-w-11 grow basis-0 flex-row">{leading}</View>
+            <HeaderSide className="justify-start">{leading}</HeaderSide>
             <Text
                 variant="header"
                 role="heading"
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={CHROME_FONT_SCALE}
                 className="shrink"
             >
                 {title}
             </Text>
-            <View className="min-w-11 grow basis-0 flex-row justify-end">{trailing}</View>
+            <HeaderSide className="justify-end">{trailing}</HeaderSide>
         </View>
     );
 }

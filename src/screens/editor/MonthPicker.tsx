@@ -48,9 +48,14 @@ export function MonthPicker({ month: selectedMonth, onChange, onClose }: MonthPi
                             key={month}
                             aria-label={`${formatMonth(month)}${isSelected ? ", selected" : ""}`}
                             onPress={() => onChange(month)}
-                            className={`min-w-[30%] grow items-center justify-center rounded-lg border px-1 py-3 ${borderClass} ${isSelected ? "bg-accent" : "bg-card"}`}
+                            className={`w-[30%] grow items-center justify-center rounded-lg border px-1 py-3 ${borderClass} ${isSelected ? "bg-accent" : "bg-card"}`}
                         >
-                            <Text variant="smallMedium" color={isSelected ? "on-accent" : unselectedColor}>
+                            <Text
+                                variant="smallMedium"
+                                numberOfLines={1}
+                                adjustsFontSizeToFit
+                                color={isSelected ? "on-accent" : unselectedColor}
+                            >
                                 {format(getMonthStart(month), "MMMM")}
                             </Text>
                         </Touchable>

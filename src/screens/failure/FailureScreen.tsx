@@ -16,10 +16,11 @@ export function FailureScreen(props: FailureScreenProps): ReactNode {
     const insets = useSafeAreaInsets();
     return (
         <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-            <ErrorState {...props} />
-            <Text variant="meta" color="muted" className="p-6 text-center">
-                Your saved notes have not been changed. Do not uninstall Tagleaf: that would delete them.
-            </Text>
+            <ErrorState {...props}>
+                <Text variant="meta" color="muted" className="max-w-64 pt-3 text-center">
+                    Your saved notes have not been changed. Do not uninstall Tagleaf: that would delete them.
+                </Text>
+            </ErrorState>
         </View>
     );
 }

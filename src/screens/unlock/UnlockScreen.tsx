@@ -13,9 +13,9 @@ import { KeyOfferView } from "./KeyOfferView";
 import { PasswordPrompt } from "./PasswordPrompt";
 
 const MESSAGES = {
-    item: "Enter your lock password to open this note.",
-    save: "Enter your lock password to lock this note.",
-    draft: "Enter your lock password to go on with your draft.",
+    item: "Enter your password to open this note.",
+    save: "Enter your password to lock this note.",
+    draft: "Enter your password to see your draft.",
 };
 
 /** An item that opened with a password other than this device's. */
