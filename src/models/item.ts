@@ -6,7 +6,7 @@ import { UserError } from "./user-error";
 export const MAX_TEXT_LENGTH = 100_000;
 
 /** The latest accepted timestamp, in ms. It keeps `updatedAt` within the range of the storage sort key. */
-export const MAX_TIMESTAMP = Date.UTC(2200, 0, 1);
+export const MAX_TIMESTAMP = Date.UTC(2200, 0, 1) - 1;
 
 /** A note, or the tombstone of one. Timestamps have the form that `Date.toISOString` returns. */
 export interface Item {
