@@ -67,9 +67,11 @@ const MIGRATIONS: readonly string[] = [
         PRIMARY KEY (tag_id, sort_key)
     ) WITHOUT ROWID;
 
+    -- The prefix index serves the first keystroke of a search, which matches too many words to list.
     CREATE VIRTUAL TABLE item_search USING fts5 (
         search_text, tag_ids,
-        content = items, content_rowid = sort_key, tokenize = 'unicode61 remove_diacritics 0', columnsize = 0
+        content = items, content_rowid = sort_key,
+        tokenize = 'unicode61 remove_diacritics 0', columnsize = 0, prefix = '1'
     );
     CREATE VIRTUAL TABLE item_search_words USING fts5vocab (item_search, instance);
 
