@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { describeError } from "@/models/user-error";
-import { eraseExpiredEntries } from "@/storage/recently-deleted";
+import { eraseExpiredEntries, hasExpiredEntries } from "@/storage/recently-deleted";
 import type { Store } from "@/storage/store";
 
 import { createRequiredContext } from "./required-context";
@@ -46,7 +46,11 @@ export function StoreProvider({ store, children }: PropsWithChildren<{ store: St
     );
 
     useEffect(() => {
-        store.write(eraseExpiredEntries).catch((error: unknown) => showToast({ message: describeError(error) }));
+        // A commit refreshes every screen, so start-up writes only when it has to.
+        store
+            .read((reader) => hasExpiredEntries(reader, today))
+            .then((hasExpired) => (hasExpired ? store.write(eraseExpiredEntries) : undefined))
+            .catch((error: unknown) => showToast({ message: describeError(error) }));
     }, [store, today, showToast]);
 
     return (

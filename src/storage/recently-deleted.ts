@@ -128,6 +128,14 @@ export function eraseAllEntries(transaction: Transaction): Promise<void> {
     return eraseEntriesWhere(transaction, "true", []);
 }
 
+/** Returns whether `eraseExpiredEntries` has anything to erase at `now`. */
+export async function hasExpiredEntries(reader: Reader, now: number): Promise<boolean> {
+    return (
+        (await reader.query("SELECT 1 FROM recently_deleted WHERE removed_at <= ? LIMIT 1", [now - RETENTION_MS]))
+            .length > 0
+    );
+}
+
 /** Erases the entries that are older than the retention period. */
 export function eraseExpiredEntries(transaction: Transaction): Promise<void> {
     return eraseEntriesWhere(transaction, "removed_at <= ?", [transaction.now - RETENTION_MS]);

@@ -1,3 +1,4 @@
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -25,6 +26,8 @@ const NO_POSITION_ANCHOR = { disabled: true };
 /** A recycling list that loads pages as it scrolls, with loading, error and empty states. */
 export function PagedList<Row>({ source, emptyState, scrollResetKey, ...listProps }: PagedListProps<Row>): ReactNode {
     const listRef = useRef<FlashListRef<Row>>(null);
+    const navigation = useNavigation();
+    useScrollToTop(listRef);
     useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
 
     if (source.error !== null) {
@@ -43,7 +46,8 @@ export function PagedList<Row>({ source, emptyState, scrollResetKey, ...listProp
             maintainVisibleContentPosition={NO_POSITION_ANCHOR}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            onEndReached={source.loadNextPage}
+            // A hidden list can measure zero, and would then load every page.
+            onEndReached={() => navigation.isFocused() && source.loadNextPage()}
             onEndReachedThreshold={2}
             {...listProps}
         />
