@@ -17,8 +17,9 @@ export interface Progress {
 
 /** Runs `task`, showing its progress over the app once it has taken long enough to notice. */
 type RunLongTask = <Result>(
-    display: Pick<Progress, "label" | "countsItems">,
+    label: string,
     task: (onProgress: ProgressListener) => Promise<Result>,
+    options?: Pick<Progress, "countsItems">,
 ) => Promise<Result>;
 
 const [ProgressContext, useProgressState] = createRequiredContext<{ progress: Progress | null }>("ProgressContext");
@@ -30,14 +31,14 @@ export { useProgressState, useRunLongTask };
 export function ProgressProvider({ children }: PropsWithChildren): ReactNode {
     const [progress, setProgress] = useState<Progress | null>(null);
 
-    const runLongTask: RunLongTask = (display, task) => {
+    const runLongTask: RunLongTask = (label, task, { countsItems } = { countsItems: true }) => {
         const startTime = performance.now();
         return task((completedCount, totalCount) => {
             if (performance.now() - startTime >= OVERLAY_DELAY_MS) {
                 // On iOS, an overlay that appears at the very end could collide with the share sheet.
                 const isFinished = completedCount === totalCount;
                 setProgress((current) =>
-                    isFinished && current === null ? null : { ...display, completedCount, totalCount },
+                    isFinished && current === null ? null : { label, countsItems, completedCount, totalCount },
                 );
             }
         }).finally(() => setProgress(null));

@@ -1,3 +1,6 @@
+import { Keyboard } from "react-native";
+
+import { useRunLongTask } from "@/context/progress-context";
 import { useServices } from "@/context/services-context";
 import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
@@ -32,6 +35,7 @@ export function useItemActions(): ItemActions {
     const store = useStore();
     const showToast = useShowToast();
     const runAction = useRunAction();
+    const runLongTask = useRunLongTask();
     const confirm = useConfirm();
     const { requestText, requestKey } = useLockPrompts();
 
@@ -59,7 +63,10 @@ export function useItemActions(): ItemActions {
 
     return {
         toggleLock: (item) => runWithText(item, (text) => (item.locked ? removeLock(item, text) : lockItem(item))),
-        openItem: (item) => navigation.navigate("Detail", { itemId: item.id }),
+        openItem(item) {
+            Keyboard.dismiss();
+            navigation.navigate("Detail", { itemId: item.id });
+        },
         revealItem: (item) => runAction(() => requestText(item)),
         shareItem: (item) => runWithText(item, (text) => shareSheet.shareText(text)),
         editItem: (item) => runWithText(item, () => navigation.navigate("Editor", { itemId: item.id })),
@@ -85,10 +92,16 @@ export function useItemActions(): ItemActions {
                     confirmLabel: isSingle ? "Delete note" : "Delete notes",
                 });
                 if (isConfirmed) {
-                    const entryIds = await deleteItems(store, ids);
+                    const entryIds = await runLongTask("Deleting…", (onProgress) =>
+                        deleteItems(store, ids, onProgress),
+                    );
                     onDeleted?.();
                     const message = isSingle ? "Note deleted" : `${formatCount(entryIds.length, "note")} deleted`;
-                    showToast({ message, onUndo: () => restoreEntries(store, entryIds) });
+                    showToast({
+                        message,
+                        onUndo: () =>
+                            runLongTask("Restoring…", (onProgress) => restoreEntries(store, entryIds, onProgress)),
+                    });
                 }
             }),
     };

@@ -1,5 +1,7 @@
+import { useRunLongTask } from "@/context/progress-context";
 import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
+import type { ProgressListener } from "@/models/batches";
 import { isSameTag, MAX_TAG_COUNT, normalizeTagKey, type TagSummary } from "@/models/tags";
 import { formatCount } from "@/models/text";
 import {
@@ -13,16 +15,20 @@ import {
 import { readTagsByKey } from "@/storage/tag-queries";
 
 import { useConfirm } from "./use-action-menu";
+import { useRunAction } from "./use-run-action";
 
-/** Each action reports its result in a toast, and rejects when the write fails. */
+/**
+ * A bulk change reports its result or failure in a toast. Its function returns before the change ends, so that the
+ * caller's dialog closes first: iOS cannot show the progress overlay above another modal.
+ */
 export interface TagActions {
     setProject(name: string | null): Promise<void>;
     /** Asks before merging into an existing tag. */
     renameTag(tag: TagSummary, newName: string): Promise<void>;
     /** Asks first. */
     removeTag(tag: TagSummary): Promise<void>;
-    addTagToItems(ids: readonly string[], name: string): Promise<void>;
-    removeTagFromItems(ids: readonly string[], name: string): Promise<void>;
+    addTagToItems(ids: readonly string[], name: string, onChanged: () => void): void;
+    removeTagFromItems(ids: readonly string[], name: string, onChanged: () => void): void;
 }
 
 function describeBulkResult(action: string, { changedCount, lastTagCount, tagLimitCount }: BulkResult): string {
@@ -43,9 +49,19 @@ export function useTagActions(): TagActions {
     const store = useStore();
     const showToast = useShowToast();
     const confirm = useConfirm();
+    const runAction = useRunAction();
+    const runLongTask = useRunLongTask();
 
-    function showResult(action: string, result: BulkResult): void {
-        showToast({ message: describeBulkResult(action, result) });
+    function startBulkChange(
+        action: string,
+        change: (onProgress: ProgressListener) => Promise<BulkResult>,
+        onChanged?: () => void,
+    ): void {
+        runAction(async () => {
+            const result = await runLongTask("Changing tags…", change);
+            onChanged?.();
+            showToast({ message: describeBulkResult(action, result) });
+        });
     }
 
     async function confirmRename(tag: TagSummary, newName: string): Promise<boolean> {
@@ -63,11 +79,11 @@ export function useTagActions(): TagActions {
     return {
         async setProject(name) {
             await setProject(store, name);
-            showToast({ message: name === null ? "Project cleared" : `Search and new notes now stay in “${name}”` });
+            showToast({ message: name === null ? "Project cleared" : `Project set to “${name}”` });
         },
         async renameTag(tag, newName) {
             if (await confirmRename(tag, newName)) {
-                showResult("Renamed on", await renameTag(store, tag.name, newName));
+                startBulkChange("Renamed on", (onProgress) => renameTag(store, tag.name, newName, onProgress));
             }
         },
         async removeTag(tag) {
@@ -77,10 +93,16 @@ export function useTagActions(): TagActions {
                 confirmLabel: "Remove tag",
             });
             if (isConfirmed) {
-                showResult("Removed from", await removeTag(store, tag.name));
+                startBulkChange("Removed from", (onProgress) => removeTag(store, tag.name, onProgress));
             }
         },
-        addTagToItems: async (ids, name) => showResult("Added to", await addTagToItems(store, ids, name)),
-        removeTagFromItems: async (ids, name) => showResult("Removed from", await removeTagFromItems(store, ids, name)),
+        addTagToItems: (ids, name, onChanged) =>
+            startBulkChange("Added to", (onProgress) => addTagToItems(store, ids, name, onProgress), onChanged),
+        removeTagFromItems: (ids, name, onChanged) =>
+            startBulkChange(
+                "Removed from",
+                (onProgress) => removeTagFromItems(store, ids, name, onProgress),
+                onChanged,
+            ),
     };
 }

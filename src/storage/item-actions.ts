@@ -1,4 +1,4 @@
-import { mapInBatches } from "@/models/batches";
+import { mapInBatches, type ProgressListener } from "@/models/batches";
 import {
     buildItem,
     buildTombstone,
@@ -74,17 +74,22 @@ export function setItemDone(store: Store, id: string, isDone: boolean): Promise<
 }
 
 /** Moves items to Recently deleted, leaving tombstones. Returns the entry ids that `restoreEntries` takes. */
-export function deleteItems(store: Store, ids: readonly string[]): Promise<number[]> {
+export function deleteItems(store: Store, ids: readonly string[], onProgress?: ProgressListener): Promise<number[]> {
     return store.write(async (transaction) => {
         const tombstones = await mapInBatches(await readLiveItems(transaction, ids), BATCH_SIZE, (item) =>
             buildTombstone(item, getEditTimestamp(item, transaction.now)),
         );
-        return (await writeItems(transaction, tombstones)).entryIds.deleted;
+        onProgress?.(0, tombstones.length);
+        return (await writeItems(transaction, tombstones, { onProgress })).entryIds.deleted;
     });
 }
 
 /** Restores Recently deleted entries as edits. An entry whose item is live becomes a separate item. */
-export function restoreEntries(store: Store, entryIds: readonly number[]): Promise<Item[]> {
+export function restoreEntries(
+    store: Store,
+    entryIds: readonly number[],
+    onProgress?: ProgressListener,
+): Promise<Item[]> {
     return store.write(async (transaction) => {
         const entries = await readDeletedEntries(transaction, entryIds);
         const copies = entries.map((entry) => entry.item);
@@ -102,7 +107,7 @@ export function restoreEntries(store: Store, entryIds: readonly number[]): Promi
             return { ...copy, updatedAt: getEditTimestamp(stored, transaction.now) };
         });
         await removeRestoredEntries(transaction, entryIds);
-        await writeItems(transaction, items);
+        await writeItems(transaction, items, { onProgress });
         return items;
     });
 }

@@ -1,4 +1,4 @@
-import { processInBatches } from "@/models/batches";
+import { processInBatches, type ProgressListener } from "@/models/batches";
 import { getSuccessorTimestamp, reviseItem, type Item } from "@/models/item";
 import {
     findSingleTagProblem,
@@ -40,6 +40,7 @@ async function transformTags(
     transaction: Transaction,
     items: readonly Item[],
     transform: TagTransform,
+    onProgress: ProgressListener | undefined,
 ): Promise<BulkResult> {
     const changedItems: Item[] = [];
     const storedItems = new Map<string, Item>();
@@ -56,7 +57,8 @@ async function transformTags(
         }
     }
     await processInBatches(items, BATCH_SIZE, (batch) => batch.forEach(transformItem));
-    await writeItems(transaction, changedItems, { storedItems });
+    onProgress?.(0, changedItems.length);
+    await writeItems(transaction, changedItems, { storedItems, onProgress });
     return { ...result, changedCount: changedItems.length };
 }
 
@@ -79,38 +81,56 @@ export function setProject(store: Store, name: string | null): Promise<void> {
 }
 
 /** Adds one tag to the items in `ids`. */
-export function addTagToItems(store: Store, ids: readonly string[], name: string): Promise<BulkResult> {
+export function addTagToItems(
+    store: Store,
+    ids: readonly string[],
+    name: string,
+    onProgress?: ProgressListener,
+): Promise<BulkResult> {
     return store.write(async (transaction) => {
         const tag = requireSingleTag(name);
-        return transformTags(transaction, await readLiveItems(transaction, ids), (tags) => [...tags, tag]);
+        return transformTags(transaction, await readLiveItems(transaction, ids), (tags) => [...tags, tag], onProgress);
     });
 }
 
 /** Removes one tag from the items in `ids`. */
-export function removeTagFromItems(store: Store, ids: readonly string[], name: string): Promise<BulkResult> {
+export function removeTagFromItems(
+    store: Store,
+    ids: readonly string[],
+    name: string,
+    onProgress?: ProgressListener,
+): Promise<BulkResult> {
     return store.write(async (transaction) => {
         const key = normalizeTagKey(requireSingleTag(name));
-        return transformTags(transaction, await readLiveItems(transaction, ids), createTagRemover(key));
+        return transformTags(transaction, await readLiveItems(transaction, ids), createTagRemover(key), onProgress);
     });
 }
 
 /** Removes `tag` from every item, and clears the project if it is that tag. */
-export function removeTag(store: Store, tag: string): Promise<BulkResult> {
+export function removeTag(store: Store, tag: string, onProgress?: ProgressListener): Promise<BulkResult> {
     return store.write(async (transaction) => {
         const key = normalizeTagKey(tag);
         await replaceProject(transaction, tag, null);
-        return transformTags(transaction, await readTaggedItems(transaction, key), createTagRemover(key));
+        return transformTags(transaction, await readTaggedItems(transaction, key), createTagRemover(key), onProgress);
     });
 }
 
 /** Renames `tag` on every item, merging it into `newName` if that tag exists. The project follows. */
-export function renameTag(store: Store, tag: string, newName: string): Promise<BulkResult> {
+export function renameTag(
+    store: Store,
+    tag: string,
+    newName: string,
+    onProgress?: ProgressListener,
+): Promise<BulkResult> {
     return store.write(async (transaction) => {
         const key = normalizeTagKey(tag);
         const newTag = requireSingleTag(newName);
         await replaceProject(transaction, tag, newTag);
-        return transformTags(transaction, await readTaggedItems(transaction, key), (tags) =>
-            tags.map((name) => (normalizeTagKey(name) === key ? newTag : name)),
+        return transformTags(
+            transaction,
+            await readTaggedItems(transaction, key),
+            (tags) => tags.map((name) => (normalizeTagKey(name) === key ? newTag : name)),
+            onProgress,
         );
     });
 }

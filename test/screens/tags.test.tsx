@@ -58,6 +58,17 @@ test("a tap on the same tag searches again after the field was cleared", async (
     await app.expectRows(["Tax"]);
 });
 
+test("returning to Search does not repeat an earlier tag's search", async () => {
+    const app = await openTags();
+    await app.press("admin, 1 note");
+    await app.press("Clear");
+    await app.openTab("Tags");
+
+    await app.openTab("Search");
+
+    await app.expectRows(["Curry", "Soup", "Tax"]);
+});
+
 test("a long press sets the project", async () => {
     const app = await openTags();
 

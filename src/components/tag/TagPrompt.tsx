@@ -22,7 +22,7 @@ interface TagPromptProps {
     /** Limits the suggestions to these tags. */
     choices?: readonly Suggestion[];
     /** The dialog closes when it resolves, and shows the error when it rejects. */
-    onSubmit(name: string): Promise<void>;
+    onSubmit(name: string): Promise<void> | void;
     onClose(): void;
 }
 

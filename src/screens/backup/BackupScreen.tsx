@@ -49,8 +49,10 @@ export function BackupScreen({ navigation }: StackScreenProps<"Backup">): ReactN
     async function readPickedFile(): Promise<void> {
         const file = await fileSystem.pickFile();
         if (file !== null) {
-            const preview = await runLongTask({ label: "Reading the file…", countsItems: false }, (onProgress) =>
-                previewImport(store, file, onProgress),
+            const preview = await runLongTask(
+                "Reading the file…",
+                (onProgress) => previewImport(store, file, onProgress),
+                { countsItems: false },
             ).finally(() => file.dispose());
             setStep({ name: "preview", fileName: file.name, preview });
         }
@@ -65,9 +67,7 @@ export function BackupScreen({ navigation }: StackScreenProps<"Backup">): ReactN
     }
 
     async function importItems(preview: ImportPreview): Promise<void> {
-        const counts = await runLongTask({ label: "Importing…", countsItems: true }, (onProgress) =>
-            applyImport(store, preview, onProgress),
-        );
+        const counts = await runLongTask("Importing…", (onProgress) => applyImport(store, preview, onProgress));
         haptics.playSuccess();
         showToast({
             message: `Imported ${formatCount(counts.addedCount + counts.updatedCount + counts.restoredCount, "note")}`,

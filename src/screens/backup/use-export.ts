@@ -20,7 +20,7 @@ export function useExport(): (request: ExportRequest) => Promise<void> {
     const showToast = useShowToast();
 
     return ({ format, destination }) =>
-        runLongTask({ label: "Exporting…", countsItems: true }, async (onProgress) => {
+        runLongTask("Exporting…", async (onProgress) => {
             const textFile = buildExportFile(store, onProgress);
             const file = format === "text" ? textFile : buildDesktopFile(await fileSystem.readDesktopPage(), textFile);
             if (destination === "share") {

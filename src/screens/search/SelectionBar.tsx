@@ -45,7 +45,7 @@ export function SelectionBar({ ids, onFinish }: { ids: string[]; onFinish(): voi
                     title="Add a tag"
                     message={`It is added to ${formatCount(ids.length, "selected note")}.`}
                     submitLabel="Add"
-                    onSubmit={(name) => tagActions.addTagToItems(ids, name).then(onFinish)}
+                    onSubmit={(name) => tagActions.addTagToItems(ids, name, onFinish)}
                     onClose={() => setPrompt(null)}
                 />
             )}
@@ -55,7 +55,7 @@ export function SelectionBar({ ids, onFinish }: { ids: string[]; onFinish(): voi
                     message={`It is removed from ${formatCount(ids.length, "selected note")}.`}
                     submitLabel="Remove"
                     choices={prompt.tags}
-                    onSubmit={(name) => tagActions.removeTagFromItems(ids, name).then(onFinish)}
+                    onSubmit={(name) => tagActions.removeTagFromItems(ids, name, onFinish)}
                     onClose={() => setPrompt(null)}
                 />
             )}
