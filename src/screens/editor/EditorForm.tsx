@@ -113,7 +113,7 @@ export function EditorForm({ title, item, project, savedDraft, sharedText }: Edi
                         multiline
                         textAlignVertical="top"
                         autoFocus={item === null && sharedText === undefined}
-                        className="h-46"
+                        className="max-h-80 min-h-46"
                         value={draft.text}
                         error={textError}
                         onChangeText={(text) => updateDraft({ text })}

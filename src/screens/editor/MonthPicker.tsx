@@ -48,7 +48,7 @@ export function MonthPicker({ month: selectedMonth, onChange, onClose }: MonthPi
                             key={month}
                             aria-label={`${formatMonth(month)}${isSelected ? ", selected" : ""}`}
                             onPress={() => onChange(month)}
-                            className={`w-[30%] grow items-center justify-center rounded-lg border px-1 py-3 ${borderClass} ${isSelected ? "bg-accent" : "bg-card"}`}
+                            className={`w-[30%] grow items-center justify-center rounded-lg border py-3 ${borderClass} ${isSelected ? "bg-accent" : "bg-card"}`}
                         >
                             <Text
                                 variant="smallMedium"

@@ -70,7 +70,7 @@ export function TagsField({ tags, typedTag, linkHost, autoFocus, error, onChange
                     ))}
                     <PlainTextInput
                         aria-label="Tags"
-                        placeholder={tags.length === 0 ? "Add tags, separated by spaces" : ""}
+                        placeholder={tags.length === 0 ? "Add a few tags" : ""}
                         autoFocus={autoFocus}
                         submitBehavior={typedTag === "" ? "blurAndSubmit" : "submit"}
                         returnKeyType="done"

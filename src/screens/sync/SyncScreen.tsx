@@ -51,7 +51,7 @@ export function SyncScreen(): ReactNode {
             <View className="flex-row items-center justify-center gap-2 px-4 py-4">
                 <Icon name="shield-checkmark-outline" color="success" size={16} />
                 <Text variant="meta" color="muted" maxFontSizeMultiplier={1.3} className="shrink">
-                    Encrypted, phone to phone, over your Wi-Fi
+                    Encrypted, phone to phone, over Wi-Fi
                 </Text>
             </View>
         </Screen>

@@ -68,7 +68,7 @@ export function DateField({ label, value, minimumDate, maximumDate, onChange }: 
             <Touchable
                 aria-label={`${label}: ${valueText}`}
                 onPress={() => setPickerDate(clampDate(value ?? today))}
-                className="flex-1 flex-row items-center py-1.5 pl-3"
+                className="flex-1 flex-row items-center py-1.5 pl-2.5"
             >
                 <View className="flex-1">
                     <Text variant="labelPlain" color="muted">
