@@ -70,7 +70,7 @@ function* splitBlocks(text: string): Generator<Block> {
 
 function parseTimestamp(value: string): string {
     const time = parseIsoDate(value);
-    if (time === null || time >= MAX_TIMESTAMP) {
+    if (time === null || time > MAX_TIMESTAMP) {
         throw new UserError(`“${truncateText(value, 40)}” is not a date before 2200, like 2027-01-03T18:02Z.`);
     }
     return WRITTEN_TIMESTAMP_PATTERN.test(value) ? value : formatTimestamp(time);
@@ -161,10 +161,4 @@ export function* readExportEntries(text: string): Generator<{ entry: ExportEntry
 export function buildEntryItem(entry: ExportEntry, createId: () => string, defaultTimestamp: string): Item {
     const item = buildItem(entry.id ?? createId(), entry, entry.updatedAt ?? entry.createdAt ?? defaultTimestamp);
     return { ...item, createdAt: entry.createdAt ?? item.updatedAt, doneAt: entry.doneAt };
-}
-
-/** Parses a whole export file. An entry with no id gets one from `createId`; one with no dates gets `now`, in ms. */
-export function parseExportText(text: string, { createId, now }: { createId: () => string; now: number }): Item[] {
-    const defaultTimestamp = formatTimestamp(now);
-    return Array.from(readExportEntries(text), ({ entry }) => buildEntryItem(entry, createId, defaultTimestamp));
 }

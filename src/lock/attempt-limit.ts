@@ -9,7 +9,7 @@ const FIRST_DELAY_MS = 30_000;
 const MAX_DELAY_MS = 15 * 60_000;
 
 /** Returns how long input is blocked after `failedAttempts` consecutive failures. */
-export function getRetryDelayMs(failedAttempts: number): number {
+function getRetryDelayMs(failedAttempts: number): number {
     if (failedAttempts < FREE_ATTEMPT_COUNT) {
         return 0;
     }

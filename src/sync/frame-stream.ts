@@ -3,8 +3,8 @@ import type { Connection } from "@/services/network";
 import { createFrameSplitter } from "./frames";
 import { SyncError } from "./sync-error";
 
-export const FIRST_FRAME_TIMEOUT_MS = 10_000;
-export const SILENCE_TIMEOUT_MS = 30_000;
+const FIRST_FRAME_TIMEOUT_MS = 10_000;
+const SILENCE_TIMEOUT_MS = 30_000;
 
 /** A connection seen as whole frames. It closes itself when the peer is silent. */
 export interface FrameStream {

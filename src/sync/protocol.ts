@@ -10,7 +10,7 @@ import type { Session } from "./session";
 import { convertToSyncError, SyncError } from "./sync-error";
 import type { MergeCounts, MergeResult, SyncSummary } from "./sync-state";
 
-export const MAX_CLOCK_DIFFERENCE_MS = 2 * 60_000;
+const MAX_CLOCK_DIFFERENCE_MS = 2 * 60_000;
 
 type Hello = MessageOfType<"hello">;
 

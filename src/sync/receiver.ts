@@ -9,7 +9,7 @@ import { startSession, type CancelSync, type Session, type SyncDependencies } fr
 import { SyncError } from "./sync-error";
 import type { SyncStateListener } from "./sync-state";
 
-export const CODE_LIFETIME_MS = 5 * 60_000;
+const CODE_LIFETIME_MS = 5 * 60_000;
 
 /** The first connection to send a well-formed frame. `hello` is null when its key or sessionId is wrong. */
 interface Peer {

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { parseExportText } from "@/backup/export-reader";
+import { buildEntryItem, readExportEntries } from "@/backup/export-reader";
 import { formatExportText } from "@/backup/export-writer";
 import { buildItem } from "@/models/item";
 
@@ -9,7 +9,7 @@ import { CIPHER, itemsArbitrary } from "./arbitraries";
 const NOW = "2027-01-10T09:41:00.000Z";
 const METADATA = `<!-- id=a created=${NOW} updated=${NOW} -->`;
 
-const parse = (text) => parseExportText(text, { createId: () => "new-id", now: Date.parse(NOW) });
+const parse = (text) => Array.from(readExportEntries(text), ({ entry }) => buildEntryItem(entry, () => "new-id", NOW));
 const buildNote = (text, cipher = null) => buildItem("a", { text, tags: ["one", "Two"], cipher }, NOW);
 
 describe("formatExportText", () => {
@@ -30,7 +30,7 @@ describe("formatExportText", () => {
     });
 });
 
-describe("parseExportText", () => {
+describe("readExportEntries", () => {
     test("returns any valid items exactly, with LF or CRLF line ends", () => {
         const property = fc.property(itemsArbitrary, fc.constantFrom("\n", "\r\n"), (items, lineEnd) => {
             expect(parse(formatExportText(items).replaceAll("\n", lineEnd))).toEqual(items);
