@@ -41,13 +41,15 @@ async function chooseNativeAction(label) {
 }
 
 async function chooseDrawnAction(view, label) {
-    const findOption = () => within(view.UNSAFE_getAllByType(Modal).at(-1)).getByLabelText(label);
-    await waitFor(findOption);
-    // The sheet ignores presses while it slides in, and reports the choice after it slides out.
-    const waitForAnimation = () => new Promise((resolve) => setTimeout(resolve, 60));
-    await performAction(waitForAnimation);
-    fireEvent.press(findOption());
-    await performAction(waitForAnimation);
+    const listOptions = () =>
+        view.UNSAFE_getAllByType(Modal).flatMap((modal) => within(modal).queryAllByLabelText(label));
+    await waitFor(() => expect(listOptions()).toHaveLength(1));
+    // The sheet ignores presses while it slides in or out, so the press repeats until the option is gone.
+    await waitFor(() => {
+        listOptions().forEach((option) => fireEvent.press(option));
+        expect(listOptions()).toHaveLength(0);
+    });
+    await performAction(() => undefined);
 }
 
 /** Returns the queries of one running app, and the actions of its user. */
