@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useLayoutEffect, useRef, type ReactNode } from "react";
+import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { PagedResult } from "@/hooks/use-store-query";
@@ -23,9 +23,18 @@ const styles = StyleSheet.create({ content: { paddingBottom: 88 } });
 /** New rows belong at the top, in view, so the list must not hold its position when they arrive. */
 const NO_POSITION_ANCHOR = { disabled: true };
 
+/** How far beyond the screen, in points, rows are rendered once the user scrolls. */
+const SCROLLING_DRAW_DISTANCE = 250;
+
 /** A recycling list that loads pages as it scrolls, with loading, error and empty states. */
-export function PagedList<Row>({ source, emptyState, scrollResetKey, ...listProps }: PagedListProps<Row>): ReactNode {
+export function PagedList<Row>({
+    source,
+    emptyState,
+    scrollResetKey = "",
+    ...listProps
+}: PagedListProps<Row>): ReactNode {
     const listRef = useRef<FlashListRef<Row>>(null);
+    const [scrolledKey, setScrolledKey] = useState<string | null>(null);
     const navigation = useNavigation();
     useScrollToTop(listRef);
     useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
@@ -49,6 +58,9 @@ export function PagedList<Row>({ source, emptyState, scrollResetKey, ...listProp
             // A hidden list can measure zero, and would then load every page.
             onEndReached={() => navigation.isFocused() && source.loadNextPage()}
             onEndReachedThreshold={2}
+            // Most results are replaced by the next keystroke, so rows off the screen wait for a scroll.
+            drawDistance={scrolledKey === scrollResetKey ? SCROLLING_DRAW_DISTANCE : 0}
+            onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(scrollResetKey)}
             {...listProps}
         />
     );
