@@ -1,5 +1,5 @@
 import type { Item } from "./item";
-import { findWebLink, getLinkHost } from "./links";
+import { findLinks, findWebLink, getLinkHost } from "./links";
 import { truncateText } from "./text";
 
 export type ItemKind = "link" | "command" | "path" | "note" | "locked";
@@ -15,6 +15,15 @@ export interface ItemSummary {
 /** Has a fixed length, so that it does not disclose the length of the secret. */
 export const LOCKED_TEXT_MASK = "••••••••••••";
 
+const KIND_LABELS: Record<ItemKind, string> = {
+    link: "Link",
+    command: "Command",
+    path: "Path",
+    note: "Note",
+    locked: "Locked note",
+};
+
+const MAX_HEADING_LENGTH = 140;
 const SUMMARY_SOURCE_LENGTH = 2000;
 const MAX_LINE_LENGTH = 200;
 const PATH_PATTERN = /^(?:~?\/[^\s/]|\.{1,2}\/|[A-Za-z]:[\\/]|\\\\\S|file:\/\/|%\w+%\\|\$HOME\/)/;
@@ -59,4 +68,17 @@ export function summarizeText(text: string): ItemSummary {
 /** Summarizes `item`, masking it when it is locked. */
 export function summarizeItem(item: Pick<Item, "text" | "locked">): ItemSummary {
     return item.locked ? { kind: "locked", title: LOCKED_TEXT_MASK, subtitle: null } : summarizeText(item.text);
+}
+
+/** Returns the caption above an open item: a link's host, or the name of its kind. */
+export function describeKind({ kind, subtitle }: ItemSummary): string {
+    return (kind === "link" ? subtitle : null) ?? KIND_LABELS[kind];
+}
+
+/** Separates the first line of prose as a heading, unless it is long or holds a link. */
+export function splitHeading(text: string): { heading: string | null; body: string } {
+    const [firstLine = ""] = text.split("\n", 1);
+    const isHeading =
+        firstLine.trim() !== "" && firstLine.length <= MAX_HEADING_LENGTH && findLinks(firstLine).length === 0;
+    return isHeading ? { heading: firstLine, body: text.slice(firstLine.length + 1) } : { heading: null, body: text };
 }

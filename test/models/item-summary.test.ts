@@ -1,4 +1,4 @@
-import { LOCKED_TEXT_MASK, summarizeItem, summarizeText } from "@/models/item-summary";
+import { splitHeading, LOCKED_TEXT_MASK, summarizeItem, summarizeText } from "@/models/item-summary";
 
 test.each([
     ["https://a.example/x", "link"],
@@ -34,4 +34,8 @@ test("a long line is cut between code points", () => {
 test("a locked item shows only the mask", () => {
     const summary = summarizeItem({ text: "secret", locked: true });
     expect(summary).toEqual({ kind: "locked", title: LOCKED_TEXT_MASK, subtitle: null });
+});
+
+test("a first line with a link is not a heading", () => {
+    expect(splitHeading("https://example.com\nNote")).toEqual({ heading: null, body: "https://example.com\nNote" });
 });

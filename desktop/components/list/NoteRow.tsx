@@ -1,36 +1,21 @@
 import { memo, type ReactNode } from "react";
 
-import { formatShortMonth } from "@/models/dates";
-import { findDueMonth, replaceDueTag } from "@/models/due";
-import { findExcerpt, type Excerpt } from "@/models/highlight";
+import type { HighlightSegment } from "@/models/highlight";
 import type { Item } from "@/models/item";
-import { isMonospaced, summarizeItem } from "@/models/item-summary";
+import { isMonospaced } from "@/models/item-summary";
+import { buildRowContent } from "@/models/row-content";
 
 import type { Listing } from "../../notebook/listing";
 import { IconTile } from "../ui/Icon";
 
-function renderExcerpt({ segments }: Excerpt): ReactNode {
+function renderLine(segments: readonly HighlightSegment[]): ReactNode {
     return segments.map(({ text, isMatch }, index) => (isMatch ? <mark key={index}>{text}</mark> : text));
-}
-
-function RowTags({ item: { tags, doneAt } }: { item: Item }): ReactNode {
-    const dueMonth = findDueMonth(tags);
-    return (
-        <div className="row-tags">
-            {replaceDueTag(tags, null).map((tag) => (
-                <bdi key={tag}>#{tag} </bdi>
-            ))}
-            {dueMonth !== null && doneAt === null && <span className="due-tag">due {formatShortMonth(dueMonth)}</span>}
-            {dueMonth !== null && doneAt !== null && <span className="done-tag">done</span>}
-        </div>
-    );
 }
 
 /** The content of a list row: kind, first line, second line, tags and date. */
 export const NoteRow = memo(function NoteRow({ item, listing }: { item: Item; listing: Listing }): ReactNode {
-    const { kind, title, subtitle } = summarizeItem(item);
-    const excerpt = listing.terms.length === 0 ? null : findExcerpt(item.text, listing.terms);
-    const secondLine = excerpt === null || excerpt.isFirstLine ? subtitle : renderExcerpt(excerpt);
+    const highlightedTerms = listing.terms.length === 0 ? undefined : listing.terms;
+    const { kind, firstLine, secondLine, tags, reminder } = buildRowContent(item, { highlightedTerms });
     return (
         <>
             <IconTile name={kind} />
@@ -41,15 +26,20 @@ export const NoteRow = memo(function NoteRow({ item, listing }: { item: Item; li
                     dir="auto"
                     aria-hidden={item.locked}
                 >
-                    {excerpt?.isFirstLine ? renderExcerpt(excerpt) : title}
+                    {renderLine(firstLine)}
                 </div>
-                {secondLine !== null && (
+                {secondLine.length > 0 && (
                     <div className="row-subtitle" dir="auto">
-                        {secondLine}
+                        {renderLine(secondLine)}
                     </div>
                 )}
                 <div className="row-footer">
-                    <RowTags item={item} />
+                    <div className="row-tags">
+                        {tags.map((tag) => (
+                            <bdi key={tag}>{tag} </bdi>
+                        ))}
+                        {reminder && <span className={reminder.isDone ? "done-tag" : "due-tag"}>{reminder.text}</span>}
+                    </div>
                     {listing.formatRowDate(item)}
                 </div>
             </div>

@@ -1,10 +1,7 @@
 import type { ReactNode } from "react";
 
-import { isMonospaced, type ItemKind } from "@/models/item-summary";
+import { isMonospaced, splitHeading, type ItemKind } from "@/models/item-summary";
 import { splitTextAtLinks } from "@/models/links";
-
-/** A longer first line is a paragraph, and is not set as a title. */
-const MAX_TITLE_LENGTH = 140;
 
 function renderLinks(text: string): ReactNode {
     return splitTextAtLinks(text).map((segment, index) =>
@@ -23,12 +20,10 @@ export function NoteText({ text, kind }: { text: string; kind: ItemKind }): Reac
     if (kind === "locked" || isMonospaced(kind)) {
         return <pre className="note-text code">{renderLinks(text)}</pre>;
     }
-    const [firstLine = "", ...otherLines] = text.trimStart().split("\n");
-    const hasTitle = firstLine.length <= MAX_TITLE_LENGTH;
-    const body = hasTitle ? otherLines.join("\n") : text;
+    const { heading, body } = splitHeading(text);
     return (
         <div className="note-text">
-            {hasTitle && <h2>{renderLinks(firstLine)}</h2>}
+            {heading !== null && <h2>{heading}</h2>}
             {body !== "" && <p>{renderLinks(body)}</p>}
         </div>
     );

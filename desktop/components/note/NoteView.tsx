@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 
 import type { Item } from "@/models/item";
-import { summarizeItem, type ItemKind } from "@/models/item-summary";
+import { describeKind, summarizeItem } from "@/models/item-summary";
 
 import { useCopy } from "../../hooks/use-copy";
 import type { RevealedTexts } from "../../hooks/use-revealed-texts";
@@ -10,14 +10,6 @@ import { IconTile } from "../ui/Icon";
 import { NoteDetails } from "./NoteDetails";
 import { NoteText } from "./NoteText";
 import { UnlockForm } from "./UnlockForm";
-
-const KIND_LABELS: Record<ItemKind, string> = {
-    link: "Link",
-    command: "Command",
-    path: "File path",
-    note: "Note",
-    locked: "Locked note",
-};
 
 export interface NoteViewHandle {
     /** Focuses the password field of a locked note, and Copy otherwise. */
@@ -43,7 +35,8 @@ export function NoteView({ ref, item, now, revealedTexts, onSelectTag, onBack }:
     useImperativeHandle(ref, () => ({ focus: () => (passwordRef.current ?? copyButtonRef.current)?.focus() }));
 
     const { cipher } = item;
-    const { kind, subtitle } = summarizeItem(item);
+    const summary = summarizeItem(item);
+    const { kind } = summary;
     const text = cipher === null ? item.text : revealedTexts.getText(cipher);
     const isRevealed = cipher !== null && text !== null;
 
@@ -71,7 +64,7 @@ export function NoteView({ ref, item, now, revealedTexts, onSelectTag, onBack }:
                 {onBack && <h1 className="visually-hidden">Open note</h1>}
                 {onBack && <IconButton icon="back" label="Back to the list" onClick={onBack} />}
                 <IconTile name={isRevealed ? "unlocked" : kind} />
-                <span className="name">{isRevealed ? "Unlocked" : kind === "link" ? subtitle : KIND_LABELS[kind]}</span>
+                <span className="name">{isRevealed ? "Unlocked" : describeKind(summary)}</span>
                 {isRevealed && (
                     <Button icon="locked" onClick={() => revealedTexts.concealText(cipher)}>
                         Lock

@@ -6,7 +6,7 @@ import { isMonospaced } from "@/models/item-summary";
 
 import { Text } from "../ui/Text";
 import { KindIcon } from "./KindIcon";
-import type { RowContent } from "./row-content";
+import type { RowContent } from "@/models/row-content";
 
 const EN_SPACE = "\u2002";
 

@@ -6,7 +6,7 @@ import type { Item } from "@/models/item";
 
 import { Touchable } from "../controls/Touchable";
 import { ItemPreview } from "./ItemPreview";
-import { buildRowContent, describeRow, type RowOptions } from "./row-content";
+import { buildRowContent, describeRow, type RowOptions } from "@/models/row-content";
 import { SwipeToCopy } from "./SwipeToCopy";
 
 const ACCESSIBILITY_ACTIONS = [

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { ImportPreview } from "@/backup/import-preview";
 import { ItemPreview } from "@/components/item/ItemPreview";
-import { buildRowContent } from "@/components/item/row-content";
+import { buildRowContent } from "@/models/row-content";
 import { CountTable } from "@/components/ui/CountTable";
 import { IconTile } from "@/components/ui/IconTile";
 import { Notice } from "@/components/ui/Notice";

@@ -7,18 +7,10 @@ import { MaskedText } from "@/components/item/MaskedText";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/context/services-context";
 import { useShowToast } from "@/context/toast-context";
-import { isMonospaced, summarizeItem, type ItemKind } from "@/models/item-summary";
+import { describeKind, isMonospaced, splitHeading, summarizeItem } from "@/models/item-summary";
 import { splitTextAtLinks } from "@/models/links";
 
-import { splitHeading, splitIntoBlocks } from "./text-blocks";
-
-const KIND_LABELS: Record<ItemKind, string> = {
-    link: "Link",
-    command: "Command",
-    path: "Path",
-    note: "Note",
-    locked: "Locked note",
-};
+import { splitIntoBlocks } from "./text-blocks";
 
 interface ItemTextProps {
     /** Null while a locked item is masked. */
@@ -70,7 +62,8 @@ function TextBlock({
 
 /** An item's text above `footer`. A long text is laid out block by block as it scrolls. */
 export function ItemText({ text, isLocked, footer, onReveal }: ItemTextProps): ReactNode {
-    const { kind, subtitle } = summarizeItem({ text: text ?? "", locked: isLocked });
+    const summary = summarizeItem({ text: text ?? "", locked: isLocked });
+    const { kind } = summary;
     const isCode = isLocked || isMonospaced(kind);
     const { heading, body } = isCode ? { heading: null, body: text ?? "" } : splitHeading(text ?? "");
     const blocks = splitIntoBlocks(body);
@@ -80,7 +73,7 @@ export function ItemText({ text, isLocked, footer, onReveal }: ItemTextProps): R
             <View className={`flex-row items-center gap-2.5 ${heading === null && text !== null ? "pb-1.5" : ""}`}>
                 <KindIcon kind={kind} />
                 <Text variant="small" color="muted" numberOfLines={1} className="flex-1">
-                    {kind === "link" ? subtitle : KIND_LABELS[kind]}
+                    {describeKind(summary)}
                 </Text>
             </View>
             {heading !== null && (

@@ -1,19 +1,7 @@
-import { findLinks } from "@/models/links";
-
-const MAX_HEADING_LENGTH = 140;
-
 /** Up to 3,000 characters that end at a line end, or else at a space. A longer word, such as a link, stays whole. */
 const BLOCK_PATTERN = /[\s\S]{1,3000}(?:\n|$)|[\s\S]{0,3000}\s|\S+/g;
 
 /** Splits `text` into blocks that a list can lay out one at a time. A line end between blocks is dropped. */
 export function splitIntoBlocks(text: string): string[] {
     return (text.match(BLOCK_PATTERN) ?? []).map((block) => block.replace(/\n$/, ""));
-}
-
-/** Separates the first line of prose as a heading, unless it is long or holds a link. */
-export function splitHeading(text: string): { heading: string | null; body: string } {
-    const [firstLine = ""] = text.split("\n", 1);
-    const isHeading =
-        firstLine.trim() !== "" && firstLine.length <= MAX_HEADING_LENGTH && findLinks(firstLine).length === 0;
-    return isHeading ? { heading: firstLine, body: text.slice(firstLine.length + 1) } : { heading: null, body: text };
 }

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { TextButton } from "@/components/controls/TextButton";
 import { ItemPreview } from "@/components/item/ItemPreview";
-import { buildRowContent } from "@/components/item/row-content";
+import { buildRowContent } from "@/models/row-content";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";

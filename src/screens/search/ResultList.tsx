@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Touchable } from "@/components/controls/Touchable";
 import { ItemRow } from "@/components/item/ItemRow";
-import { buildRowContent } from "@/components/item/row-content";
+import { buildRowContent } from "@/models/row-content";
 import { PagedList } from "@/components/ui/PagedList";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/context/today-context";

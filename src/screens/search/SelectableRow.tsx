@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { ItemPreview } from "@/components/item/ItemPreview";
-import { describeRow, type RowContent } from "@/components/item/row-content";
+import { describeRow, type RowContent } from "@/models/row-content";
 import { Icon } from "@/components/ui/Icon";
 
 interface SelectableRowProps {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { TextButton } from "@/components/controls/TextButton";
 import { ItemPreview } from "@/components/item/ItemPreview";
-import { buildRowContent } from "@/components/item/row-content";
+import { buildRowContent } from "@/models/row-content";
 import { CountTable, type Count } from "@/components/ui/CountTable";
 import { IconTile } from "@/components/ui/IconTile";
 import { Notice } from "@/components/ui/Notice";

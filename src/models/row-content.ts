@@ -1,9 +1,9 @@
-import { formatShortMonth } from "@/models/dates";
-import { findDueMonth, replaceDueTag } from "@/models/due";
-import { findExcerpt, type HighlightSegment } from "@/models/highlight";
-import type { Item } from "@/models/item";
-import { summarizeItem, type ItemKind } from "@/models/item-summary";
-import type { SearchTerm } from "@/models/search-query";
+import { formatShortMonth } from "./dates";
+import { findDueMonth, replaceDueTag } from "./due";
+import { findExcerpt, type HighlightSegment } from "./highlight";
+import type { Item } from "./item";
+import { summarizeItem, type ItemKind } from "./item-summary";
+import type { SearchTerm } from "./search-query";
 
 export interface RowOptions {
     /** Shown after the tags: usually a short date. */
