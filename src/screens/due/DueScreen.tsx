@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
+import { NewButton } from "@/components/controls/NewButton";
 import { Row } from "@/components/controls/Row";
 import { groupItems, type GroupedRow } from "@/components/item/grouped-rows";
 import { ItemRow } from "@/components/item/ItemRow";
@@ -19,7 +19,6 @@ import { formatDueHeading } from "@/models/dates";
 import { findDueMonth, getLocalMonth, type Month } from "@/models/due";
 import type { Item } from "@/models/item";
 import { formatNumber } from "@/models/text";
-import { useStackNavigation } from "@/navigation/routes";
 
 type DueRow = GroupedRow<Month> | { type: "later"; key: string };
 
@@ -30,7 +29,6 @@ function groupByMonth(items: readonly Item[]): DueRow[] {
 /** The open reminders by month, with future ones in a collapsed section. */
 export function DueScreen(): ReactNode {
     const [isLaterExpanded, setIsLaterExpanded] = useState(false);
-    const navigation = useStackNavigation();
     const today = useToday();
     const counts = useDueCounts();
     const dueItems = useDueItems("due");
@@ -101,7 +99,7 @@ export function DueScreen(): ReactNode {
                         title="Nothing is due"
                         message="Tap the calendar in a note’s Tags field and pick a month. From then on the note waits here, with no alert, until you mark it done."
                     >
-                        <Button label="New" icon="add" onPress={() => navigation.navigate("Editor", {})} />
+                        <NewButton />
                     </EmptyState>
                 }
             />

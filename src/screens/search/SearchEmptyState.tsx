@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/controls/Button";
+import { NewButton } from "@/components/controls/NewButton";
 import { TextButton } from "@/components/controls/TextButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useStackNavigation } from "@/navigation/routes";
@@ -22,7 +23,6 @@ export function SearchEmptyState({
     onClearQuery,
 }: SearchEmptyStateProps): ReactNode {
     const navigation = useStackNavigation();
-    const newButton = <Button label="New" icon="add" onPress={() => navigation.navigate("Editor", {})} />;
 
     if (isRecent && project === null) {
         return (
@@ -31,7 +31,7 @@ export function SearchEmptyState({
                 title="Nothing saved yet"
                 message="Save a link, a command or a password under a few tags. It stays on this phone."
             >
-                {newButton}
+                <NewButton />
                 <TextButton label="Import bookmarks" onPress={() => navigation.navigate("Backup")} />
             </EmptyState>
         );
@@ -43,7 +43,7 @@ export function SearchEmptyState({
                 title="Nothing in this project yet"
                 message={`New notes get the tag “${project}” and show here.`}
             >
-                {newButton}
+                <NewButton />
                 <TextButton label="Show all notes" onPress={onClearProject} />
             </EmptyState>
         );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { NewItemButton } from "@/components/controls/NewItemButton";
+import { FloatingNewButton } from "@/components/controls/FloatingNewButton";
 import { TextButton } from "@/components/controls/TextButton";
 import { TextField } from "@/components/controls/TextField";
 import { Chip } from "@/components/tag/Chip";
@@ -68,7 +68,7 @@ export function SearchScreen({ route }: TabScreenProps<"Search">): ReactNode {
     const hasOwnNewButton = results.outcome?.mode === "recent" && results.values.length === 0;
 
     return (
-        <Screen title="Search" floatingAction={hasOwnNewButton ? null : <NewItemButton />} {...selectionFrame}>
+        <Screen title="Search" floatingAction={hasOwnNewButton ? null : <FloatingNewButton />} {...selectionFrame}>
             <View className="px-4">
                 <TextField
                     aria-label="Search notes"

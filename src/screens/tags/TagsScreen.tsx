@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { Button } from "@/components/controls/Button";
+import { NewButton } from "@/components/controls/NewButton";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { TextButton } from "@/components/controls/TextButton";
 import { TextField } from "@/components/controls/TextField";
@@ -71,7 +71,7 @@ export function TagsScreen(): ReactNode {
                 title="No tags yet"
                 message="Every tag that you put on a note shows here, with its count."
             >
-                <Button label="New" icon="add" onPress={() => navigation.navigate("Editor", {})} />
+                <NewButton />
             </EmptyState>
         ) : (
             <EmptyState

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
+import { NewButton } from "@/components/controls/NewButton";
 import { groupItems } from "@/components/item/grouped-rows";
 import { ItemRow } from "@/components/item/ItemRow";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -12,7 +13,6 @@ import { useToday } from "@/context/today-context";
 import { useRowActions } from "@/hooks/use-row-actions";
 import { useTimelineItems } from "@/hooks/use-timeline-items";
 import { formatDayHeading, formatTime, getLocalDayKey, type DayRange } from "@/models/dates";
-import { useStackNavigation } from "@/navigation/routes";
 
 import { DateField } from "./DateField";
 
@@ -21,7 +21,6 @@ const OPEN_RANGE: DayRange = { from: null, to: null };
 /** Every item by the day of its creation, newest first. */
 export function TimelineScreen(): ReactNode {
     const [range, setRange] = useState(OPEN_RANGE);
-    const navigation = useStackNavigation();
     const today = useToday();
     const items = useTimelineItems(range);
     const actions = useRowActions();
@@ -34,7 +33,7 @@ export function TimelineScreen(): ReactNode {
                 title="Your timeline is empty"
                 message="Everything that you save shows here, day by day."
             >
-                <Button label="New" icon="add" onPress={() => navigation.navigate("Editor", {})} />
+                <NewButton />
             </EmptyState>
         ) : (
             <EmptyState

@@ -8,7 +8,7 @@ import { Touchable } from "./Touchable";
 const SHADOW = { boxShadow: "0 3px 10px rgba(0, 0, 0, 0.25)" };
 
 /** The round button that opens an empty editor. */
-export function NewItemButton(): ReactNode {
+export function FloatingNewButton(): ReactNode {
     const navigation = useStackNavigation();
     return (
         <Touchable
