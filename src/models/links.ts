@@ -53,9 +53,16 @@ export function getLinkHost(url: string): string | null {
     return HOST_PATTERN.exec(url)?.[1]?.toLowerCase() ?? null;
 }
 
+/** Returns the `http` and `https` links in `text`. */
+export function findWebLinks(text: string): string[] {
+    return findLinks(text)
+        .map((link) => link.url)
+        .filter((url) => getLinkHost(url) !== null);
+}
+
 /** Returns the first `http` or `https` link in `text`, or null. */
 export function findWebLink(text: string): string | null {
-    return findLinks(text).find((link) => getLinkHost(link.url) !== null)?.url ?? null;
+    return findWebLinks(text)[0] ?? null;
 }
 
 /** Returns a web link without the parts that do not identify a page: scheme, `www.`, host case and final slash. */

@@ -4,25 +4,22 @@ import { View } from "react-native";
 import { Notice } from "@/components/ui/Notice";
 import { useStoreQuery } from "@/hooks/use-store-query";
 import type { Item } from "@/models/item";
-import { findLinks, getLinkHost } from "@/models/links";
 import { findItemWithLink } from "@/storage/link-queries";
 
 /** Bounds the lookups per keystroke in a long list of links. */
 const MAX_CHECKED_LINK_COUNT = 10;
 
 interface DuplicateLinkNoticeProps {
-    text: string;
+    /** The web links in the draft. */
+    links: readonly string[];
     /** The item being edited, which does not count as a duplicate of itself. */
     item: Item | null;
     onOpen(itemId: string): void;
 }
 
-/** Says when another item already holds a web link in `text`. */
-export function DuplicateLinkNotice({ text, item, onOpen }: DuplicateLinkNoticeProps): ReactNode {
-    const urls = findLinks(text)
-        .map((link) => link.url)
-        .filter((url) => getLinkHost(url) !== null)
-        .slice(0, MAX_CHECKED_LINK_COUNT);
+/** Says when another item already holds one of `links`. */
+export function DuplicateLinkNotice({ links, item, onOpen }: DuplicateLinkNoticeProps): ReactNode {
+    const urls = links.slice(0, MAX_CHECKED_LINK_COUNT);
     const itemId = item?.id ?? null;
     const { data: duplicateId } = useStoreQuery(["duplicate-link", urls, itemId], async (reader) => {
         for (const url of urls) {

@@ -13,7 +13,7 @@ import { useLockPrompts } from "@/hooks/use-lock-prompts";
 import { useRunAction } from "@/hooks/use-run-action";
 import { useSubmission } from "@/hooks/use-submission";
 import type { Item } from "@/models/item";
-import { findWebLink, getLinkHost } from "@/models/links";
+import { findWebLinks, getLinkHost } from "@/models/links";
 
 import { useStackNavigation } from "@/navigation/routes";
 
@@ -48,8 +48,8 @@ export function EditorForm({ title, item, project, savedDraft, sharedText }: Edi
     const saveDraft = useSaveDraft(item, project);
     const deferredText = useDeferredValue(draft.text);
     // The text of a secret is not looked up in the database.
-    const linkSource = draft.isLocked || isMasked ? "" : deferredText;
-    const link = findWebLink(linkSource);
+    const links = findWebLinks(draft.isLocked || isMasked ? "" : deferredText);
+    const link = links[0] ?? null;
     const problems = findDraftProblems(draft, project);
 
     const saving = useSubmission(async () => {
@@ -119,7 +119,7 @@ export function EditorForm({ title, item, project, savedDraft, sharedText }: Edi
                         onChangeText={(text) => updateDraft({ text })}
                     />
                 )}
-                <DuplicateLinkNotice text={linkSource} item={item} onOpen={openDuplicate} />
+                <DuplicateLinkNotice links={links} item={item} onOpen={openDuplicate} />
                 <TagsField
                     tags={draft.tags}
                     typedTag={draft.typedTag}
