@@ -2,6 +2,7 @@ import { buildExportFile } from "@/backup/export";
 import { applyImport } from "@/backup/import-apply";
 import { previewImport } from "@/backup/import-preview";
 
+import { readOutputFile } from "../support/read-output";
 import { listItems, openTestStore } from "../support/store";
 
 /** Wraps text or bytes as a picked file. Its name says nothing about its format. */
@@ -28,10 +29,8 @@ export async function importIntoEmptyStore(content) {
     }
 }
 
-export async function exportText(store) {
-    const chunks = [];
-    await buildExportFile(store).writeContent((text) => chunks.push(text));
-    return chunks.join("");
+export function exportText(store) {
+    return readOutputFile(buildExportFile(store));
 }
 
 /** Returns the counts of `preview` that are not 0. */

@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 
 import { buildDesktopFile, EMPTY_EXPORT_ELEMENT } from "@/backup/desktop-page";
 
-import { readOutputFile } from "./read-output";
+import { readOutputFile } from "../support/read-output";
 
 const PAGE_HTML = `<body>${EMPTY_EXPORT_ELEMENT}</body>`;
 

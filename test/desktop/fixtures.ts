@@ -11,7 +11,7 @@ import { createItem } from "@/storage/item-actions";
 
 import { buildPageHtml } from "../../desktop/build/page-html";
 import { openTestStore, START_TIME } from "../support/store";
-import { readOutputFile } from "./read-output";
+import { readOutputFile } from "../support/read-output";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -16,7 +16,7 @@ import { searchNotebook } from "../../desktop/notebook/search";
 import { filterTags, sortTags, suggestQueryTags } from "../../desktop/notebook/tag-lists";
 import { createRandom, generateItems, pickValue } from "../../dev/seeded-items";
 import { openTestStore, START_TIME } from "../support/store";
-import { readOutputFile } from "./read-output";
+import { readOutputFile } from "../support/read-output";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const QUERY_COUNT = 1500;

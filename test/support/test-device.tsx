@@ -5,13 +5,10 @@ import { openStore } from "@/storage/store";
 import { openNodeDatabase } from "../../dev/node/database";
 import { nodeCrypto } from "../../dev/node/store";
 import { createFakeNetwork } from "./fake-network";
+import { readOutputFile } from "./read-output";
 import { createTestClock } from "./store";
 
-async function readOutputFile(file) {
-    let content = "";
-    await file.writeContent((text) => (content += text));
-    return { name: file.name, content };
-}
+const recordFile = async (file) => ({ name: file.name, content: await readOutputFile(file) });
 
 /**
  * Builds a phone's stand-ins on real SQLite and real crypto. The device records what the app did with them, and its
@@ -68,7 +65,7 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
                 const dispose = async () => void (device.disposedFileCount += 1);
                 return bytes && { name: "picked-file", byteCount: bytes.length, readBytes: async () => bytes, dispose };
             },
-            saveFile: async (file) => device.savedFiles.push(await readOutputFile(file)) > 0,
+            saveFile: async (file) => device.savedFiles.push(await recordFile(file)) > 0,
             readDesktopPage: jest.fn(),
         },
         haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
@@ -88,7 +85,7 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         },
         shareSheet: {
             shareText: async (text) => void device.sharedTexts.push(text),
-            shareFile: async (file) => void device.sharedFiles.push(await readOutputFile(file)),
+            shareFile: async (file) => void device.sharedFiles.push(await recordFile(file)),
         },
         speechRecognizer: {
             getAvailability: async () => device.speech.availability,
