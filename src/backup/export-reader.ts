@@ -1,14 +1,21 @@
 import { parseIsoDate } from "@/bookmarks/iso-date";
 import { createLineError } from "@/bookmarks/unreadable-file-error";
 import { decodeCipher } from "@/models/cipher-layout";
-import { buildItem, formatTimestamp, MAX_TIMESTAMP, validateContent, type Item, type ItemContent } from "@/models/item";
+import {
+    buildItem,
+    formatTimestamp,
+    ITEM_ID_PATTERN,
+    MAX_TIMESTAMP,
+    validateContent,
+    type Item,
+    type ItemContent,
+} from "@/models/item";
 import { parseTags } from "@/models/tags";
 import { normalizeText, truncateText } from "@/models/text";
 import { UserError } from "@/models/user-error";
 
 import { classifyLine, LOCKED_PREFIX, unescapeLine } from "./export-syntax";
 
-const ID_PATTERN = /^[\w-]{1,64}$/;
 /** The form that the writer uses, which needs no formatting. */
 const WRITTEN_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const TIMESTAMP_FIELDS = new Map<string, "createdAt" | "updatedAt" | "doneAt">([
@@ -86,7 +93,7 @@ function parseMetadata(line: string): Metadata {
         const [name = "", value = ""] = field.split("=");
         const timestampField = TIMESTAMP_FIELDS.get(name);
         if (name === "id") {
-            metadata.id = ID_PATTERN.test(value) ? value : null;
+            metadata.id = ITEM_ID_PATTERN.test(value) ? value : null;
         } else if (timestampField !== undefined) {
             metadata[timestampField] = value === "" ? null : parseTimestamp(value);
         } else {

@@ -1,12 +1,13 @@
 import { formatNumber } from "@/models/text";
 import { UserError } from "@/models/user-error";
 
+export const UNREADABLE_TITLE = "Could not read this file";
 export const CUT_SHORT_CAUSE = "It is cut short. Export or download it again.";
 
 /** The refusal of an imported file. `explanation` names the cause, on the second line of the message. */
 export class UnreadableFileError extends UserError {
     constructor(explanation: string) {
-        super(`Could not read this file\n${explanation}`);
+        super(`${UNREADABLE_TITLE}\n${explanation}`);
     }
 }
 

@@ -61,7 +61,7 @@ export async function runLimitedAttempt<Result>(
         return currentBlockEnd;
     });
     if (blockedUntil !== null) {
-        throw new UserError(`Too many tries. Try again in ${formatCountdown(blockedUntil - store.clock.getNow())}.`);
+        throw new UserError(describeBlock(blockedUntil - store.clock.getNow()));
     }
     const result = await checkPassword();
     if (result === null) {
@@ -69,4 +69,9 @@ export async function runLimitedAttempt<Result>(
     }
     await store.write((transaction) => writeSetting(transaction, "lockAttempts", null));
     return result;
+}
+
+/** Returns the user's message while input stays blocked for `remainingMs`. */
+export function describeBlock(remainingMs: number): string {
+    return `Too many tries. Try again in ${formatCountdown(remainingMs)}.`;
 }

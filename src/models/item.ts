@@ -5,6 +5,9 @@ import { UserError } from "./user-error";
 
 export const MAX_TEXT_LENGTH = 100_000;
 
+/** The ids that an import or a sync accepts. */
+export const ITEM_ID_PATTERN = /^[A-Za-z0-9_-]{1,64}$/;
+
 /** The latest accepted timestamp, in ms. It keeps `updatedAt` within the range of the storage sort key. */
 export const MAX_TIMESTAMP = Date.UTC(2200, 0, 1) - 1;
 

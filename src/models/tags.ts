@@ -1,4 +1,5 @@
 import { countCodePoints, foldText, normalizeText, truncateText } from "./text";
+import { UserError } from "./user-error";
 
 export const MAX_TAG_LENGTH = 64;
 export const MAX_TAG_COUNT = 32;
@@ -66,4 +67,13 @@ export function findSingleTagProblem(input: string): string | null {
         return "Type a tag.";
     }
     return tags.length > 1 ? "A tag is one word, with no spaces or commas." : findTagsProblem(tags);
+}
+
+/** Returns the one tag in `input`. Throws `UserError` when `input` is not exactly one valid tag. */
+export function requireSingleTag(input: string): string {
+    const problem = findSingleTagProblem(input);
+    if (problem !== null) {
+        throw new UserError(problem);
+    }
+    return splitTags(input).join("");
 }

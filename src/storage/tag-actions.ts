@@ -1,14 +1,6 @@
 import { processInBatches, type ProgressListener } from "@/models/batches";
 import { getSuccessorTimestamp, reviseItem, type Item } from "@/models/item";
-import {
-    findSingleTagProblem,
-    MAX_TAG_COUNT,
-    normalizeTagKey,
-    isSameTag,
-    removeDuplicateTags,
-    splitTags,
-} from "@/models/tags";
-import { UserError } from "@/models/user-error";
+import { MAX_TAG_COUNT, normalizeTagKey, isSameTag, removeDuplicateTags, requireSingleTag } from "@/models/tags";
 
 import { readLiveItems, readTaggedItems } from "./item-queries";
 import { BATCH_SIZE } from "./item-rows";
@@ -26,14 +18,6 @@ export interface BulkResult {
 }
 
 type TagTransform = (tags: string[]) => string[];
-
-function requireSingleTag(input: string): string {
-    const problem = findSingleTagProblem(input);
-    if (problem !== null) {
-        throw new UserError(problem);
-    }
-    return splitTags(input).join("");
-}
 
 /** Each change advances `updatedAt` by 1 ms, so it neither reorders Recent nor beats an edit on another device. */
 async function transformTags(

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { decodeCipher } from "@/models/cipher-layout";
-import { findTextProblem, formatTimestamp, MAX_TIMESTAMP, type Item } from "@/models/item";
+import { findTextProblem, formatTimestamp, ITEM_ID_PATTERN, MAX_TIMESTAMP, type Item } from "@/models/item";
 import { findTagsProblem, parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 
@@ -42,7 +42,7 @@ function hasValidContent({ text, tags, locked, cipher, updatedAt, deletedAt, don
 
 const TIMESTAMP_SCHEMA = z.string().refine(isValidTimestamp);
 
-export const ITEM_ID_SCHEMA = z.string().regex(/^[A-Za-z0-9_-]{1,64}$/);
+export const ITEM_ID_SCHEMA = z.string().regex(ITEM_ID_PATTERN);
 
 /** Accepts exactly the items and tombstones that storage may hold. */
 export const ITEM_SCHEMA: z.ZodType<Item> = z

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
-import { formatCountdown } from "@/models/dates";
+import { describeBlock } from "@/lock/attempt-limit";
 import { useStackNavigation } from "@/navigation/routes";
 
 import { TextButton } from "../controls/TextButton";
@@ -37,11 +37,7 @@ export function PasswordForm({
                 </View>
                 {blockedMs > 0 && (
                     <View className="pt-2">
-                        <Notice
-                            icon="time-outline"
-                            tone="due"
-                            message={`Too many tries. Try again in ${formatCountdown(blockedMs)}.`}
-                        />
+                        <Notice icon="time-outline" tone="due" message={describeBlock(blockedMs)} />
                     </View>
                 )}
                 {children}

@@ -3,8 +3,7 @@ import type { TextInput } from "react-native";
 
 import { useSubmission } from "@/hooks/use-submission";
 import { useTagSuggestions, type Suggestion } from "@/hooks/use-suggestions";
-import { findSingleTagProblem, normalizeTagKey, splitTags } from "@/models/tags";
-import { UserError } from "@/models/user-error";
+import { normalizeTagKey, requireSingleTag, splitTags } from "@/models/tags";
 
 import { Button } from "../controls/Button";
 import { TextField } from "../controls/TextField";
@@ -38,16 +37,12 @@ export function TagPrompt({
 }: TagPromptProps): ReactNode {
     const inputRef = useRef<TextInput>(null);
     const [input, setInput] = useState(initialName);
-    const name = splitTags(input).join("");
+    const typedKey = normalizeTagKey(splitTags(input).join(""));
     const storedSuggestions = useTagSuggestions(input, [initialName]);
-    const matchingChoices = choices?.filter((choice) => normalizeTagKey(choice.name).startsWith(normalizeTagKey(name)));
+    const matchingChoices = choices?.filter((choice) => normalizeTagKey(choice.name).startsWith(typedKey));
     const suggestions = matchingChoices?.slice(0, MAX_VISIBLE_CHOICE_COUNT) ?? storedSuggestions;
     const submission = useSubmission(async () => {
-        const problem = findSingleTagProblem(input);
-        if (problem !== null) {
-            throw new UserError(problem);
-        }
-        await onSubmit(name);
+        await onSubmit(requireSingleTag(input));
         onClose();
     });
 

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import { applyImport } from "@/backup/import-apply";
 import { previewImport, type ImportPreview } from "@/backup/import-preview";
+import { UNREADABLE_TITLE } from "@/bookmarks/unreadable-file-error";
 import { Button } from "@/components/controls/Button";
 import { TextButton } from "@/components/controls/TextButton";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -20,8 +21,6 @@ import type { StackScreenProps } from "@/navigation/routes";
 import { BackupMenu } from "./BackupMenu";
 import { ImportPreviewView } from "./ImportPreviewView";
 import { useExport } from "./use-export";
-
-const UNREADABLE_TITLE = "Could not read this file";
 
 type Step =
     | { name: "menu" }
