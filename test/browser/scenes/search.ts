@@ -1,0 +1,31 @@
+import { getButton, pressButton, saveNote } from "../app-page";
+import { deleteNote, LONG_TAG, SAMPLE, search, setProject } from "../scene-steps";
+
+export const SEARCH_SCENES = {
+    "search-empty": [{}],
+    "search-recent": [SAMPLE],
+    "search-suggestions": [SAMPLE, (page) => search(page, "tr")],
+    "search-project": [SAMPLE, (page) => setProject(page, "work"), (page) => search(page, "server")],
+    "search-project-empty": [{}, (page) => setProject(page, "thesis")],
+    "search-full-text": [SAMPLE, (page) => search(page, "deploy")],
+    "search-no-results": [SAMPLE, (page) => search(page, "zebra")],
+    "search-overflow": [
+        SAMPLE,
+        (page) => saveNote(page, "מתכון לשקשוקה של יום שישי\nעגבניות, פלפל, כמון וביצים", `${LONG_TAG} מתכון`),
+    ],
+    "search-listening": [{ ...SAMPLE, voice: "" }, (page) => pressButton(page, "Search by voice")],
+    "search-voice-denied": [{ ...SAMPLE, voice: "denied" }, (page) => pressButton(page, "Voice search unavailable")],
+    "search-row-menu": [SAMPLE, (page) => getButton(page, /^ssh/).click({ delay: 700 })],
+    "search-selection": [
+        SAMPLE,
+        (page) => pressButton(page, "Select"),
+        (page) => page.getByRole("checkbox").nth(1).click(),
+    ],
+    "search-remove-tag": [
+        SAMPLE,
+        (page) => pressButton(page, "Select"),
+        (page) => pressButton(page, "Select all"),
+        (page) => pressButton(page, "Remove tag"),
+    ],
+    "search-deleted": [SAMPLE, (page) => deleteNote(page, /^ssh/)],
+};
