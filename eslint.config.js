@@ -4,20 +4,30 @@ const jsdoc = require("eslint-plugin-jsdoc");
 const globals = require("globals");
 
 /** The directories of src/, lowest first. Each may import only those before it. */
-const LOGIC_LAYERS = ["models", "services", "storage", "lock", "bookmarks", "backup", "sync", "styles"];
-const INTERFACE_LAYERS = ["context", "hooks", "components", "screens", "navigation"];
+const LOGIC_LAYERS = [
+    "models",
+    "services",
+    "storage",
+    "lock",
+    "bookmarks",
+    "export",
+    "backup",
+    "import",
+    "sync",
+    "styles",
+];
+const INTERFACE_LAYERS = ["context", "hooks", "routing", "actions", "components", "screens", "navigation"];
 const LAYERS = [...LOGIC_LAYERS, ...INTERFACE_LAYERS];
 
 const importZones = [
     ...LAYERS.map((layer, index) => ({
         target: `./src/${layer}`,
         from: "./src",
-        except: [...LAYERS.slice(0, index + 1).map((name) => `./${name}`), "./navigation/routes.ts"],
+        except: LAYERS.slice(0, index + 1).map((name) => `./${name}`),
     })),
     { target: "./src/App.tsx", from: "./src/native" },
     { target: "./src/native", from: "./src", except: ["./native", "./services", "./models"] },
     { target: ["./src", "./index.ts", "./desktop"], from: ["./dev", "./test", "./bench"] },
-    { target: "./desktop", from: "./src/storage" },
 ];
 
 module.exports = defineConfig([

@@ -16,9 +16,10 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ProgressOverlay } from "@/components/ui/ProgressOverlay";
+import { ToastAnnouncer } from "@/components/ui/ToastAnnouncer";
 import { LockProvider } from "@/context/lock-context";
 import { ProgressProvider, useProgressState } from "@/context/progress-context";
-import { ServicesContext, useServices } from "@/context/services-context";
+import { CoreServicesContext, ServicesContext, useServices } from "@/context/services-context";
 import { StoreProvider } from "@/context/store-context";
 import { ThemeProvider, useTheme } from "@/context/theme-context";
 import { ToastProvider } from "@/context/toast-context";
@@ -75,6 +76,7 @@ function AppContent(): ReactNode {
                                     <RootNavigator />
                                 </ActionSheetProvider>
                                 <LongTaskOverlay />
+                                <ToastAnnouncer />
                             </ProgressProvider>
                         </LockProvider>
                     </StoreProvider>
@@ -92,16 +94,18 @@ function ThemedStatusBar(): ReactNode {
 export function App({ services }: { services: Services }): ReactNode {
     return (
         <ServicesContext value={services}>
-            <GestureHandlerRootView>
-                <SafeAreaProvider>
-                    <KeyboardProvider>
-                        <ThemeProvider>
-                            <ThemedStatusBar />
-                            <AppContent />
-                        </ThemeProvider>
-                    </KeyboardProvider>
-                </SafeAreaProvider>
-            </GestureHandlerRootView>
+            <CoreServicesContext value={services}>
+                <GestureHandlerRootView>
+                    <SafeAreaProvider>
+                        <KeyboardProvider>
+                            <ThemeProvider>
+                                <ThemedStatusBar />
+                                <AppContent />
+                            </ThemeProvider>
+                        </KeyboardProvider>
+                    </SafeAreaProvider>
+                </GestureHandlerRootView>
+            </CoreServicesContext>
         </ServicesContext>
     );
 }

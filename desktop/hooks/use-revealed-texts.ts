@@ -31,7 +31,7 @@ export function useRevealedTexts(): RevealedTexts {
             const hideCount = hideCountRef.current;
             const decrypted = await decryptCipher(webEncryption, createKeyDeriver(webEncryption, password), cipher);
             if (decrypted === null) {
-                throw new UserError("Wrong password");
+                throw new UserError("wrong-password", "Wrong password");
             }
             if (hideCountRef.current !== hideCount) {
                 return null;

@@ -3,7 +3,7 @@ import { buildEntryItem, isExportText, readExportEntries } from "@/backup/export
 import { visitTextParts } from "@/bookmarks/checkpoint";
 import { decodeText } from "@/bookmarks/decode-text";
 import { MAX_EXPORT_BYTE_COUNT, validateByteCount } from "@/bookmarks/limits";
-import { CUT_SHORT_CAUSE, UnreadableFileError } from "@/bookmarks/unreadable-file-error";
+import { TRUNCATED_FILE_MESSAGE, UnreadableFileError } from "@/bookmarks/unreadable-file-error";
 import { yieldToEventLoop } from "@/models/batches";
 import { formatTimestamp, type Item } from "@/models/item";
 
@@ -45,7 +45,7 @@ export function readEmbeddedExport(): ExportSource | null {
             try {
                 return JSON.parse(json) as string;
             } catch {
-                throw new UnreadableFileError(CUT_SHORT_CAUSE);
+                throw new UnreadableFileError(TRUNCATED_FILE_MESSAGE);
             }
         },
     };

@@ -1,6 +1,7 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 
+import { nativeAppLifecycle } from "@/native/app-lifecycle";
 import type { Clock } from "@/services/clock";
 import type { Crypto } from "@/services/crypto";
 import type { Services } from "@/services/services";
@@ -58,6 +59,7 @@ export function createBrowserServices(parameters: URLSearchParams): Services {
             }
             return database;
         },
+        appLifecycle: nativeAppLifecycle,
         clipboard: { copyText, copySecret: copyText },
         clock,
         codeScanner: createTabScanner({ isPermitted: parameters.get("camera") !== "denied" }),

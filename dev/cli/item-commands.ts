@@ -34,7 +34,7 @@ export const ITEM_COMMANDS: Record<string, Command> = {
     async edit({ store, getArgument }) {
         const item = await store.read((reader) => requireItem(reader, getArgument(0, "ID")));
         if (item.locked) {
-            throw new UserError("This note is locked. Edit it in the app.");
+            throw new UserError("item-locked", "This note is locked. Edit it in the app.");
         }
         return editItem(store, item.id, { text: await readStream(process.stdin) });
     },

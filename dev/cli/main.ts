@@ -15,7 +15,7 @@ const COMMANDS = new Map<string, Command>(
 
 function requireValue(value: string | undefined, name: string): string {
     if (value === undefined) {
-        throw new UserError(`Missing ${name}.`);
+        throw new UserError("missing-argument", `Missing ${name}.`);
     }
     return value;
 }
@@ -28,7 +28,10 @@ async function runCommandLine(): Promise<void> {
     const [commandName = "", ...commandArguments] = positionals;
     const command = COMMANDS.get(commandName);
     if (command === undefined) {
-        throw new UserError(`Usage: cli --database FILE COMMAND\nCommands: ${[...COMMANDS.keys()].join(", ")}`);
+        throw new UserError(
+            "unknown-command",
+            `Usage: cli --database FILE COMMAND\nCommands: ${[...COMMANDS.keys()].join(", ")}`,
+        );
     }
     const store = await openNodeStore(requireValue(values.database, "--database FILE"));
     try {

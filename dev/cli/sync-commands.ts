@@ -15,7 +15,7 @@ function runSync(startSync: (onState: SyncStateListener) => void): Promise<SyncS
             } else if (state.status === "done") {
                 resolve(state.summary);
             } else if (state.status === "failed") {
-                reject(new UserError(state.message));
+                reject(new UserError("sync-failed", state.message));
             }
         });
     });

@@ -78,7 +78,10 @@ function* splitBlocks(text: string): Generator<Block> {
 function parseTimestamp(value: string): string {
     const time = parseIsoDate(value);
     if (time === null || time > MAX_TIMESTAMP) {
-        throw new UserError(`“${truncateText(value, 40)}” is not a date before 2200, like 2027-01-03T18:02Z.`);
+        throw new UserError(
+            "invalid-timestamp",
+            `“${truncateText(value, 40)}” is not a date before 2200, like 2027-01-03T18:02Z.`,
+        );
     }
     return WRITTEN_TIMESTAMP_PATTERN.test(value) ? value : formatTimestamp(time);
 }
@@ -86,7 +89,7 @@ function parseTimestamp(value: string): string {
 function parseMetadata(line: string): Metadata {
     const comment = line.trimEnd();
     if (!comment.endsWith("-->")) {
-        throw new UserError("This line is cut short. It should end with “-->”.");
+        throw new UserError("truncated-line", "This line is cut short. It should end with “-->”.");
     }
     const metadata = { ...EMPTY_METADATA };
     for (const field of comment.slice("<!--".length, -"-->".length).trim().split(/\s+/)) {
@@ -97,7 +100,10 @@ function parseMetadata(line: string): Metadata {
         } else if (timestampField !== undefined) {
             metadata[timestampField] = value === "" ? null : parseTimestamp(value);
         } else {
-            throw new UserError(`“${truncateText(field, 40)}” is not one of id=, created=, updated= and done=.`);
+            throw new UserError(
+                "unknown-field",
+                `“${truncateText(field, 40)}” is not one of id=, created=, updated= and done=.`,
+            );
         }
     }
     return metadata;
@@ -112,7 +118,10 @@ function parseBody(lines: readonly string[], firstLineNumber: number): Pick<Item
     return parseAtLine(firstLineNumber + lockedIndex, () => {
         const cipher = lockedLine.slice(LOCKED_PREFIX.length).trim();
         if (/\s/.test(cipher) || lines.some((line, index) => index !== lockedIndex && !isBlank(line))) {
-            throw new UserError("A locked note is one “locked:” line. If this is ordinary text, start it with “\\”.");
+            throw new UserError(
+                "invalid-locked-line",
+                "A locked note is one “locked:” line. If this is ordinary text, start it with “\\”.",
+            );
         }
         decodeCipher(cipher);
         return { text: "", cipher };

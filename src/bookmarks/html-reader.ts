@@ -3,7 +3,7 @@ import type { Checkpoint } from "./checkpoint";
 import { emitHtmlEvents, type Attributes, type HtmlHandler } from "./html-events";
 import { findHtmlSource, type HtmlSource } from "./html-sources";
 import { validateNestingDepth } from "./limits";
-import { CUT_SHORT_CAUSE, NotBookmarksError, UnreadableFileError } from "./unreadable-file-error";
+import { TRUNCATED_FILE_MESSAGE, NotBookmarksError, UnreadableFileError } from "./unreadable-file-error";
 
 /** The text that is being read: an entry's title, its note, or a directory's name. */
 type Field = "title" | "note" | "heading";
@@ -171,7 +171,7 @@ export async function readHtmlBookmarks(html: string, checkpoint: Checkpoint): P
     const collector = new BookmarkCollector(html, source);
     const areTagsComplete = await emitHtmlEvents(html, collector, checkpoint);
     if (!collector.finish() || !areTagsComplete) {
-        throw new UnreadableFileError(CUT_SHORT_CAUSE);
+        throw new UnreadableFileError(TRUNCATED_FILE_MESSAGE);
     }
     return { format: "browserHtml", sourceName: source.name, bookmarks: collector.bookmarks };
 }

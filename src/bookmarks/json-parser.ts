@@ -1,7 +1,7 @@
 import { CHUNK_LENGTH, type Checkpoint } from "./checkpoint";
 import { validateNestingDepth } from "./limits";
 import { isRecord, normalizeFieldName, type FieldValue, type SourceRecord } from "./records";
-import { createOffsetError, CUT_SHORT_CAUSE, UnreadableFileError } from "./unreadable-file-error";
+import { createOffsetError, TRUNCATED_FILE_MESSAGE, UnreadableFileError } from "./unreadable-file-error";
 
 const WHITESPACE_PATTERN = /\s*/y;
 const LITERAL_PATTERN = /[\w.+-]*/y;
@@ -67,7 +67,7 @@ class JsonParser {
 
     private createSyntaxError(): UnreadableFileError {
         return this.offset >= this.text.length
-            ? new UnreadableFileError(CUT_SHORT_CAUSE)
+            ? new UnreadableFileError(TRUNCATED_FILE_MESSAGE)
             : createOffsetError(this.text, this.offset, "This is not valid JSON.");
     }
 
@@ -120,7 +120,7 @@ class JsonParser {
             closingIndex = this.text.indexOf('"', closingIndex + 1);
         }
         if (closingIndex === -1) {
-            throw new UnreadableFileError(CUT_SHORT_CAUSE);
+            throw new UnreadableFileError(TRUNCATED_FILE_MESSAGE);
         }
         const content = this.text.slice(this.offset, closingIndex);
         const value = content.includes("\\") ? this.decodeEscapes(content) : content;

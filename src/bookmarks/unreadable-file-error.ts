@@ -2,12 +2,15 @@ import { formatNumber } from "@/models/text";
 import { UserError } from "@/models/user-error";
 
 export const UNREADABLE_TITLE = "Could not read this file";
-export const CUT_SHORT_CAUSE = "It is cut short. Export or download it again.";
+export const TRUNCATED_FILE_MESSAGE = "It is cut short. Export or download it again.";
 
 /** The refusal of an imported file. `explanation` names the cause, on the second line of the message. */
 export class UnreadableFileError extends UserError {
+    readonly explanation: string;
+
     constructor(explanation: string) {
-        super(`${UNREADABLE_TITLE}\n${explanation}`);
+        super("unreadable-file", `${UNREADABLE_TITLE}\n${explanation}`);
+        this.explanation = explanation;
     }
 }
 

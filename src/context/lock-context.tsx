@@ -1,9 +1,9 @@
-import { useEffect, useState, useSyncExternalStore, type PropsWithChildren, type ReactNode } from "react";
-import { AppState } from "react-native";
+import { useState, useSyncExternalStore, type PropsWithChildren, type ReactNode } from "react";
 
 import { createLockSession, type LockSession, type LockState } from "@/lock/lock-session";
 
 import { createRequiredContext } from "./required-context";
+import { useVisibilityEffect } from "./use-visibility-effect";
 
 const [LockContext, useLockSession] = createRequiredContext<LockSession>("LockContext");
 
@@ -19,15 +19,7 @@ export function useLockState(): LockState {
 export function LockProvider({ children }: PropsWithChildren): ReactNode {
     const [session] = useState(createLockSession);
 
-    useEffect(() => {
-        // iOS is only "inactive" during password autofill, which must not end the unlock that it serves.
-        const subscription = AppState.addEventListener("change", (status) => {
-            if (status === "background") {
-                session.clear();
-            }
-        });
-        return () => subscription.remove();
-    }, [session]);
+    useVisibilityEffect("background", session.clear);
 
     return <LockContext value={session}>{children}</LockContext>;
 }

@@ -1,5 +1,4 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
-import { AccessibilityInfo, Keyboard } from "react-native";
 
 import { createRequiredContext } from "./required-context";
 
@@ -28,9 +27,6 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
         if (toast === null) {
             return undefined;
         }
-        // The keyboard would cover the toast.
-        Keyboard.dismiss();
-        AccessibilityInfo.announceForAccessibility(toast.message);
         const isShort = toast.onUndo === undefined && toast.message.length <= SHORT_MESSAGE_LENGTH;
         const timer = setTimeout(() => setToast(null), isShort ? SHORT_DURATION_MS : LONG_DURATION_MS);
         return () => clearTimeout(timer);

@@ -1,10 +1,10 @@
 import { addDays } from "date-fns/addDays";
 import { startOfDay } from "date-fns/startOfDay";
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
-import { AppState } from "react-native";
 
 import { createRequiredContext } from "./required-context";
-import { useServices } from "./services-context";
+import { useCoreServices } from "./services-context";
+import { useVisibilityEffect } from "./use-visibility-effect";
 
 const [TodayContext, useToday] = createRequiredContext<number>("TodayContext");
 
@@ -12,21 +12,15 @@ export { useToday };
 
 /** Provides a time, in ms, within the current local day. It updates at midnight and on return to the foreground. */
 export function TodayProvider({ children }: PropsWithChildren): ReactNode {
-    const { clock } = useServices();
+    const { clock } = useCoreServices();
     const [today, setToday] = useState(() => clock.getNow());
 
+    useVisibilityEffect("foreground", () => setToday(clock.getNow()));
+
     useEffect(() => {
-        const updateToday = (): void => setToday(clock.getNow());
-        const timer = setTimeout(updateToday, startOfDay(addDays(today, 1)).getTime() - clock.getNow());
-        const subscription = AppState.addEventListener("change", (status) => {
-            if (status === "active") {
-                updateToday();
-            }
-        });
-        return () => {
-            clearTimeout(timer);
-            subscription.remove();
-        };
+        const msUntilMidnight = startOfDay(addDays(today, 1)).getTime() - clock.getNow();
+        const timer = setTimeout(() => setToday(clock.getNow()), msUntilMidnight);
+        return () => clearTimeout(timer);
     }, [clock, today]);
 
     return <TodayContext value={today}>{children}</TodayContext>;

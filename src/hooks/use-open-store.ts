@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { useServices } from "@/context/services-context";
+import { useCoreServices } from "@/context/services-context";
 import { openStore, type Store } from "@/storage/store";
 
 export type StoreStatus =
@@ -8,7 +8,7 @@ export type StoreStatus =
 
 /** Opens the database for as long as the component is mounted. */
 export function useOpenStore(): StoreStatus {
-    const services = useServices();
+    const services = useCoreServices();
     const [status, setStatus] = useState<StoreStatus>({ status: "opening" });
     const [attemptCount, setAttemptCount] = useState(0);
 

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 
-import { useServices } from "@/context/services-context";
+import { useCoreServices } from "@/context/services-context";
 import { useStore } from "@/context/store-context";
 import { startReceiving } from "@/sync/receiver";
 import { startSending } from "@/sync/sender";
@@ -13,7 +13,7 @@ import type { SyncState } from "@/sync/sync-state";
  */
 export function useSyncState(isReceiver: boolean, scannedCode: string | null): SyncState | null {
     const store = useStore();
-    const { network } = useServices();
+    const { network } = useCoreServices();
     const [state, setState] = useState<SyncState | null>(null);
     // A finished session must not start again when the screen regains the focus, as after "Lock again".
     const isFinishedRef = useRef(false);

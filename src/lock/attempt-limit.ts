@@ -61,11 +61,11 @@ export async function runLimitedAttempt<Result>(
         return currentBlockEnd;
     });
     if (blockedUntil !== null) {
-        throw new UserError(describeBlock(blockedUntil - store.clock.getNow()));
+        throw new UserError("attempts-blocked", describeBlock(blockedUntil - store.clock.getNow()));
     }
     const result = await checkPassword();
     if (result === null) {
-        throw new UserError("Wrong password");
+        throw new UserError("wrong-password", "Wrong password");
     }
     await store.write((transaction) => writeSetting(transaction, "lockAttempts", null));
     return result;

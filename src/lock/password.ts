@@ -34,7 +34,7 @@ export interface PasswordChange {
 }
 
 /** Returns the user's message when `password` is not acceptable as a new password, or null. */
-export function findPasswordProblem(password: string): string | null {
+export function getPasswordValidationError(password: string): string | null {
     return countCodePoints(password) < MIN_PASSWORD_LENGTH ? `Use at least ${MIN_PASSWORD_LENGTH} characters.` : null;
 }
 
@@ -50,9 +50,9 @@ export async function writeVerifier(transaction: Transaction, key: LockKey): Pro
 
 /** Derives a key that is newer than every known key, so that ciphers under it win a merge. */
 async function createLockKey(transaction: Transaction, password: string, lockedItems: Item[]): Promise<LockKey> {
-    const problem = findPasswordProblem(password);
+    const problem = getPasswordValidationError(password);
     if (problem !== null) {
-        throw new UserError(problem);
+        throw new UserError("invalid-password", problem);
     }
     const ciphers = [await readSetting(transaction, "lockVerifier"), ...lockedItems.map((item) => item.cipher)];
     const newestKeyCreatedAt = ciphers.reduce((time, cipher) => Math.max(time, getKeyCreatedAt(cipher)), 0);
@@ -65,7 +65,7 @@ async function createLockKey(transaction: Transaction, password: string, lockedI
 async function unlockVerifier(store: Store, deriveKey: DeriveLockKey): Promise<LockKey> {
     const verifier = await readVerifier(store);
     if (verifier === null) {
-        throw new UserError("No lock password is set.");
+        throw new UserError("password-not-set", "No lock password is set.");
     }
     await runLimitedAttempt(store, () => decryptCipher(store.crypto, deriveKey, verifier));
     return deriveKey(decodeCipher(verifier).header);

@@ -40,6 +40,7 @@ export async function unlockCipher(store: Store, cipher: string, password: strin
     if (decrypted === null) {
         const hasDeviceSalt = deviceKey !== null && fromByteArray(deviceKey.header.salt) === fromByteArray(header.salt);
         throw new UserError(
+            "cipher-not-opened",
             hasDeviceSalt ? DAMAGED_CIPHER_MESSAGE : "This note was locked with another password. Enter that one.",
         );
     }
@@ -59,7 +60,7 @@ export function relockItem(store: Store, id: string, text: string, key: LockKey)
     return store.write(async (transaction) => {
         const item = await requireItem(transaction, id);
         if (!item.locked) {
-            throw new UserError("This note is no longer locked.");
+            throw new UserError("item-not-locked", "This note is no longer locked.");
         }
         const cipher = await encryptText(store.crypto, key, text);
         await writeItems(transaction, [{ ...item, cipher }]);

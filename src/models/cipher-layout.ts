@@ -56,21 +56,24 @@ export function encodeCipher({ header, iv, ciphertext }: CipherParts): string {
 /** Splits `cipher` into its parts. Throws `UserError` when its structure is invalid. */
 export function decodeCipher(cipher: string): CipherParts {
     if (cipher.length % 4 !== 0 || !BASE64_PATTERN.test(cipher)) {
-        throw new UserError(DAMAGED_CIPHER_MESSAGE);
+        throw new UserError("cipher-damaged", DAMAGED_CIPHER_MESSAGE);
     }
     const bytes = toByteArray(cipher);
     if (bytes.length < CIPHERTEXT_OFFSET + AUTHENTICATION_TAG_LENGTH) {
-        throw new UserError(DAMAGED_CIPHER_MESSAGE);
+        throw new UserError("cipher-damaged", DAMAGED_CIPHER_MESSAGE);
     }
     const view = new DataView(bytes.buffer);
     if (view.getUint8(0) !== FORMAT_VERSION) {
-        throw new UserError("This locked note is damaged, or needs a newer version of Tagleaf.");
+        throw new UserError(
+            "cipher-version-unknown",
+            "This locked note is damaged, or needs a newer version of Tagleaf.",
+        );
     }
     const iterationCount = view.getUint32(ITERATION_COUNT_OFFSET);
     const keyCreatedAt = Number(view.getBigUint64(KEY_CREATED_AT_OFFSET));
     const isIterationCountValid = iterationCount >= MIN_ITERATION_COUNT && iterationCount <= MAX_ITERATION_COUNT;
     if (!isIterationCountValid || keyCreatedAt > MAX_KEY_CREATED_AT) {
-        throw new UserError(DAMAGED_CIPHER_MESSAGE);
+        throw new UserError("cipher-damaged", DAMAGED_CIPHER_MESSAGE);
     }
     return {
         header: { iterationCount, salt: bytes.slice(SALT_OFFSET, KEY_CREATED_AT_OFFSET), keyCreatedAt },

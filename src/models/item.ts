@@ -1,5 +1,5 @@
 import { listDueMonths } from "./due";
-import { findTagsProblem } from "./tags";
+import { getTagsValidationError } from "./tags";
 import { countCodePoints, formatNumber } from "./text";
 import { UserError } from "./user-error";
 
@@ -45,7 +45,7 @@ export function getSuccessorTimestamp(item: Item): string {
 }
 
 /** Returns the user's message for the limit that `text` breaks, or null. */
-export function findTextProblem(text: string): string | null {
+export function getTextValidationError(text: string): string | null {
     if (!/[^\s\u0085]/.test(text)) {
         return "Write or paste something to save.";
     }
@@ -58,9 +58,10 @@ export function findTextProblem(text: string): string | null {
 
 /** Throws `UserError` when `content` breaks a limit. */
 export function validateContent(content: ItemContent): void {
-    const problem = (content.cipher === null ? findTextProblem(content.text) : null) ?? findTagsProblem(content.tags);
+    const problem =
+        (content.cipher === null ? getTextValidationError(content.text) : null) ?? getTagsValidationError(content.tags);
     if (problem !== null) {
-        throw new UserError(problem);
+        throw new UserError("invalid-content", problem);
     }
 }
 

@@ -38,7 +38,7 @@ export interface PartialQuery {
 export function parseSearchTerms(query: string): SearchTerm[] {
     const tags = parseTags(query);
     if (tags.length > MAX_TERM_COUNT) {
-        throw new UserError(`A search can have up to ${MAX_TERM_COUNT} words.`);
+        throw new UserError("too-many-terms", `A search can have up to ${MAX_TERM_COUNT} words.`);
     }
     return tags.map((tag) => {
         const key = normalizeTagKey(tag);

@@ -45,7 +45,7 @@ export function isSameTag(first: string, second: string): boolean {
 }
 
 /** Returns the user's message for the first limit that `tags` breaks, or null. */
-export function findTagsProblem(tags: readonly string[]): string | null {
+export function getTagsValidationError(tags: readonly string[]): string | null {
     if (tags.length === 0) {
         return "Add at least one tag, so you can find this note again.";
     }
@@ -61,19 +61,19 @@ export function findTagsProblem(tags: readonly string[]): string | null {
 }
 
 /** Returns the user's message when `input` is not exactly one valid tag, or null. */
-export function findSingleTagProblem(input: string): string | null {
+export function getSingleTagValidationError(input: string): string | null {
     const tags = splitTags(input);
     if (tags.length === 0) {
         return "Type a tag.";
     }
-    return tags.length > 1 ? "A tag is one word, with no spaces or commas." : findTagsProblem(tags);
+    return tags.length > 1 ? "A tag is one word, with no spaces or commas." : getTagsValidationError(tags);
 }
 
 /** Returns the one tag in `input`. Throws `UserError` when `input` is not exactly one valid tag. */
 export function requireSingleTag(input: string): string {
-    const problem = findSingleTagProblem(input);
+    const problem = getSingleTagValidationError(input);
     if (problem !== null) {
-        throw new UserError(problem);
+        throw new UserError("invalid-tag", problem);
     }
     return splitTags(input).join("");
 }

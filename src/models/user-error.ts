@@ -1,5 +1,15 @@
-/** An expected refusal. Its `message` is written for the user and is shown unchanged. */
-export class UserError extends Error {}
+/**
+ * An expected refusal. Its `message` is written for the user and is shown unchanged. Code tells refusals apart by
+ * `code`, and reads their values from the fields of a subclass, never from the message.
+ */
+export class UserError<Code extends string = string> extends Error {
+    readonly code: Code;
+
+    constructor(code: Code, message: string) {
+        super(message);
+        this.code = code;
+    }
+}
 
 const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|not enough space|out of space/i;
 const CORRUPTION_PATTERN = /file is not a database|disk image is malformed|malformed database schema/i;

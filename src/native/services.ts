@@ -6,6 +6,7 @@ import QuickCrypto from "react-native-quick-crypto";
 import type { Services } from "@/services/services";
 
 import { Privacy } from "../../modules/privacy";
+import { nativeAppLifecycle } from "./app-lifecycle";
 import { nativeCodeScanner } from "./code-scanner";
 import { createCrypto } from "./crypto";
 import { openNativeDatabase } from "./database";
@@ -25,6 +26,7 @@ export function createNativeServices(): Services {
     clearTemporaryFiles();
     return {
         openDatabase: openNativeDatabase,
+        appLifecycle: nativeAppLifecycle,
         clipboard: {
             async copyText(text) {
                 await setStringAsync(text);

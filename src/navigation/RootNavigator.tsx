@@ -13,7 +13,7 @@ import { RecentlyDeletedScreen } from "@/screens/recently-deleted/RecentlyDelete
 import { SyncScreen } from "@/screens/sync/SyncScreen";
 import { UnlockScreen } from "@/screens/unlock/UnlockScreen";
 
-import type { StackRoutes } from "./routes";
+import type { StackRoutes } from "@/routing/routes";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<StackRoutes>();

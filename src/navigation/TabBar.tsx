@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { useDueCounts } from "@/hooks/use-due-items";
 import { CHROME_FONT_SCALE } from "@/styles/typography";
 
-import type { TabRoutes } from "./routes";
+import type { TabRoutes } from "@/routing/routes";
 
 const MAX_BADGE_COUNT = 99;
 

@@ -8,7 +8,7 @@ import { SettingsScreen } from "@/screens/settings/SettingsScreen";
 import { TagsScreen } from "@/screens/tags/TagsScreen";
 import { TimelineScreen } from "@/screens/timeline/TimelineScreen";
 
-import type { StackScreenProps, TabRoutes } from "./routes";
+import type { StackScreenProps, TabRoutes } from "@/routing/routes";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabRoutes>();

@@ -1,3 +1,4 @@
+import type { AppLifecycle } from "./app-lifecycle";
 import type { Clipboard } from "./clipboard";
 import type { Clock } from "./clock";
 import type { CodeScanner } from "./code-scanner";
@@ -13,18 +14,23 @@ import type { ShareInbox, ShareSheet } from "./share-sheet";
 import type { SpeechRecognizer } from "./speech-recognizer";
 import type { System } from "./system";
 
-/** Everything that the app needs from a device. An entry point passes it to `App`. */
-export interface Services {
+/** What the contexts and data hooks need. The phone and the desktop both supply it. */
+export interface CoreServices {
     openDatabase(): Promise<Database>;
+    appLifecycle: AppLifecycle;
     clipboard: Clipboard;
     clock: Clock;
-    codeScanner: CodeScanner;
     crypto: Crypto;
-    datePicker: DatePicker;
     fileSystem: FileSystem;
-    haptics: Haptics;
     network: Network;
     preferences: Preferences;
+}
+
+/** Everything that the phone's screens need from a device. An entry point passes it to `App`. */
+export interface Services extends CoreServices {
+    codeScanner: CodeScanner;
+    datePicker: DatePicker;
+    haptics: Haptics;
     screenProtection: ScreenProtection;
     shareInbox: ShareInbox;
     shareSheet: ShareSheet;

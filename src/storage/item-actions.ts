@@ -31,7 +31,7 @@ function prepareContent({ text, tags, cipher }: ItemContent): ItemContent {
 export async function requireItem(reader: Reader, id: string): Promise<Item> {
     const item = await readItem(reader, id);
     if (item === null) {
-        throw new UserError("This note no longer exists.");
+        throw new UserError("item-not-found", "This note no longer exists.");
     }
     return item;
 }

@@ -110,7 +110,10 @@ export async function prepareDatabase(database: Database): Promise<void> {
     const [row] = await database.query<{ user_version: number }>("PRAGMA user_version");
     const schemaVersion = row?.user_version ?? 0;
     if (schemaVersion > MIGRATIONS.length) {
-        throw new UserError("Your notes were saved by a newer version of Tagleaf. Update the app to open them.");
+        throw new UserError(
+            "schema-too-new",
+            "Your notes were saved by a newer version of Tagleaf. Update the app to open them.",
+        );
     }
     // temp_store keeps note text out of temporary files, which secure_delete does not cover.
     await database.execute(`

@@ -4,7 +4,7 @@ import { createFrameSplitter } from "./frames";
 import { SyncError } from "./sync-error";
 
 const FIRST_FRAME_TIMEOUT_MS = 10_000;
-const SILENCE_TIMEOUT_MS = 30_000;
+const IDLE_TIMEOUT_MS = 30_000;
 
 /** A connection seen as whole frames. It closes itself when the peer is silent. */
 export interface FrameStream {
@@ -32,7 +32,7 @@ export function openFrameStream(connection: Connection): FrameStream {
     const splitChunk = createFrameSplitter((body) => {
         bodies.push(body);
         clearTimeout(timeout);
-        timeout = setTimeout(endStream, SILENCE_TIMEOUT_MS);
+        timeout = setTimeout(endStream, IDLE_TIMEOUT_MS);
     });
 
     connection.setHandlers({

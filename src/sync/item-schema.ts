@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { decodeCipher } from "@/models/cipher-layout";
-import { findTextProblem, formatTimestamp, ITEM_ID_PATTERN, MAX_TIMESTAMP, type Item } from "@/models/item";
-import { findTagsProblem, parseTags } from "@/models/tags";
+import { getTextValidationError, formatTimestamp, ITEM_ID_PATTERN, MAX_TIMESTAMP, type Item } from "@/models/item";
+import { getTagsValidationError, parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 
 const MIN_TIMESTAMP = Date.parse("0000-01-01T00:00:00.000Z");
@@ -24,7 +24,7 @@ function isValidCipher(cipher: string): boolean {
 
 function areValidTags(tags: string[]): boolean {
     const parsedTags = parseTags(tags.join(" "));
-    return findTagsProblem(tags) === null && tags.every((tag, index) => tag === parsedTags[index]);
+    return getTagsValidationError(tags) === null && tags.every((tag, index) => tag === parsedTags[index]);
 }
 
 function hasValidContent({ text, tags, locked, cipher, updatedAt, deletedAt, doneAt }: Item): boolean {
@@ -37,7 +37,7 @@ function hasValidContent({ text, tags, locked, cipher, updatedAt, deletedAt, don
     if (cipher !== null) {
         return text === "" && isValidCipher(cipher) && areValidTags(tags);
     }
-    return findTextProblem(text) === null && normalizeText(text) === text && areValidTags(tags);
+    return getTextValidationError(text) === null && normalizeText(text) === text && areValidTags(tags);
 }
 
 const TIMESTAMP_SCHEMA = z.string().refine(isValidTimestamp);

@@ -7,7 +7,7 @@ export class SyncError extends UserError {
     readonly reason: SyncFailureReason;
 
     constructor(reason: SyncFailureReason, message: string = FAILURE_MESSAGES[reason]) {
-        super(message);
+        super(reason, message);
         this.reason = reason;
     }
 }

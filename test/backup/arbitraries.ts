@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 
 import { encodeCipher } from "@/models/cipher-layout";
 import { buildItem, formatTimestamp, MAX_TIMESTAMP } from "@/models/item";
-import { findTagsProblem, parseTags } from "@/models/tags";
+import { getTagsValidationError, parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 
 /** A structurally valid cipher that no password opens. */
@@ -32,7 +32,7 @@ const itemArbitrary = fc
         tags: fc
             .string({ unit: fragmentArbitrary })
             .map(parseTags)
-            .filter((tags) => findTagsProblem(tags) === null),
+            .filter((tags) => getTagsValidationError(tags) === null),
         cipher: fc.constantFrom(null, null, null, CIPHER),
         createdAt: timestampArbitrary,
         // Storage orders items only from 1970 on.

@@ -1,4 +1,4 @@
-import { CUT_SHORT_CAUSE } from "@/bookmarks/unreadable-file-error";
+import { TRUNCATED_FILE_MESSAGE } from "@/bookmarks/unreadable-file-error";
 
 import { chooseFile, expect, exportNotes, NOTES, test } from "./fixtures";
 
@@ -55,7 +55,7 @@ test("the open notes survive an unreadable file", async ({ page, openNotes, rows
 
 test("a page that ends inside its notes says that it is cut short", async ({ page, pageHtml, openHtml }) => {
     await openHtml((await exportNotes(pageHtml, NOTES)).html.slice(0, -200));
-    await expect(page.getByRole("alert")).toContainText(CUT_SHORT_CAUSE);
+    await expect(page.getByRole("alert")).toContainText(TRUNCATED_FILE_MESSAGE);
 });
 
 test("an export without notes shows the empty state", async ({ page, openNotes }) => {

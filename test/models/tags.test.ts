@@ -1,4 +1,4 @@
-import { findSingleTagProblem, findTagsProblem, normalizeTagKey, parseTags } from "@/models/tags";
+import { getSingleTagValidationError, getTagsValidationError, normalizeTagKey, parseTags } from "@/models/tags";
 
 describe("normalizeTagKey", () => {
     test.each([
@@ -38,21 +38,21 @@ describe("parseTags", () => {
     });
 });
 
-describe("findTagsProblem", () => {
+describe("getTagsValidationError", () => {
     const createTags = (count) => Array.from({ length: count }, (_, index) => `tag${index}`);
 
     test("requires a tag", () => {
-        expect(findTagsProblem([])).toMatch(/at least one tag/);
+        expect(getTagsValidationError([])).toMatch(/at least one tag/);
     });
 
     test("allows 32 tags and no more", () => {
-        expect(findTagsProblem(createTags(32))).toBeNull();
-        expect(findTagsProblem(createTags(33))).toBe("A note can have up to 32 tags. This one has 33.");
+        expect(getTagsValidationError(createTags(32))).toBeNull();
+        expect(getTagsValidationError(createTags(33))).toBe("A note can have up to 32 tags. This one has 33.");
     });
 
     test("allows 64 code points and no more", () => {
-        expect(findTagsProblem(["🙂".repeat(64)])).toBeNull();
-        expect(findTagsProblem(["🙂".repeat(65)])).toMatch(/up to 64 characters.* has 65/);
+        expect(getTagsValidationError(["🙂".repeat(64)])).toBeNull();
+        expect(getTagsValidationError(["🙂".repeat(65)])).toMatch(/up to 64 characters.* has 65/);
     });
 });
 
@@ -60,6 +60,6 @@ test.each([
     [" #work ", null],
     ["#", "Type a tag."],
     ["two words", "A tag is one word, with no spaces or commas."],
-])("findSingleTagProblem(%j)", (input, expected) => {
-    expect(findSingleTagProblem(input)).toBe(expected);
+])("getSingleTagValidationError(%j)", (input, expected) => {
+    expect(getSingleTagValidationError(input)).toBe(expected);
 });

@@ -1,5 +1,6 @@
 import { Platform, View } from "react-native";
 
+import { nativeAppLifecycle } from "@/native/app-lifecycle";
 import { openStore } from "@/storage/store";
 
 import { openNodeDatabase } from "../../dev/node/database";
@@ -37,7 +38,7 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         receiveShare: null,
     };
 
-    function hold(counterName) {
+    function acquireCounter(counterName) {
         device[counterName] += 1;
         return () => void (device[counterName] -= 1);
     }
@@ -47,6 +48,7 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         clock,
         crypto: nodeCrypto,
         network,
+        appLifecycle: nativeAppLifecycle,
         clipboard: {
             copyText: async (text) => void (device.clipboard = { text, isSecret: false }),
             copySecret: async (text) => void (device.clipboard = { text, isSecret: true }),
@@ -73,7 +75,7 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
             readValue: async (key) => preferences.get(key) ?? null,
             writeValue: async (key, value) => void preferences.set(key, value),
         },
-        screenProtection: { protectScreen: () => hold("protectionCount") },
+        screenProtection: { protectScreen: () => acquireCounter("protectionCount") },
         shareInbox: {
             subscribe(listener) {
                 device.receiveShare = listener;
@@ -101,7 +103,7 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         system: {
             applyTheme: jest.fn(),
             hideSplashScreen: jest.fn(),
-            keepScreenAwake: () => hold("awakeCount"),
+            keepScreenAwake: () => acquireCounter("awakeCount"),
             openUrl: jest.fn(async () => undefined),
             openSettings: jest.fn(async () => undefined),
         },

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 
 import { Button } from "./Button";
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { useScreenProtection } from "@/hooks/use-screen-protection";
+import { useScreenProtection } from "@/actions/use-screen-protection";
 
 import { SectionLabel } from "../ui/SectionLabel";
 import { IconButton } from "./IconButton";

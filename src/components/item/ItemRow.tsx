@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { RowActions } from "@/hooks/use-row-actions";
+import type { RowActions } from "@/actions/use-row-actions";
 import type { Item } from "@/models/item";
 
 import { Touchable } from "../controls/Touchable";

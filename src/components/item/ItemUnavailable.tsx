@@ -1,7 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 
 import { Button } from "../controls/Button";
 import { EmptyState } from "../ui/EmptyState";

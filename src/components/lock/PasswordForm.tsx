@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
 import { describeBlock } from "@/lock/attempt-limit";
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 
 import { TextButton } from "../controls/TextButton";
 import { IconTile } from "../ui/IconTile";

@@ -3,7 +3,7 @@ import { use, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 
 import { IconButton } from "../controls/IconButton";
 import { ThemeToggle } from "../controls/ThemeToggle";

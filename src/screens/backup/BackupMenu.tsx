@@ -6,7 +6,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/context/today-context";
-import { useActionMenu } from "@/hooks/use-action-menu";
+import { useActionMenu } from "@/actions/use-action-menu";
 import { useSetting } from "@/hooks/use-setting";
 import { useStoreQuery } from "@/hooks/use-store-query";
 import { formatDateTime } from "@/models/dates";

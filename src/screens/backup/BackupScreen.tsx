@@ -16,7 +16,7 @@ import { useShowToast } from "@/context/toast-context";
 import { useRunAction } from "@/hooks/use-run-action";
 import { formatCount } from "@/models/text";
 import { describeError } from "@/models/user-error";
-import type { StackScreenProps } from "@/navigation/routes";
+import type { StackScreenProps } from "@/routing/routes";
 
 import { BackupMenu } from "./BackupMenu";
 import { ImportPreviewView } from "./ImportPreviewView";

@@ -5,13 +5,13 @@ import { IconButton } from "@/components/controls/IconButton";
 import { ItemUnavailable } from "@/components/item/ItemUnavailable";
 import { Screen } from "@/components/ui/Screen";
 import { useLockState } from "@/context/lock-context";
-import { useActionMenu } from "@/hooks/use-action-menu";
+import { useActionMenu } from "@/actions/use-action-menu";
 import { useItem } from "@/hooks/use-item";
-import { useItemActions } from "@/hooks/use-item-actions";
-import { useScreenProtection } from "@/hooks/use-screen-protection";
+import { useItemActions } from "@/actions/use-item-actions";
+import { useScreenProtection } from "@/actions/use-screen-protection";
 import { getVisibleText } from "@/lock/lock-session";
 import type { Item } from "@/models/item";
-import type { StackScreenProps } from "@/navigation/routes";
+import type { StackScreenProps } from "@/routing/routes";
 
 import { ItemFacts } from "./ItemFacts";
 import { ItemText } from "./ItemText";

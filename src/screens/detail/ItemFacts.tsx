@@ -8,7 +8,7 @@ import { useToday } from "@/context/today-context";
 import { formatDateTime, formatDueStatus } from "@/models/dates";
 import { findDueMonth, parseDueTag } from "@/models/due";
 import type { Item } from "@/models/item";
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 
 /** An item's tags, reminder and times. */
 export function ItemFacts({ item, onMarkDone }: { item: Item; onMarkDone(isDone: boolean): void }): ReactNode {

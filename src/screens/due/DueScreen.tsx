@@ -14,7 +14,7 @@ import { Screen } from "@/components/ui/Screen";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { useToday } from "@/context/today-context";
 import { useDueCounts, useDueItems } from "@/hooks/use-due-items";
-import { useRowActions } from "@/hooks/use-row-actions";
+import { useRowActions } from "@/actions/use-row-actions";
 import { formatDueHeading } from "@/models/dates";
 import { findDueMonth, getLocalMonth, type Month } from "@/models/due";
 import type { Item } from "@/models/item";

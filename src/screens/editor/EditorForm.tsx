@@ -8,16 +8,16 @@ import { MaskedText } from "@/components/item/MaskedText";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
-import { useItemActions } from "@/hooks/use-item-actions";
-import { useLockPrompts } from "@/hooks/use-lock-prompts";
+import { useItemActions } from "@/actions/use-item-actions";
+import { useLockPrompts } from "@/actions/use-lock-prompts";
 import { useRunAction } from "@/hooks/use-run-action";
 import { useSubmission } from "@/hooks/use-submission";
 import type { Item } from "@/models/item";
 import { findWebLinks, getLinkHost } from "@/models/links";
 
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 
-import { findDraftProblems, getDraftTags, isSameDraft, type Draft } from "./draft";
+import { getDraftValidationErrors, getDraftTags, isSameDraft, type Draft } from "./draft";
 import { DuplicateLinkNotice } from "./DuplicateLinkNotice";
 import { LockToggle } from "./LockToggle";
 import { TagsField } from "./TagsField";
@@ -50,7 +50,7 @@ export function EditorForm({ title, item, project, savedDraft, sharedText }: Edi
     // The text of a secret is not looked up in the database.
     const links = findWebLinks(draft.isLocked || isMasked ? "" : deferredText);
     const link = links[0] ?? null;
-    const problems = findDraftProblems(draft, project);
+    const problems = getDraftValidationErrors(draft, project);
 
     const saving = useSubmission(async () => {
         setHasTriedSaving(true);

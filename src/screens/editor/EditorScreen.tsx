@@ -5,11 +5,11 @@ import { MaskedText } from "@/components/item/MaskedText";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useLockState } from "@/context/lock-context";
-import { useItemActions } from "@/hooks/use-item-actions";
+import { useItemActions } from "@/actions/use-item-actions";
 import { useStoreQuery } from "@/hooks/use-store-query";
 import { getVisibleText, type LockState } from "@/lock/lock-session";
 import type { Item } from "@/models/item";
-import type { StackScreenProps } from "@/navigation/routes";
+import type { StackScreenProps } from "@/routing/routes";
 import { requireItem } from "@/storage/item-actions";
 import { readSetting } from "@/storage/settings";
 

@@ -1,5 +1,5 @@
-import { findTextProblem } from "@/models/item";
-import { findTagsProblem, parseTags } from "@/models/tags";
+import { getTextValidationError } from "@/models/item";
+import { getTagsValidationError, parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 
 /** The editor's content. It lives only in memory. */
@@ -29,6 +29,9 @@ export function isSameDraft(first: Draft, second: Draft): boolean {
 }
 
 /** Returns the user's message for each field that cannot be saved. */
-export function findDraftProblems(draft: Draft, project: string | null): DraftProblems {
-    return { text: findTextProblem(normalizeText(draft.text)), tags: findTagsProblem(getDraftTags(draft, project)) };
+export function getDraftValidationErrors(draft: Draft, project: string | null): DraftProblems {
+    return {
+        text: getTextValidationError(normalizeText(draft.text)),
+        tags: getTagsValidationError(getDraftTags(draft, project)),
+    };
 }

@@ -1,8 +1,8 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 
-import { useConfirm } from "@/hooks/use-action-menu";
-import { useStackNavigation } from "@/navigation/routes";
+import { useConfirm } from "@/actions/use-action-menu";
+import { useStackNavigation } from "@/routing/routes";
 
 /** Asks before the screen closes while `hasChanges`. Returns a function that lets the next close pass. */
 export function useDiscardGuard(hasChanges: boolean): () => void {

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { useLockSession, useLockState } from "@/context/lock-context";
-import { useLockPrompts } from "@/hooks/use-lock-prompts";
-import { useScreenProtection } from "@/hooks/use-screen-protection";
+import { useLockPrompts } from "@/actions/use-lock-prompts";
+import { useScreenProtection } from "@/actions/use-screen-protection";
 import type { Item } from "@/models/item";
 
 export interface DraftMask {

@@ -1,6 +1,6 @@
 import { useLockSession } from "@/context/lock-context";
 import { useStore } from "@/context/store-context";
-import { useLockPrompts } from "@/hooks/use-lock-prompts";
+import { useLockPrompts } from "@/actions/use-lock-prompts";
 import { encryptText } from "@/lock/cipher";
 import { getVisibleText } from "@/lock/lock-session";
 import type { Item } from "@/models/item";

@@ -9,9 +9,9 @@ import { useLockSession } from "@/context/lock-context";
 import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
 import { usePasswordAttempt } from "@/hooks/use-password-attempt";
-import { changePassword, findPasswordProblem, MIN_PASSWORD_LENGTH, setPassword } from "@/lock/password";
+import { changePassword, getPasswordValidationError, MIN_PASSWORD_LENGTH, setPassword } from "@/lock/password";
 import { formatCount } from "@/models/text";
-import type { StackScreenProps } from "@/navigation/routes";
+import type { StackScreenProps } from "@/routing/routes";
 
 const TEXTS = {
     set: {
@@ -54,7 +54,7 @@ export function PasswordScreen({ navigation, route }: StackScreenProps<"Password
     const [hasSubmitted, setHasSubmitted] = useState(false);
     const { oldPassword, newPassword, confirmation } = fields;
     const oldPasswordProblem = isChange && oldPassword === "" ? "Enter your current password." : null;
-    const newPasswordProblem = findPasswordProblem(newPassword);
+    const newPasswordProblem = getPasswordValidationError(newPassword);
     const confirmationProblem = confirmation === newPassword ? null : "The two passwords do not match.";
 
     const attempt = usePasswordAttempt(async () => {

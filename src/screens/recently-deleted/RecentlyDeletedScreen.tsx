@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
 import { useToday } from "@/context/today-context";
-import { useConfirm } from "@/hooks/use-action-menu";
+import { useConfirm } from "@/actions/use-action-menu";
 import { useDeletedEntries, useDeletedEntryCount } from "@/hooks/use-deleted-entries";
 import { useRunAction } from "@/hooks/use-run-action";
 import { formatCount } from "@/models/text";

@@ -8,7 +8,7 @@ import { buildRowContent } from "@/models/row-content";
 import { PagedList } from "@/components/ui/PagedList";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/context/today-context";
-import { useRowActions } from "@/hooks/use-row-actions";
+import { useRowActions } from "@/actions/use-row-actions";
 import type { SearchOutcome, SearchResults } from "@/hooks/use-search-results";
 import { formatShortDate } from "@/models/dates";
 import { parseSearchTerms } from "@/models/search-query";

@@ -4,7 +4,7 @@ import { Button } from "@/components/controls/Button";
 import { NewButton } from "@/components/controls/NewButton";
 import { TextButton } from "@/components/controls/TextButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 
 interface SearchEmptyStateProps {
     isRecent: boolean;

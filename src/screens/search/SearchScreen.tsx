@@ -11,11 +11,11 @@ import { useRunAction } from "@/hooks/use-run-action";
 import { useSearchResults } from "@/hooks/use-search-results";
 import { useSetting } from "@/hooks/use-setting";
 import { useSearchSuggestions } from "@/hooks/use-suggestions";
-import { useTagActions } from "@/hooks/use-tag-actions";
-import { useVoiceSearch } from "@/hooks/use-voice-search";
+import { useTagActions } from "@/actions/use-tag-actions";
+import { useVoiceSearch } from "./use-voice-search";
 import { completeQuery } from "@/models/search-query";
 import { formatNumber } from "@/models/text";
-import type { TabScreenProps } from "@/navigation/routes";
+import type { TabScreenProps } from "@/routing/routes";
 
 import { ResultList } from "./ResultList";
 import { SearchEmptyState } from "./SearchEmptyState";

@@ -5,7 +5,7 @@ import { TextButton } from "@/components/controls/TextButton";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/context/services-context";
 import { useRunAction } from "@/hooks/use-run-action";
-import type { VoiceSearch } from "@/hooks/use-voice-search";
+import type { VoiceSearch } from "./use-voice-search";
 
 const REASONS = {
     "permission-denied": "Voice search needs permission to use the microphone and speech recognition.",

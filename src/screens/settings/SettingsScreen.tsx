@@ -14,10 +14,10 @@ import { useToday } from "@/context/today-context";
 import { useDeletedEntryCount } from "@/hooks/use-deleted-entries";
 import { useRunAction } from "@/hooks/use-run-action";
 import { useSetting } from "@/hooks/use-setting";
-import { useTagActions } from "@/hooks/use-tag-actions";
+import { useTagActions } from "@/actions/use-tag-actions";
 import { formatDaysAgo } from "@/models/dates";
 import { formatNumber } from "@/models/text";
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 
 import packageManifest from "../../../package.json";
 

@@ -11,9 +11,9 @@ import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
-import { useItemActions } from "@/hooks/use-item-actions";
+import { useItemActions } from "@/actions/use-item-actions";
 import { useStoreQuery } from "@/hooks/use-store-query";
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 import { readLiveItems } from "@/storage/item-queries";
 import type { MergeCounts, SyncSummary } from "@/sync/sync-state";
 

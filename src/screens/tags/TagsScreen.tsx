@@ -11,14 +11,14 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { useServices } from "@/context/services-context";
-import { useActionMenu } from "@/hooks/use-action-menu";
+import { useActionMenu } from "@/actions/use-action-menu";
 import { useRunAction } from "@/hooks/use-run-action";
 import { useSetting } from "@/hooks/use-setting";
-import { useTagActions } from "@/hooks/use-tag-actions";
+import { useTagActions } from "@/actions/use-tag-actions";
 import { useTagList, type TagOrder } from "@/hooks/use-tag-list";
 import { isSameTag, type TagSummary } from "@/models/tags";
 import { formatCount } from "@/models/text";
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 
 import { TagRow } from "./TagRow";
 

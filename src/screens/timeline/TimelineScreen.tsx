@@ -10,7 +10,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { useToday } from "@/context/today-context";
-import { useRowActions } from "@/hooks/use-row-actions";
+import { useRowActions } from "@/actions/use-row-actions";
 import { useTimelineItems } from "@/hooks/use-timeline-items";
 import { formatDayHeading, formatTime, getLocalDayKey, type DayRange } from "@/models/dates";
 

@@ -6,7 +6,7 @@ import { useRunAction } from "@/hooks/use-run-action";
 import type { LockKey } from "@/lock/cipher";
 import { verifyPassword } from "@/lock/password";
 import { adoptKey, relockItem, unlockCipher, type KeyOffer, type UnlockResult } from "@/lock/unlock";
-import type { StackScreenProps } from "@/navigation/routes";
+import type { StackScreenProps } from "@/routing/routes";
 import { requireItem } from "@/storage/item-actions";
 
 import { KeyOfferView } from "./KeyOfferView";

@@ -4,7 +4,7 @@ import type { LockKey } from "@/lock/cipher";
 import { getVisibleText } from "@/lock/lock-session";
 import { readVerifier } from "@/lock/password";
 import type { Item } from "@/models/item";
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 
 /** Each function opens a password screen only when it has to. Null or false means that the user canceled. */
 export interface LockPrompts {

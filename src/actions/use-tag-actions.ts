@@ -15,7 +15,7 @@ import {
 import { readTagsByKey } from "@/storage/tag-queries";
 
 import { useConfirm } from "./use-action-menu";
-import { useRunAction } from "./use-run-action";
+import { useRunAction } from "@/hooks/use-run-action";
 
 /**
  * A bulk change reports its result or failure in a toast. Its function returns before the change ends, so that the

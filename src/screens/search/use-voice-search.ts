@@ -8,7 +8,7 @@ import { useToday } from "@/context/today-context";
 import { removeSentencePunctuation } from "@/models/search-query";
 import type { SpeechAvailability, SpeechOutcome } from "@/services/speech-recognizer";
 
-import { useRunAction } from "./use-run-action";
+import { useRunAction } from "@/hooks/use-run-action";
 
 const OUTCOME_MESSAGES: Record<Exclude<SpeechOutcome, "finished">, string> = {
     "no-speech": "Nothing was heard. Tap the microphone and say a tag.",

@@ -7,13 +7,13 @@ import { useShowToast } from "@/context/toast-context";
 import { encryptText } from "@/lock/cipher";
 import type { Item } from "@/models/item";
 import { formatCount } from "@/models/text";
-import { useStackNavigation } from "@/navigation/routes";
+import { useStackNavigation } from "@/routing/routes";
 import { deleteItems, editItem, restoreEntries, setItemDone } from "@/storage/item-actions";
 import { RETENTION_DAY_COUNT } from "@/storage/recently-deleted";
 
 import { useConfirm } from "./use-action-menu";
 import { useLockPrompts } from "./use-lock-prompts";
-import { useRunAction } from "./use-run-action";
+import { useRunAction } from "@/hooks/use-run-action";
 
 export interface ItemActions {
     openItem(item: Item): void;
