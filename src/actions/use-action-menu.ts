@@ -3,11 +3,13 @@ import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { IconName } from "@/components/ui/Icon";
 import { useTheme } from "@/context/theme-context";
 import { FONT_FAMILIES, TYPE_SCALE } from "@/styles/typography";
 
 export interface MenuAction {
     label: string;
+    icon?: IconName;
     isDestructive?: boolean;
     onSelect(): void;
 }

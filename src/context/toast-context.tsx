@@ -6,9 +6,22 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 7000;
 const SHORT_MESSAGE_LENGTH = 30;
 
+export interface ToastAction {
+    label: string;
+    /** A rejection is shown in a toast. */
+    onPress(): unknown;
+}
+
 export interface Toast {
     message: string;
+    /** Shorthand for an action labeled "Undo". */
     onUndo?(): Promise<unknown>;
+    action?: ToastAction;
+}
+
+/** Returns the button of `toast`, or undefined when it has none. */
+export function getToastAction({ action, onUndo }: Toast): ToastAction | undefined {
+    return onUndo === undefined ? action : { label: "Undo", onPress: onUndo };
 }
 
 /** Replaces the current toast. Null hides it. */
@@ -27,7 +40,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
         if (toast === null) {
             return undefined;
         }
-        const isShort = toast.onUndo === undefined && toast.message.length <= SHORT_MESSAGE_LENGTH;
+        const isShort = getToastAction(toast) === undefined && toast.message.length <= SHORT_MESSAGE_LENGTH;
         const timer = setTimeout(() => setToast(null), isShort ? SHORT_DURATION_MS : LONG_DURATION_MS);
         return () => clearTimeout(timer);
     }, [toast]);

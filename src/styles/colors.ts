@@ -17,7 +17,11 @@ const LIGHT_COLORS = {
     error: "#c42b2b",
     "error-soft": "#fdecec",
     success: "#18753c",
-    "success-soft": "#e3f5e9",
+    "success-soft": "#e1f4e7",
+    teal: "#0b6e75",
+    "teal-soft": "#dcf3f4",
+    rose: "#b02a6b",
+    "rose-soft": "#fce6f0",
     backdrop: "#11181c80",
 };
 
@@ -43,6 +47,10 @@ const DARK_COLORS: Palette = {
     "error-soft": "#3d1f1f",
     success: "#6fd394",
     "success-soft": "#173524",
+    teal: "#5fd0d8",
+    "teal-soft": "#123436",
+    rose: "#ff94c2",
+    "rose-soft": "#401e2e",
     backdrop: "#000000b3",
 };
 

@@ -8,14 +8,16 @@ function computeLuminance(color) {
     return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-const TONES = ["accent", "due", "lock", "error", "success"];
+const TONES = ["accent", "due", "lock", "error", "success", "teal", "rose"];
 const PAIRS = [
     ...["foreground", "secondary", "muted", ...TONES].flatMap((text) => [
         [text, "background"],
         [text, "card"],
     ]),
     ...TONES.map((tone) => [tone, `${tone}-soft`]),
+    ...TONES.map((tone) => ["secondary", `${tone}-soft`]),
     ["muted", "accent-soft"],
+    ["background", "due"],
     ["on-accent", "accent"],
 ];
 

@@ -8,12 +8,16 @@ const VARIANTS = {
     primary: { backgroundClass: "bg-accent", color: "on-accent" },
     secondary: { backgroundClass: "bg-card", color: "accent" },
     destructive: { backgroundClass: "bg-card", color: "error" },
+    due: { backgroundClass: "bg-due", color: "background" },
+    dueSecondary: { backgroundClass: "bg-background", color: "due" },
 } as const;
 
 interface ButtonProps {
     label: string;
     icon?: IconName;
     variant?: keyof typeof VARIANTS;
+    /** For a button inside a card. */
+    isCompact?: boolean;
     disabled?: boolean;
     className?: string;
     onPress(): void;
@@ -24,6 +28,7 @@ export function Button({
     label,
     icon,
     variant = "primary",
+    isCompact = false,
     disabled,
     className = "",
     onPress,
@@ -34,10 +39,10 @@ export function Button({
             aria-label={label}
             disabled={disabled}
             onPress={onPress}
-            className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-lg px-3 py-3.5 ${backgroundClass} ${className}`}
+            className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-lg px-3 ${isCompact ? "py-2" : "py-3.25"} ${backgroundClass} ${className}`}
         >
             {icon && <Icon name={icon} color={color} />}
-            <Text variant="bodyStrong" color={color} className="shrink text-center">
+            <Text variant={isCompact ? "smallStrong" : "bodyStrong"} color={color} className="shrink text-center">
                 {label}
             </Text>
         </Touchable>

@@ -11,13 +11,16 @@ interface IconButtonProps {
     label: string;
     color: ColorName;
     size?: number;
+    /** See `Touchable`. */
+    isRepeatable?: boolean;
+    disabled?: boolean;
     onPress(): void;
 }
 
 /** A button that is only an icon. */
-export function IconButton({ icon, label, color, size = 22, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, color, size = 22, ...touchableProps }: IconButtonProps): ReactNode {
     return (
-        <Touchable aria-label={label} onPress={onPress} className="items-center justify-center">
+        <Touchable aria-label={label} className="items-center justify-center" {...touchableProps}>
             <Icon name={icon} color={color} size={size} />
         </Touchable>
     );

@@ -2,61 +2,113 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
+import type { Tone } from "../ui/tones";
+import { SwitchIndicator } from "./SwitchIndicator";
 import { Touchable } from "./Touchable";
 
-interface RowProps {
-    icon: IconName;
+interface RowTextProps {
+    icon?: IconName;
+    /** Puts `icon` on a tile of this color, and makes the label bold. */
+    tileTone?: Tone;
     label: string;
     description?: string;
     value?: string;
+}
+
+interface RowProps extends RowTextProps {
     /** Turns the chevron into the indicator of a collapsible section. */
     isExpanded?: boolean;
     /** A control that replaces the chevron. */
     trailing?: ReactNode;
     disabled?: boolean;
-    onPress(): void;
+    /** Without it, the row only informs, and has no chevron. */
+    onPress?(): void;
 }
 
-/** A row of a `RowGroup`. */
-export function Row({ icon, label, description, value, isExpanded, trailing, disabled, onPress }: RowProps): ReactNode {
-    const collapsibleIcon = isExpanded ? "chevron-up" : "chevron-down";
+interface SwitchRowProps extends RowTextProps {
+    isOn: boolean;
+    disabled?: boolean;
+    onChange(isOn: boolean): void;
+}
+
+const ROW_CLASSES = "min-h-12 flex-row items-center gap-3 px-3.5 py-3";
+
+function describeRowText({ label, value, description }: RowTextProps): string {
+    return [label, value, description].filter(Boolean).join(", ");
+}
+
+function RowText({ icon, tileTone, label, description, value }: RowTextProps): ReactNode {
     return (
-        <View className="flex-row items-center">
-            <Touchable
-                aria-label={[label, value, description].filter(Boolean).join(", ")}
-                aria-expanded={isExpanded}
-                disabled={disabled}
-                onPress={onPress}
-                className="flex-1 flex-row items-center gap-3 px-3.5 py-3.5"
-            >
-                <Icon name={icon} color="accent" size={22} />
-                <View className="flex-1 gap-0.5">
-                    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                        <Text numberOfLines={2} className="shrink">
-                            {label}
-                        </Text>
-                        {value !== undefined && (
-                            <Text variant="small" color="muted">
-                                {value}
-                            </Text>
-                        )}
-                    </View>
-                    {description !== undefined && (
-                        <Text variant="meta" color="muted">
-                            {description}
+        <>
+            {icon && (tileTone ? <IconTile name={icon} tone={tileTone} /> : <Icon name={icon} color="accent" />)}
+            <View className="flex-1 gap-0.5">
+                <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+                    <Text variant={tileTone ? "bodyStrong" : "body"} numberOfLines={3} className="shrink">
+                        {label}
+                    </Text>
+                    {value !== undefined && (
+                        <Text variant="small" color="muted" className="shrink">
+                            {value}
                         </Text>
                     )}
                 </View>
-                {!trailing && (
-                    <Icon
-                        name={isExpanded === undefined ? "chevron-forward" : collapsibleIcon}
-                        color="muted"
-                        size={18}
-                    />
+                {description !== undefined && (
+                    <Text variant="meta" color="muted">
+                        {description}
+                    </Text>
                 )}
-            </Touchable>
+            </View>
+        </>
+    );
+}
+
+function getChevronIcon(isExpanded: boolean | undefined): IconName {
+    if (isExpanded === undefined) {
+        return "chevron-forward";
+    }
+    return isExpanded ? "chevron-up" : "chevron-down";
+}
+
+/** A row of a `RowGroup`. */
+export function Row({ isExpanded, trailing, disabled, onPress, ...textProps }: RowProps): ReactNode {
+    return (
+        <View className="flex-row items-center">
+            {onPress === undefined ? (
+                <View className={`flex-1 ${ROW_CLASSES}`}>
+                    <RowText {...textProps} />
+                </View>
+            ) : (
+                <Touchable
+                    aria-label={describeRowText(textProps)}
+                    aria-expanded={isExpanded}
+                    disabled={disabled}
+                    onPress={onPress}
+                    className={`flex-1 ${ROW_CLASSES}`}
+                >
+                    <RowText {...textProps} />
+                    {!trailing && <Icon name={getChevronIcon(isExpanded)} color="muted" size={18} />}
+                </Touchable>
+            )}
             {trailing ? <View className="pr-3.5">{trailing}</View> : null}
         </View>
+    );
+}
+
+/** A row of a `RowGroup` that is a switch as a whole. */
+export function SwitchRow({ isOn, disabled, onChange, ...textProps }: SwitchRowProps): ReactNode {
+    return (
+        <Touchable
+            role="switch"
+            aria-label={describeRowText(textProps)}
+            aria-checked={isOn}
+            disabled={disabled}
+            onPress={() => onChange(!isOn)}
+            className={ROW_CLASSES}
+        >
+            <RowText {...textProps} />
+            <SwitchIndicator isOn={isOn} />
+        </Touchable>
     );
 }

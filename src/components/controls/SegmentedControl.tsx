@@ -21,6 +21,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
                     <Touchable
                         key={option.label}
                         role="radio"
+                        isRepeatable
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
                         className="flex-1 p-1"

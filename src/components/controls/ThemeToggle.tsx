@@ -15,6 +15,7 @@ export function ThemeToggle(): ReactNode {
             icon={scheme === "dark" ? "sunny-outline" : "moon-outline"}
             label={`Switch to ${nextScheme} theme`}
             color="secondary"
+            isRepeatable
             onPress={() => runAction(() => changeSetting(nextScheme))}
         />
     );

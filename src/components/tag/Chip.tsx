@@ -14,6 +14,8 @@ interface ChipProps {
     label: string;
     tone?: Tone;
     isFilled?: boolean;
+    /** For a tag that is offered but not yet chosen. */
+    isOutlined?: boolean;
     icon?: IconName;
     itemCount?: number;
     isRemovable?: boolean;
@@ -26,17 +28,19 @@ export function Chip({
     label,
     tone = "accent",
     isFilled,
+    isOutlined,
     icon,
     itemCount,
     isRemovable,
     onPress,
 }: ChipProps): ReactNode {
     const color = isFilled ? "on-accent" : tone;
-    const backgroundClass = isFilled ? "bg-accent" : SOFT_BACKGROUND_CLASSES[tone];
+    const fillClass = isFilled ? "bg-accent" : SOFT_BACKGROUND_CLASSES[tone];
+    const surfaceClasses = isOutlined ? "border-border bg-background" : `border-transparent ${fillClass}`;
     return (
         <Touchable aria-label={label} onPress={onPress} className="max-w-60 shrink justify-center py-1">
             <View
-                className={`flex-row items-center justify-center gap-1.5 rounded-full px-3 py-1.5 ${backgroundClass}`}
+                className={`flex-row items-center justify-center gap-1.5 rounded-full border px-2.75 py-1 ${surfaceClasses}`}
             >
                 {icon && <Icon name={icon} color={color} size={14} />}
                 <Text variant="smallMedium" color={color} numberOfLines={1} className="shrink">

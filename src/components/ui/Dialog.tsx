@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "../controls/IconButton";
+import { acceptTap } from "../controls/tap-guard";
 import { Text } from "./Text";
 
 interface DialogProps {
@@ -32,7 +33,7 @@ export function Dialog({ title, onClose, onShow, children }: PropsWithChildren<D
                     accessible={false}
                     tabIndex={-1}
                     className="absolute inset-0 bg-backdrop"
-                    onPress={onClose}
+                    onPress={(event) => acceptTap(event) && onClose()}
                 />
                 <View className="w-full max-w-100 shrink rounded-xl border border-border bg-background">
                     <View className="flex-row items-center pt-2 pr-2 pl-4">

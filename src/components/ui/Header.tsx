@@ -3,10 +3,14 @@ import { View } from "react-native";
 
 import { CHROME_FONT_SCALE } from "@/styles/typography";
 
+import { AppLogo } from "./AppLogo";
 import { Text } from "./Text";
 
 export interface HeaderProps {
-    title: string;
+    /** Omitted where the content has a heading of its own. */
+    title?: string;
+    /** Shows the app's icon before the title. */
+    hasLogo?: boolean;
     leading?: ReactNode;
     trailing?: ReactNode;
 }
@@ -24,20 +28,27 @@ function HeaderSide({ className, children }: PropsWithChildren<{ className: stri
 }
 
 /** A centered title between two optional controls. */
-export function Header({ title, leading, trailing }: HeaderProps): ReactNode {
+export function Header({ title, hasLogo, leading, trailing }: HeaderProps): ReactNode {
     return (
         <View testID="header" className="min-h-14 flex-row items-center px-1.5">
             <HeaderSide className="justify-start">{leading}</HeaderSide>
-            <Text
-                variant="header"
-                role="heading"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={CHROME_FONT_SCALE}
-                className="shrink"
-            >
-                {title}
-            </Text>
+            {hasLogo && (
+                <View className="pr-2">
+                    <AppLogo size={26} />
+                </View>
+            )}
+            {title !== undefined && (
+                <Text
+                    variant="headerFitted"
+                    role="heading"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    maxFontSizeMultiplier={CHROME_FONT_SCALE}
+                    className="shrink"
+                >
+                    {title}
+                </Text>
+            )}
             <HeaderSide className="justify-end">{trailing}</HeaderSide>
         </View>
     );

@@ -7,6 +7,7 @@ import type { Progress } from "@/context/progress-context";
 import { formatNumber } from "@/models/text";
 
 import { TextButton } from "../controls/TextButton";
+import { ProgressBar } from "./ProgressBar";
 import { Text } from "./Text";
 
 function ProgressCard({ progress, onCancel }: { progress: Progress; onCancel?(): void }): ReactNode {
@@ -18,17 +19,7 @@ function ProgressCard({ progress, onCancel }: { progress: Progress; onCancel?():
             <Text variant="bodyStrong" className="text-center">
                 {label}
             </Text>
-            <View
-                accessible
-                role="progressbar"
-                aria-label={label}
-                aria-valuemin={0}
-                aria-valuemax={100}
-                aria-valuenow={percentage}
-                className="h-1.5 w-full overflow-hidden rounded-full bg-border"
-            >
-                <View className="h-1.5 rounded-full bg-accent" style={{ width: `${percentage}%` }} />
-            </View>
+            <ProgressBar label={label} percentage={percentage} />
             {totalCount > 0 && (
                 <Text variant="meta" color="muted">
                     {countsItems ? `${formatNumber(completedCount)} of ${formatNumber(totalCount)}` : `${percentage}%`}

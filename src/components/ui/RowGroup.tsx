@@ -2,9 +2,16 @@ import { Children, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { SectionLabel } from "./SectionLabel";
+import { Text } from "./Text";
+
+interface RowGroupProps {
+    label?: string;
+    /** Small print under the card. */
+    footnote?: string;
+}
 
 /** A card of rows with dividers between them, under an optional label. */
-export function RowGroup({ label, children }: PropsWithChildren<{ label?: string }>): ReactNode {
+export function RowGroup({ label, footnote, children }: PropsWithChildren<RowGroupProps>): ReactNode {
     return (
         <View>
             {label !== undefined && <SectionLabel label={label} />}
@@ -15,6 +22,11 @@ export function RowGroup({ label, children }: PropsWithChildren<{ label?: string
                     </View>
                 ))}
             </View>
+            {footnote !== undefined && (
+                <Text variant="meta" color="muted" className="px-1 pt-2">
+                    {footnote}
+                </Text>
+            )}
         </View>
     );
 }

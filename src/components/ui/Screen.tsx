@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
 /** The frame of every screen. A tab gets the theme toggle by default, and a stack screen gets a back button. */
 export function Screen({
     title,
+    hasLogo,
     leading,
     trailing,
     footer,
@@ -47,6 +48,7 @@ export function Screen({
         <View className="flex-1 bg-background" style={padding}>
             <Header
                 title={title}
+                hasLogo={hasLogo}
                 leading={leading ?? (isTab ? null : backButton)}
                 trailing={trailing ?? (isTab ? <ThemeToggle /> : null)}
             />

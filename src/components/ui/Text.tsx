@@ -19,12 +19,16 @@ export const TEXT_STYLES = StyleSheet.create({
     bodyStrong: buildTextStyle("body", "semibold"),
     small: buildTextStyle("small", "regular"),
     smallMedium: buildTextStyle("small", "medium"),
+    smallStrong: buildTextStyle("small", "semibold"),
     code: buildTextStyle("small", "mono"),
     codeLarge: buildTextStyle("body", "mono"),
     meta: buildTextStyle("meta", "regular"),
     metaMedium: buildTextStyle("meta", "medium"),
+    metaStrong: buildTextStyle("meta", "semibold"),
     label: { ...buildTextStyle("label", "semibold"), textTransform: "uppercase", letterSpacing: 0.5 },
     labelPlain: buildTextStyle("label", "medium"),
+    // With `adjustsFontSizeToFit`, a line height makes iOS shrink the text to its minimum size.
+    headerFitted: { ...buildTextStyle("header", "bold"), lineHeight: undefined },
     // A line height misaligns a single-line TextInput on iOS.
     input: { ...buildTextStyle("body", "regular"), lineHeight: undefined },
 });
@@ -40,6 +44,8 @@ const COLOR_CLASSES = {
     lock: "text-lock",
     error: "text-error",
     success: "text-success",
+    teal: "text-teal",
+    rose: "text-rose",
 };
 
 export type TextColor = keyof typeof COLOR_CLASSES;

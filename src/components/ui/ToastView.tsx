@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useShowToast, useToastState } from "@/context/toast-context";
+import { getToastAction, useShowToast, useToastState } from "@/context/toast-context";
 import { useRunAction } from "@/hooks/use-run-action";
 
 import { TextButton } from "../controls/TextButton";
@@ -16,20 +16,20 @@ export function ToastView(): ReactNode {
     if (!useIsFocused() || toast === null) {
         return null;
     }
-    const { message, onUndo } = toast;
+    const action = getToastAction(toast);
     return (
         <View className="min-h-12 flex-row items-center gap-3 rounded-lg bg-foreground px-4">
             <Text variant="small" color="background" className="flex-1 py-3">
-                {message}
+                {toast.message}
             </Text>
-            {onUndo && (
+            {action && (
                 <TextButton
-                    label="Undo"
+                    label={action.label}
                     color="background"
                     isStrong
                     onPress={() => {
                         showToast(null);
-                        runAction(onUndo);
+                        runAction(async () => action.onPress());
                     }}
                 />
             )}

@@ -5,6 +5,8 @@ export const SOFT_BACKGROUND_CLASSES = {
     lock: "bg-lock-soft",
     error: "bg-error-soft",
     success: "bg-success-soft",
+    teal: "bg-teal-soft",
+    rose: "bg-rose-soft",
 };
 
 export type Tone = keyof typeof SOFT_BACKGROUND_CLASSES;

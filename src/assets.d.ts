@@ -1,0 +1,10 @@
+/** The bundler turns these files into asset ids. */
+declare module "*.png" {
+    const assetId: number;
+    export default assetId;
+}
+
+declare module "*.ttf" {
+    const assetId: number;
+    export default assetId;
+}
