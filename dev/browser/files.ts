@@ -2,6 +2,18 @@ import { Asset } from "expo-asset";
 
 import type { FileSystem, OutputFile, PickedFile } from "@/services/file-system";
 
+/** Adapts a browser's `File`. */
+export function wrapBrowserFile(file: File): PickedFile {
+    return {
+        name: file.name,
+        byteCount: file.size,
+        readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        readRange: async (offset, byteCount) =>
+            new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
+        dispose: async () => undefined,
+    };
+}
+
 /** Opens the browser's file chooser. */
 function pickFile(): Promise<PickedFile | null> {
     return new Promise((resolve) => {
@@ -10,16 +22,7 @@ function pickFile(): Promise<PickedFile | null> {
         input.oncancel = () => resolve(null);
         input.onchange = () => {
             const file = input.files?.[0];
-            resolve(
-                file === undefined
-                    ? null
-                    : {
-                          name: file.name,
-                          byteCount: file.size,
-                          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-                          dispose: async () => undefined,
-                      },
-            );
+            resolve(file === undefined ? null : wrapBrowserFile(file));
         };
         input.click();
     });

@@ -22,7 +22,13 @@ async function openFile(path: string): Promise<PickedFile> {
         throw new UnreadableFileError(error.message);
     });
     // The file is the user's own, not a cached copy, so there is nothing to delete.
-    return { name: basename(path), byteCount: size, readBytes: () => readFile(path), dispose: async () => undefined };
+    return {
+        name: basename(path),
+        byteCount: size,
+        readBytes: () => readFile(path),
+        readRange: async (offset, byteCount) => (await readFile(path)).subarray(offset, offset + byteCount),
+        dispose: async () => undefined,
+    };
 }
 
 export const BACKUP_COMMANDS: Record<string, Command> = {

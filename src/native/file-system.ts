@@ -5,7 +5,12 @@ import { Platform } from "react-native";
 
 import type { FileSystem, OutputFile, PickedFile } from "@/services/file-system";
 
-import { createTemporaryDirectory, deleteTemporaryDirectory, writeOutputFile } from "./temporary-files";
+import {
+    createTemporaryDirectory,
+    deleteTemporaryDirectory,
+    openTemporaryFile,
+    writeOutputFile,
+} from "./temporary-files";
 
 /** Android's code, then iOS's. */
 const PICKER_CANCELLED_CODES = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
@@ -25,12 +30,7 @@ async function pickFile(): Promise<PickedFile | null> {
     const directory = createTemporaryDirectory();
     const file = new File(asset.uri);
     await file.move(directory);
-    return {
-        name: asset.name,
-        byteCount: file.size,
-        readBytes: () => file.bytes(),
-        dispose: async () => deleteTemporaryDirectory(directory),
-    };
+    return openTemporaryFile(directory, file, asset.name);
 }
 
 async function pickDirectory(): Promise<Directory | null> {

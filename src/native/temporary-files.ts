@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
-import type { OutputFile } from "@/services/file-system";
+import type { OutputFile, PickedFile } from "@/services/file-system";
 
 function getRootDirectory(): Directory {
     return new Directory(Paths.cache, "temporary-files");
@@ -43,4 +43,23 @@ export async function writeOutputFile(directory: Directory, output: OutputFile):
         handle.close();
     }
     return file;
+}
+
+/** Returns `file` for reading under `name`. Disposing of it deletes its temporary `directory`. */
+export function openTemporaryFile(directory: Directory, file: File, name: string): PickedFile {
+    return {
+        name,
+        byteCount: file.size,
+        readBytes: () => file.bytes(),
+        async readRange(offset, byteCount) {
+            const handle = file.open(FileMode.ReadOnly);
+            try {
+                handle.offset = offset;
+                return handle.readBytes(byteCount);
+            } finally {
+                handle.close();
+            }
+        },
+        dispose: async () => deleteTemporaryDirectory(directory),
+    };
 }

@@ -1,9 +1,15 @@
-/** A file that the user chose. Its content is not loaded until `readBytes` is called. */
-export interface PickedFile {
+/** A file that is read in ranges, so that a large one is never in memory as a whole. */
+export interface ReadableFile {
     name: string;
     byteCount: number;
+    /** Returns `byteCount` bytes from `offset`, or fewer at the end of the file. */
+    readRange(offset: number, byteCount: number): Promise<Uint8Array>;
+}
+
+/** A file that the user chose. */
+export interface PickedFile extends ReadableFile {
     readBytes(): Promise<Uint8Array>;
-    /** Deletes the picker's cached copy. */
+    /** Deletes the cached copy, if the platform made one. */
     dispose(): Promise<void>;
 }
 
