@@ -1,15 +1,6 @@
 import { mapInBatches, type ProgressListener } from "@/models/batches";
-import {
-    buildItem,
-    buildTombstone,
-    formatTimestamp,
-    getEditTimestamp,
-    isSameContent,
-    reviseItem,
-    validateContent,
-    type Item,
-    type ItemContent,
-} from "@/models/item";
+import { buildItem, formatTimestamp, isSameContent, validateContent, type Item, type ItemContent } from "@/models/item";
+import { buildDeletion, changeDone, reviseItem, reviveItem } from "@/models/item-changes";
 import { parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 import { UserError } from "@/models/user-error";
@@ -21,8 +12,13 @@ import type { Store } from "./store";
 import type { Reader } from "./transaction";
 import { writeItems } from "./write-items";
 
-function prepareContent({ text, tags, cipher }: ItemContent): ItemContent {
-    const content = { text: cipher === null ? normalizeText(text) : "", tags: parseTags(tags.join(" ")), cipher };
+function prepareContent({ title = "", text, tags, cipher }: ItemContent): ItemContent {
+    const content = { title: normalizeText(title).trim(), text: "", tags: parseTags(tags.join(" ")), cipher };
+    if (cipher === null) {
+        // Only a locked item has a title, so removing the lock makes it the first line.
+        content.text = normalizeText(content.title === "" ? text : `${content.title}\n${text}`);
+        content.title = "";
+    }
     validateContent(content);
     return content;
 }
@@ -53,7 +49,7 @@ export function editItem(store: Store, id: string, changes: Partial<ItemContent>
         if (isSameContent(previous, content)) {
             return previous;
         }
-        const item = reviseItem(previous, content, getEditTimestamp(previous, transaction.now));
+        const item = reviseItem(previous, content, transaction);
         await writeItems(transaction, [item]);
         return item;
     });
@@ -66,8 +62,7 @@ export function setItemDone(store: Store, id: string, isDone: boolean): Promise<
         if (isDone === (previous.doneAt !== null)) {
             return previous;
         }
-        const doneAt = isDone ? formatTimestamp(transaction.now) : null;
-        const item = { ...previous, doneAt, updatedAt: getEditTimestamp(previous, transaction.now) };
+        const item = changeDone(previous, isDone, transaction.now);
         await writeItems(transaction, [item]);
         return item;
     });
@@ -77,7 +72,7 @@ export function setItemDone(store: Store, id: string, isDone: boolean): Promise<
 export function deleteItems(store: Store, ids: readonly string[], onProgress?: ProgressListener): Promise<number[]> {
     return store.write(async (transaction) => {
         const tombstones = await mapInBatches(await readLiveItems(transaction, ids), BATCH_SIZE, (item) =>
-            buildTombstone(item, getEditTimestamp(item, transaction.now)),
+            buildDeletion(item, transaction),
         );
         onProgress?.(0, tombstones.length);
         return (await writeItems(transaction, tombstones, { onProgress })).entryIds.deleted;
@@ -104,7 +99,7 @@ export function restoreEntries(
             if (stored === undefined || stored.deletedAt === null) {
                 return { ...copy, id: store.crypto.createUuid(), updatedAt: formatTimestamp(transaction.now) };
             }
-            return { ...copy, updatedAt: getEditTimestamp(stored, transaction.now) };
+            return reviveItem(stored, copy, transaction);
         });
         await removeRestoredEntries(transaction, entryIds);
         await writeItems(transaction, items, { onProgress });

@@ -1,5 +1,6 @@
 import { processInBatches, type ProgressListener } from "@/models/batches";
-import { getSuccessorTimestamp, reviseItem, type Item } from "@/models/item";
+import type { Item } from "@/models/item";
+import { changeTags } from "@/models/item-changes";
 import { MAX_TAG_COUNT, normalizeTagKey, isSameTag, removeDuplicateTags, requireSingleTag } from "@/models/tags";
 
 import { readLiveItems, readTaggedItems } from "./item-queries";
@@ -19,7 +20,6 @@ export interface BulkResult {
 
 type TagTransform = (tags: string[]) => string[];
 
-/** Each change advances `updatedAt` by 1 ms, so it neither reorders Recent nor beats an edit on another device. */
 async function transformTags(
     transaction: Transaction,
     items: readonly Item[],
@@ -37,7 +37,7 @@ async function transformTags(
             result.tagLimitCount += 1;
         } else if (tags.join() !== item.tags.join()) {
             storedItems.set(item.id, item);
-            changedItems.push(reviseItem(item, { ...item, tags }, getSuccessorTimestamp(item)));
+            changedItems.push(changeTags(item, tags, transaction.now));
         }
     }
     await processInBatches(items, BATCH_SIZE, (batch) => batch.forEach(transformItem));

@@ -48,6 +48,7 @@ export const ITEM_ID_SCHEMA = z.string().regex(ITEM_ID_PATTERN);
 export const ITEM_SCHEMA: z.ZodType<Item> = z
     .object({
         id: ITEM_ID_SCHEMA,
+        title: z.string(),
         text: z.string(),
         tags: z.array(z.string()),
         locked: z.boolean(),
@@ -56,5 +57,8 @@ export const ITEM_SCHEMA: z.ZodType<Item> = z
         updatedAt: TIMESTAMP_SCHEMA,
         deletedAt: z.string().nullable(),
         doneAt: TIMESTAMP_SCHEMA.nullable(),
+        doneChangedAt: TIMESTAMP_SCHEMA.nullable(),
+        revisions: z.array(z.string()),
+        tagChanges: z.array(z.object({ name: z.string(), isPresent: z.boolean(), changedAt: TIMESTAMP_SCHEMA })),
     })
     .refine(hasValidContent);
