@@ -7,6 +7,7 @@ import { PALETTES } from "./src/styles/colors";
 
 const APPLICATION_ID = "app.tagleaf.notes";
 const MICROPHONE_USAGE = "Tagleaf listens while you search by voice. Your voice never leaves this phone.";
+const FACE_ID_USAGE = "Tagleaf uses Face ID to open your locked notes, if you turn that on.";
 
 const config: ExpoConfig = {
     name: "Tagleaf",
@@ -22,14 +23,30 @@ const config: ExpoConfig = {
     experiments: { reactCompiler: true },
     ios: {
         bundleIdentifier: APPLICATION_ID,
-        buildNumber: "1",
+        buildNumber: "2",
+        // The lock and sync use AES-256-GCM and PBKDF2 from the app's own copy of OpenSSL, not from the system.
+        config: { usesNonExemptEncryption: true },
+        privacyManifests: {
+            NSPrivacyAccessedAPITypes: [
+                {
+                    // The app reads its own defaults, and those of the app group, where the share extension writes.
+                    NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+                    NSPrivacyAccessedAPITypeReasons: ["CA92.1", "1C8F.1"],
+                },
+                {
+                    // Its own files, and those in the backup directory that the user picked.
+                    NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryFileTimestamp",
+                    NSPrivacyAccessedAPITypeReasons: ["C617.1", "3B52.1"],
+                },
+            ],
+        },
         infoPlist: {
             NSLocalNetworkUsageDescription: "Tagleaf syncs your notes directly with your other device on this Wi-Fi.",
         },
     },
     android: {
         package: APPLICATION_ID,
-        versionCode: 1,
+        versionCode: 2,
         adaptiveIcon: {
             backgroundColor: PALETTES.light.accent,
             foregroundImage: "./assets/adaptive-icon.png",
@@ -48,6 +65,11 @@ const config: ExpoConfig = {
         ],
     },
     plugins: [
+        // An app built with the iOS 27 SDK ends at launch unless it uses the scene life cycle.
+        ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+        // The app's own rules exclude every file from backups. The library's would replace them and exclude only its own.
+        ["expo-secure-store", { faceIDPermission: FACE_ID_USAGE, configureAndroidBackup: false }],
+        ["expo-local-authentication", { faceIDPermission: FACE_ID_USAGE }],
         [
             "expo-camera",
             {
@@ -81,9 +103,10 @@ const config: ExpoConfig = {
         ],
         "react-native-quick-crypto",
         "./plugins/with-accent-color.ts",
-        "./plugins/with-share-extension-name.ts",
+        "./plugins/with-share-extension.ts",
         "./plugins/without-android-backup.ts",
         "./plugins/without-scanner-telemetry.ts",
+        "./plugins/without-share-replay.ts",
     ],
 };
 

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import type { TestContext } from "node:test";
 
@@ -18,6 +18,8 @@ const EXPECTED_PERMISSIONS = [
     "DETECT_SCREEN_CAPTURE",
     "INTERNET",
     "RECORD_AUDIO",
+    "USE_BIOMETRIC",
+    "USE_FINGERPRINT",
     "VIBRATE",
 ].map((name) => `android.permission.${name}`);
 
@@ -106,6 +108,16 @@ export async function checkAndroidProject(context: TestContext, directory: strin
             ["text/plain"],
         );
         assert.equal(activity.$["android:launchMode"], "singleTask");
+    });
+
+    await context.test("Android: a restored activity discards its share before expo-sharing reads it", () => {
+        const source = readFileSync(AndroidConfig.Paths.getProjectFilePath(directory, "MainActivity"), "utf8");
+        assert.match(source, /LAUNCHED_FROM_HISTORY.*savedInstanceState != null.*ACTION_MAIN.*super\.onCreate\(/s);
+    });
+
+    await context.test("Android: no library replaces the backup rules", () => {
+        assert.equal(application.$["android:dataExtractionRules"], "@xml/data_extraction_rules");
+        assert.equal(application.$["android:fullBackupContent"], undefined);
     });
 
     await context.test("Android: the keyboard resizes the window", () => {

@@ -4,19 +4,51 @@ import { join } from "node:path";
 import type { TestContext } from "node:test";
 
 import plist from "@expo/plist";
+import { IOSConfig } from "expo/config-plugins";
 
 import { readAutolinking } from "./project";
 
 const EXPECTED_USAGE_KEYS = [
     "NSCameraUsageDescription",
+    "NSFaceIDUsageDescription",
     "NSLocalNetworkUsageDescription",
     "NSMicrophoneUsageDescription",
     "NSSpeechRecognitionUsageDescription",
 ];
+const EXPECTED_PRIVACY_REASONS = {
+    Tagleaf: ["1C8F.1", "3B52.1", "C617.1", "CA92.1"],
+    "expo-sharing-extension": ["1C8F.1", "C617.1"],
+};
 const APP_GROUPS_KEY = "com.apple.security.application-groups";
 
 interface ExpoModules {
     modules: { pods: { podName: string }[]; modules: { class: string }[] }[];
+}
+
+interface PrivacyManifest {
+    NSPrivacyAccessedAPITypes: { NSPrivacyAccessedAPITypeReasons: string[] }[];
+}
+
+function listPrivacyReasons(manifest: PrivacyManifest): string[] {
+    return manifest.NSPrivacyAccessedAPITypes.flatMap((entry) => entry.NSPrivacyAccessedAPITypeReasons).sort();
+}
+
+/** Lists the paths, relative to ios/, of the privacy manifests that the target `targetName` copies to its bundle. */
+function listBundledManifests(directory: string, targetName: string): string[] {
+    const project = IOSConfig.XcodeUtils.getPbxproj(directory);
+    const { objects } = project.hash.project;
+    const [, target] = IOSConfig.Target.findNativeTargetByName(project, targetName);
+    const groups: { path?: string; children?: { value: string }[] }[] = Object.values(objects.PBXGroup);
+    const paths: string[] = [];
+    for (const phase of target.buildPhases) {
+        for (const buildFile of objects.PBXResourcesBuildPhase[phase.value]?.files ?? []) {
+            const { fileRef } = objects.PBXBuildFile[buildFile.value];
+            const group = groups.find(({ children }) => children?.some(({ value }) => value === fileRef));
+            const segments = [group?.path ?? "", objects.PBXFileReference[fileRef].path];
+            paths.push(join(...segments.map(IOSConfig.XcodeUtils.unquote)));
+        }
+    }
+    return paths.filter((path) => path.endsWith(".xcprivacy"));
 }
 
 /** Checks the iOS project that was generated in `directory`. */
@@ -62,6 +94,25 @@ export async function checkIosProject(context: TestContext, directory: string): 
         assert.deepEqual(extensionEntitlements[APP_GROUPS_KEY], [appInfo.ExpoShareIntoAppGroupId]);
         assert.equal(extensionInfo.AppGroupId, appInfo.ExpoShareIntoAppGroupId);
     });
+
+    await context.test("iOS: a scene delegate starts the app", () => {
+        const [scene] = appInfo.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+        assert.equal(scene.UISceneDelegateClassName, "EXExpoAppSceneDelegate");
+        const appDelegate = readFileSync(join(directory, "ios/Tagleaf/AppDelegate.swift"), "utf8");
+        assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+    });
+
+    await context.test("iOS: the app declares its encryption", () => {
+        assert.equal(appInfo.ITSAppUsesNonExemptEncryption, true);
+    });
+
+    for (const [targetName, expectedReasons] of Object.entries(EXPECTED_PRIVACY_REASONS)) {
+        await context.test(`iOS: ${targetName} bundles its own privacy manifest`, () => {
+            const path = join(targetName, "PrivacyInfo.xcprivacy");
+            assert.deepEqual(listBundledManifests(directory, targetName), [path]);
+            assert.deepEqual(listPrivacyReasons(readPlist(path)), expectedReasons);
+        });
+    }
 
     await context.test("iOS: the local modules are autolinked", () => {
         const { modules } = readAutolinking<ExpoModules>("resolve", "apple");
