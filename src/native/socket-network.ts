@@ -6,7 +6,11 @@ const CONNECT_TIMEOUT_MS = 20_000;
 interface Socket {
     on(event: "data", listener: (data: Uint8Array | string) => void): unknown;
     on(event: "end" | "close" | "error", listener: () => void): unknown;
-    write(bytes: Uint8Array, encoding: undefined, onWritten: (error?: Error | null) => void): unknown;
+    write(
+        data: Uint8Array | string,
+        encoding: "base64" | undefined,
+        onWritten: (error?: Error | null) => void,
+    ): unknown;
     destroy(): unknown;
 }
 
@@ -24,7 +28,12 @@ export interface SocketModule {
     createConnection(options: { host: string; port: number }, onConnect: () => void): Socket;
 }
 
-function wrapSocket(socket: Socket): Connection {
+export interface SocketOptions {
+    /** When set, a write passes the socket base64 text from this function in place of bytes. */
+    encodeBase64?(bytes: Uint8Array): string;
+}
+
+function wrapSocket(socket: Socket, { encodeBase64 }: SocketOptions): Connection {
     const pendingWrites = new Set<(error: Error) => void>();
     let handlers: ConnectionHandlers | null = null;
     let isClosed = false;
@@ -63,10 +72,19 @@ function wrapSocket(socket: Socket): Connection {
                     throw new Error("The socket is closed.");
                 }
                 pendingWrites.add(reject);
-                socket.write(bytes, undefined, (error) => {
+                function finishWrite(error?: Error | null): void {
                     pendingWrites.delete(reject);
-                    return error ? reject(error) : resolve();
-                });
+                    if (error) {
+                        reject(error);
+                    } else {
+                        resolve();
+                    }
+                }
+                if (encodeBase64 === undefined) {
+                    socket.write(bytes, undefined, finishWrite);
+                } else {
+                    socket.write(encodeBase64(bytes), "base64", finishWrite);
+                }
             }),
     };
 }
@@ -84,11 +102,14 @@ function wrapServer(server: Server): Listener {
 }
 
 /** Implements the sockets of `Network` on a module with the API of `node:net`. */
-export function createSocketNetwork(socketModule: SocketModule): Pick<Network, "listen" | "connect"> {
+export function createSocketNetwork(
+    socketModule: SocketModule,
+    options: SocketOptions = {},
+): Pick<Network, "listen" | "connect"> {
     return {
         listen: (host, onConnection) =>
             new Promise((resolve, reject) => {
-                const server = socketModule.createServer((socket) => onConnection(wrapSocket(socket)));
+                const server = socketModule.createServer((socket) => onConnection(wrapSocket(socket, options)));
                 server.on("error", reject);
                 server.listen({ host, port: 0 }, () => resolve(wrapServer(server)));
             }),
@@ -98,7 +119,7 @@ export function createSocketNetwork(socketModule: SocketModule): Pick<Network, "
                     clearTimeout(timeout);
                     resolve(connection);
                 });
-                const connection = wrapSocket(socket);
+                const connection = wrapSocket(socket, options);
                 const timeout = setTimeout(connection.close, CONNECT_TIMEOUT_MS);
                 // The caller replaces these handlers once the connection is established.
                 connection.setHandlers({
