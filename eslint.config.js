@@ -16,8 +16,19 @@ const LOGIC_LAYERS = [
     "sync",
     "styles",
 ];
-const INTERFACE_LAYERS = ["context", "hooks", "routing", "actions", "components", "screens", "navigation"];
-const LAYERS = [...LOGIC_LAYERS, ...INTERFACE_LAYERS];
+/** React code that the phone and the desktop share. */
+const SHARED_REACT_LAYERS = ["context", "hooks"];
+const PHONE_LAYERS = ["routing", "actions", "components", "screens", "navigation"];
+const LAYERS = [...LOGIC_LAYERS, ...SHARED_REACT_LAYERS, ...PHONE_LAYERS];
+
+/** Refuses, in the directories `layers` of src/, value imports whose path matches `regex`. */
+function restrictImports(layers, regex, message) {
+    const pattern = { regex, message, allowTypeImports: true };
+    return {
+        files: layers.map((layer) => `src/${layer}/**`),
+        rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns: [pattern] }] },
+    };
+}
 
 const importZones = [
     ...LAYERS.map((layer, index) => ({
@@ -27,7 +38,7 @@ const importZones = [
     })),
     { target: "./src/App.tsx", from: "./src/native" },
     { target: "./src/native", from: "./src", except: ["./native", "./services", "./models"] },
-    { target: ["./src", "./index.ts", "./desktop"], from: ["./dev", "./test", "./bench"] },
+    { target: ["./src", "./index.ts", "./desktop", "./scripts"], from: ["./dev", "./test", "./bench"] },
 ];
 
 module.exports = defineConfig([
@@ -51,15 +62,13 @@ module.exports = defineConfig([
             "jsdoc/no-types": "error",
         },
     },
+    restrictImports(LOGIC_LAYERS, "^(react|expo|@react|@expo)", "Logic runs without React."),
     {
-        files: LOGIC_LAYERS.map((layer) => `src/${layer}/**`),
-        rules: {
-            "@typescript-eslint/no-restricted-imports": [
-                "error",
-                { patterns: [{ regex: "^(react|expo|@react|@expo)", allowTypeImports: true }] },
-            ],
-        },
+        ...restrictImports(SHARED_REACT_LAYERS, "^(react-native|expo|@react-|@expo)", "The desktop shares this layer."),
+        // Only the phone uses it.
+        ignores: ["src/context/theme-context.tsx"],
     },
+    restrictImports(PHONE_LAYERS, "(^@|\\.\\.)/storage/", "Screens read and write through hooks."),
     require("./scripts/eslint-hermes"),
     { files: ["**/*.js"], languageOptions: { globals: globals.node } },
     { files: ["test/**"], languageOptions: { globals: globals.jest } },

@@ -5,7 +5,7 @@ import { chromium } from "@playwright/test";
 
 import { PALETTES } from "@/styles/colors";
 
-import { findChromium } from "../dev/node/chromium";
+import { findChromium } from "./chromium";
 
 interface IconVariant {
     fileName: string;
