@@ -14,9 +14,16 @@ export const getButton = (page, name) => page.getByRole("button", { name, exact:
 export const getField = (page, name) =>
     page.getByLabel(name, { exact: true }).and(page.locator("input, textarea")).last();
 
-export const pressButton = (page, name) => getButton(page, name).last().click();
+/** Presses `control` with no coordinates. Two clicks on one spot would be fast enough to count as a double tap. */
+export async function activateControl(control) {
+    await expect(control).toBeEnabled();
+    await control.hover();
+    await control.dispatchEvent("click");
+}
 
-export const openTab = (page, name) => page.getByRole("tab", { name }).click();
+export const pressButton = (page, name) => activateControl(getButton(page, name).last());
+
+export const openTab = (page, name) => activateControl(page.getByRole("tab", { name }));
 
 export async function openSetting(page, name) {
     await openTab(page, "Settings");

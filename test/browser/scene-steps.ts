@@ -1,6 +1,15 @@
 import { expect } from "@playwright/test";
 
-import { chooseAction, getButton, getField, openApp, openSetting, openTab, pressButton } from "./app-page";
+import {
+    activateControl,
+    chooseAction,
+    getButton,
+    getField,
+    openApp,
+    openSetting,
+    openTab,
+    pressButton,
+} from "./app-page";
 
 export const SAMPLE = { seed: "sample" };
 export const LONG_TAG = "a-very-long-tag-that-uses-all-of-the-sixty-four-allowed-letters!";
@@ -15,7 +24,7 @@ export const waitForText = (page, text) => expect(page.getByText(text).last()).t
 
 export const search = (page, query) => getField(page, "Search notes").fill(query);
 
-export const openNote = (page, title) => getButton(page, title).first().click();
+export const openNote = (page, title) => activateControl(getButton(page, title).first());
 
 export async function setProject(page, name) {
     await openSetting(page, "Project");
