@@ -1,23 +1,32 @@
-import { foldText, isAscii } from "./text";
+import { foldCase, isAscii, normalizeUnicode, removeInvisibleCharacters } from "./text";
 
-/** Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and variation selectors. */
-const ACCENT_PATTERN = /[\u0300-\u036F]|[\u0591-\u05BD]|[\u064B-\u065F]|[\uFE00-\uFE0F]/g;
+const ACCENTS = "\u0300-\u036F\u0483-\u0489\u1AB0-\u1AFF\u1DC0-\u1DFF\uFE20-\uFE2F";
+const HEBREW_POINTS = "\u0591-\u05BD\u05BF\u05C1\u05C2\u05C4\u05C5\u05C7";
+const ARABIC_VOWEL_MARKS = "\u0610-\u061A\u064B-\u065F\u0670\u06D6-\u06DC\u06DF-\u06E4\u06E7\u06E8\u06EA-\u06ED";
+const ARABIC_TATWEEL = "\u0640";
+const IGNORED_PATTERN = new RegExp(`[${ACCENTS}${HEBREW_POINTS}${ARABIC_VOWEL_MARKS}]|${ARABIC_TATWEEL}`, "g");
 
-/** Kana, Han, and symbols such as emoji: scripts in which no space marks the end of a word. */
-const UNSPACED_CHARACTER_PATTERN = /[\u2600-\u27BF\u3040-\u30FF\u3400-\u9FFF]|[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+const SINGLE_QUOTE_PATTERN = /[‘’‚‛‹›ʼ׳]/g;
+const DOUBLE_QUOTE_PATTERN = /[“”„‟«»״]/g;
+
+/** Letters whose stroke or missing dot Unicode does not decompose. */
+const BASE_LETTERS: Record<string, string> = { ı: "i", đ: "d", ł: "l", ø: "o" };
+const UNDECOMPOSED_LETTER_PATTERN = /[ıđłø]/g;
 
 /**
- * Returns the form of `text` that full-text search indexes and compares: case-folded, without accents,
- * and with a space on each side of every CJK character. A substring of `text` maps to a substring of the result.
+ * Returns the form of `text` that search indexes and compares: case-folded, with straight quotes, and without accents,
+ * vowel points or invisible characters. A substring of `text` maps to a substring of the result.
  */
 export function buildSearchText(text: string): string {
-    const foldedText = foldText(text);
-    if (isAscii(foldedText)) {
-        return foldedText;
+    if (isAscii(text)) {
+        return text.toLowerCase();
     }
-    return foldedText
-        .normalize("NFD")
-        .replace(ACCENT_PATTERN, "")
-        .normalize("NFC")
-        .replace(UNSPACED_CHARACTER_PATTERN, " $& ");
+    const decomposedText = normalizeUnicode(removeInvisibleCharacters(text), "NFKD");
+    const plainText = foldCase(decomposedText)
+        .replace(IGNORED_PATTERN, "")
+        .replace(UNDECOMPOSED_LETTER_PATTERN, (letter) => BASE_LETTERS[letter] ?? letter)
+        .replace(SINGLE_QUOTE_PATTERN, "'")
+        .replace(DOUBLE_QUOTE_PATTERN, '"');
+    // Without recomposition, か would match inside が and 하 inside 한.
+    return normalizeUnicode(plainText, "NFC");
 }

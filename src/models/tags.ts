@@ -1,11 +1,28 @@
-import { countCodePoints, foldText, normalizeText, truncateText } from "./text";
+import {
+    countCodePoints,
+    foldCase,
+    isAscii,
+    normalizeText,
+    normalizeUnicode,
+    removeInvisibleCharacters,
+    truncateText,
+} from "./text";
 import { UserError } from "./user-error";
 
 export const MAX_TAG_LENGTH = 64;
 export const MAX_TAG_COUNT = 32;
 
-/** Matches the characters that end a tag: Unicode whitespace and commas. */
-export const TAG_SEPARATOR_PATTERN = /[\s\u0085,，]+/;
+/** Lists a note above Recent. */
+export const PINNED_TAG = "pinned";
+
+/** Matches the characters that end a tag: Unicode whitespace and the commas of every script. */
+export const TAG_SEPARATOR_PATTERN = /[\s\u0085,，、،՝߸፣᠂᠈꓾꘍꛵︐︑﹐﹑､]+/;
+
+/** Matches leading hash marks, with the bidi marks that right-to-left text puts before them, but not the emoji #️⃣. */
+const HASH_PREFIX_PATTERN = /^(?:[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]*[#＃](?!\uFE0F?\u20E3))+/;
+
+/** Replaces the tags of a stored item when none of them is a tag under the current rules. */
+const FALLBACK_TAG = "notes";
 
 export interface TagSummary {
     name: string;
@@ -14,24 +31,32 @@ export interface TagSummary {
 
 /** Returns the key under which all spellings of `tag` match. Accents stay significant. */
 export function normalizeTagKey(tag: string): string {
-    return foldText(tag);
+    if (isAscii(tag)) {
+        return tag.toLowerCase();
+    }
+    const foldedTag = foldCase(normalizeUnicode(removeInvisibleCharacters(tag), "NFKC"));
+    // Folding can produce a decomposed sequence, so the result is normalized again.
+    return normalizeUnicode(foldedTag, "NFKC");
 }
 
 /** Splits `input` into words without their leading `#`, keeping repeats. */
 export function splitTags(input: string): string[] {
     return normalizeText(input)
         .split(TAG_SEPARATOR_PATTERN)
-        .map((word) => word.replace(/^#+/, ""))
-        .filter((tag) => tag !== "");
+        .map((word) => word.replace(HASH_PREFIX_PATTERN, ""))
+        .filter((tag) => removeInvisibleCharacters(tag) !== "");
 }
 
 /** Keeps the first of each group of tags with equal keys. */
 export function removeDuplicateTags(tags: readonly string[]): string[] {
-    const keys = new Set<string>();
-    return tags.filter((tag) => {
-        const previousSize = keys.size;
-        return keys.add(normalizeTagKey(tag)).size > previousSize;
-    });
+    const tagsByKey = new Map<string, string>();
+    for (const tag of tags) {
+        const key = normalizeTagKey(tag);
+        if (!tagsByKey.has(key)) {
+            tagsByKey.set(key, tag);
+        }
+    }
+    return [...tagsByKey.values()];
 }
 
 /** Parses typed, spoken or imported text into distinct tags. */
@@ -39,9 +64,31 @@ export function parseTags(input: string): string[] {
     return removeDuplicateTags(splitTags(input));
 }
 
+/**
+ * Applies the current rules to the tags that version 1.0.0 stored on one item. The result depends on `tags` alone, so
+ * every device computes the same. When splitting would exceed `MAX_TAG_COUNT`, each tag's parts are joined by hyphens.
+ */
+export function migrateTags(tags: readonly string[]): string[] {
+    const splitResult = parseTags(tags.join(" "));
+    if (splitResult.length === 0) {
+        return [FALLBACK_TAG];
+    }
+    if (splitResult.length <= MAX_TAG_COUNT) {
+        return splitResult;
+    }
+    const joinedTags = tags.map((tag) => splitTags(tag).join("-"));
+    return parseTags(joinedTags.join(" "));
+}
+
 /** Returns whether two spellings name one tag. */
 export function isSameTag(first: string, second: string): boolean {
     return normalizeTagKey(first) === normalizeTagKey(second);
+}
+
+/** Returns whether `tags` has any spelling of `tag`. */
+export function includesTag(tags: readonly string[], tag: string): boolean {
+    const key = normalizeTagKey(tag);
+    return tags.some((candidate) => normalizeTagKey(candidate) === key);
 }
 
 /** Returns the user's message for the first limit that `tags` breaks, or null. */
@@ -71,9 +118,9 @@ export function getSingleTagValidationError(input: string): string | null {
 
 /** Returns the one tag in `input`. Throws `UserError` when `input` is not exactly one valid tag. */
 export function requireSingleTag(input: string): string {
-    const problem = getSingleTagValidationError(input);
-    if (problem !== null) {
-        throw new UserError("invalid-tag", problem);
+    const validationError = getSingleTagValidationError(input);
+    if (validationError !== null) {
+        throw new UserError("invalid-tag", validationError);
     }
     return splitTags(input).join("");
 }
