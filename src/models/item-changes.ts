@@ -28,20 +28,16 @@ export function sortTagChanges(changesByKey: ReadonlyMap<string, TagChange>): Ta
     return [...changesByKey].sort(([first], [second]) => compareStrings(first, second)).map(([, change]) => change);
 }
 
-/** Returns `item.tagChanges` with an entry for each tag that `tags` adds, removes or respells. */
-function recordTagChanges(item: Item, tags: readonly string[], now: number, scope: "all" | "recorded"): TagChange[] {
+/** Returns `item.tagChanges` with a new entry for each of `names` whose entry does not describe `tags`. */
+function recordTagChanges(item: Item, names: readonly string[], tags: readonly string[], now: number): TagChange[] {
     const changesByKey = indexTagChanges(item.tagChanges);
-    const differences = new Map<string, Omit<TagChange, "changedAt">>();
-    for (const name of item.tags.filter((tag) => !tags.includes(tag))) {
-        differences.set(normalizeTagKey(name), { name, isPresent: false });
-    }
-    for (const name of tags.filter((tag) => !item.tags.includes(tag))) {
-        differences.set(normalizeTagKey(name), { name, isPresent: true });
-    }
-    for (const [key, difference] of differences) {
+    const tagsByKey = new Map(tags.map((tag) => [normalizeTagKey(tag), tag]));
+    for (const name of [...item.tagChanges.map((change) => change.name), ...names]) {
+        const key = normalizeTagKey(name);
         const previous = changesByKey.get(key);
-        if (scope === "all" || previous !== undefined) {
-            changesByKey.set(key, { ...difference, changedAt: getNextTimestamp(previous?.changedAt ?? null, now) });
+        const change = { name: tagsByKey.get(key) ?? name, isPresent: tagsByKey.has(key) };
+        if (previous?.isPresent !== change.isPresent || (change.isPresent && previous.name !== change.name)) {
+            changesByKey.set(key, { ...change, changedAt: getNextTimestamp(previous?.changedAt ?? null, now) });
         }
     }
     return sortTagChanges(changesByKey);
@@ -53,15 +49,18 @@ export function changeDone(item: Item, isDone: boolean, now: number): Item {
     return { ...item, doneAt: isDone ? doneChangedAt : null, doneChangedAt };
 }
 
-/** Reopens a done `item` when `tags` has other due months than its own. */
+/** Stamps an open reminder too, so that an earlier Mark done on another device cannot complete the new month. */
 function reopenIfRescheduled(item: Item, tags: readonly string[], now: number): Item {
-    const isRescheduled = item.doneAt !== null && listDueMonths(tags).join() !== listDueMonths(item.tags).join();
+    const isRescheduled = listDueMonths(tags).join() !== listDueMonths(item.tags).join();
     return isRescheduled ? changeDone(item, false, now) : item;
 }
 
 /** Returns `item` after a tag change, which leaves `updatedAt` and `revisions` unchanged. */
 export function changeTags(item: Item, tags: string[], now: number): Item {
-    return { ...reopenIfRescheduled(item, tags, now), tags, tagChanges: recordTagChanges(item, tags, now, "all") };
+    const removedTags = item.tags.filter((tag) => !tags.includes(tag));
+    const addedTags = tags.filter((tag) => !item.tags.includes(tag));
+    const tagChanges = recordTagChanges(item, [...removedTags, ...addedTags], tags, now);
+    return { ...reopenIfRescheduled(item, tags, now), tags, tagChanges };
 }
 
 function createEditStamp(item: Item, { now, crypto }: EditContext): Pick<Item, "updatedAt" | "revisions"> {
@@ -83,7 +82,7 @@ export function reviseItem(item: Item, { title = "", text, tags, cipher }: ItemC
         tags,
         cipher,
         locked: cipher !== null,
-        tagChanges: recordTagChanges(item, tags, context.now, "recorded"),
+        tagChanges: recordTagChanges(item, [], tags, context.now),
     };
 }
 
@@ -93,9 +92,15 @@ export function buildDeletion(item: Item, context: EditContext): Item {
     return buildTombstone({ ...item, revisions }, updatedAt);
 }
 
+/** Returns `item` with the later `updatedAt` and the revisions of both, so that its next edit follows `other` too. */
+export function joinHistories(item: Item, other: Item): Item {
+    const updatedAt = item.updatedAt > other.updatedAt ? item.updatedAt : other.updatedAt;
+    const latestRevisions = [...item.revisions.slice(0, 1), ...other.revisions.slice(0, 1)];
+    const revisions = [...new Set([...latestRevisions, ...item.revisions, ...other.revisions])];
+    return { ...item, updatedAt, revisions };
+}
+
 /** Returns the live `copy` as an edit that follows both `tombstone` and `copy`. */
 export function reviveItem(tombstone: Item, copy: Item, context: EditContext): Item {
-    const updatedAt = copy.updatedAt > tombstone.updatedAt ? copy.updatedAt : tombstone.updatedAt;
-    const revisions = [...new Set([...tombstone.revisions, ...copy.revisions])];
-    return { ...copy, ...createEditStamp({ ...copy, updatedAt, revisions }, context) };
+    return { ...copy, ...createEditStamp(joinHistories(tombstone, copy), context) };
 }

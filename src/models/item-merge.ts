@@ -1,11 +1,10 @@
 import { getKeyCreatedAt } from "./cipher-layout";
-import { hasDerivedRevision, isSameContent, type Item, type TagChange } from "./item";
+import { type Item, type TagChange } from "./item";
 import { indexTagChanges, sortTagChanges } from "./item-changes";
 import { MAX_TAG_COUNT, normalizeTagKey } from "./tags";
 import { compareStrings } from "./text";
 
-/** What becomes of this device's version when a merge replaces it. */
-export type Disposition = "dropped" | "earlier-version" | "recently-deleted" | "erased" | "conflict";
+const HASH_LENGTH = 16;
 
 function getRevision(item: Item): string {
     return item.revisions[0] ?? "";
@@ -20,6 +19,10 @@ function serializeContent({ title, text, cipher, tags, locked, createdAt, revisi
     return JSON.stringify([title, text, cipher, tags, locked, createdAt, revisions]);
 }
 
+function findLatestTagChange({ tagChanges }: Item): string {
+    return tagChanges.reduce((latest, { changedAt }) => (changedAt > latest ? changedAt : latest), "");
+}
+
 /** Returns a positive number when `first` wins the merge, a negative one when `second` does, and 0 for a tie. */
 export function compareItems(first: Item, second: Item): number {
     return (
@@ -29,6 +32,8 @@ export function compareItems(first: Item, second: Item): number {
         Number(first.deletedAt !== null) - Number(second.deletedAt !== null) ||
         getKeyCreatedAt(first.cipher) - getKeyCreatedAt(second.cipher) ||
         compareStrings(getRevision(first), getRevision(second)) ||
+        // Of two copies of one edit, the one with the latest tag change gives the order of the tags.
+        compareStrings(findLatestTagChange(first), findLatestTagChange(second)) ||
         compareStrings(serializeContent(first), serializeContent(second))
     );
 }
@@ -55,15 +60,27 @@ function mergeTagChanges(first: Item, second: Item): TagChange[] {
 
 /** Returns `tags` with `tagChanges` applied, or `tags` itself when that would leave no tag or too many. */
 export function applyTagChanges(tags: string[], tagChanges: readonly TagChange[]): string[] {
-    const namesByKey = new Map(tags.map((name) => [normalizeTagKey(name), name]));
-    for (const { name, isPresent } of tagChanges) {
-        if (isPresent) {
-            namesByKey.set(normalizeTagKey(name), name);
-        } else {
-            namesByKey.delete(normalizeTagKey(name));
+    const changesByKey = indexTagChanges(tagChanges);
+    const keys = new Set(tags.map(normalizeTagKey));
+    const additions = new Set(
+        tagChanges.filter(({ name, isPresent }) => isPresent && !keys.has(normalizeTagKey(name))),
+    );
+    const result: string[] = [];
+    for (const tag of tags) {
+        const change = changesByKey.get(normalizeTagKey(tag));
+        if (change === undefined || change.isPresent) {
+            result.push(change?.name ?? tag);
+            continue;
+        }
+        // A rename is a removal and an addition at one time. The new name takes the position of the old one.
+        const replacement = [...additions].find((addition) => addition.changedAt === change.changedAt);
+        if (replacement !== undefined) {
+            result.push(replacement.name);
+            additions.delete(replacement);
         }
     }
-    return namesByKey.size === 0 || namesByKey.size > MAX_TAG_COUNT ? tags : [...namesByKey.values()];
+    additions.forEach((addition) => result.push(addition.name));
+    return result.length === 0 || result.length > MAX_TAG_COUNT ? tags : result;
 }
 
 function compareDoneStates(first: Item, second: Item): number {
@@ -85,10 +102,10 @@ export function mergeItems(first: Item, second: Item): Item {
 }
 
 /** Serializes every field of `item`, so that two items are equal exactly when the results are. */
-export function serializeItem(item: Item): string {
-    const { updatedAt, deletedAt, doneAt, doneChangedAt } = item;
+function serializeItem(item: Item): string {
+    const { id, updatedAt, deletedAt, doneAt, doneChangedAt } = item;
     const tagChanges = item.tagChanges.map(({ name, isPresent, changedAt }) => [name, isPresent, changedAt]);
-    return serializeContent(item) + JSON.stringify([updatedAt, deletedAt, doneAt, doneChangedAt, tagChanges]);
+    return serializeContent(item) + JSON.stringify([id, updatedAt, deletedAt, doneAt, doneChangedAt, tagChanges]);
 }
 
 /** Returns whether two versions of one item are equal in every field. */
@@ -96,21 +113,7 @@ export function isSameItem(first: Item, second: Item): boolean {
     return serializeItem(first) === serializeItem(second);
 }
 
-/** Returns what becomes of `stored` when `merged`, the result of `mergeItems`, replaces it. */
-export function findDisposition(stored: Item, merged: Item): Disposition {
-    if (stored.deletedAt !== null || isSameContent(stored, merged)) {
-        return "dropped";
-    }
-    const isSameEdit = stored.updatedAt === merged.updatedAt && getRevision(stored) === getRevision(merged);
-    if (isSameEdit && merged.deletedAt === null && stored.text === merged.text) {
-        return "dropped";
-    }
-    const isSeen = hasDerivedRevision(merged) ? stored.locked === merged.locked : isAncestor(stored, merged);
-    if (!isSeen) {
-        return "conflict";
-    }
-    if (merged.locked && !stored.locked) {
-        return "erased";
-    }
-    return merged.deletedAt === null ? "earlier-version" : "recently-deleted";
+/** Returns the hash by which a sync finds the items that differ. It covers every field. */
+export function computeItemHash(item: Item, hasher: { computeSha256(text: string): string }): string {
+    return hasher.computeSha256(serializeItem(item)).slice(0, HASH_LENGTH);
 }

@@ -1,0 +1,93 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+
+import { getKeyCreatedAt } from "./cipher-layout";
+import { hasDerivedRevision, type Item } from "./item";
+import { applyTagChanges, isAncestor } from "./item-merge";
+import { formatCount } from "./text";
+import { isTwinTombstone } from "./twins";
+
+export const RETENTION_DAY_COUNT = 30;
+export const RETENTION_MS = RETENTION_DAY_COUNT * 24 * 60 * 60 * 1000;
+export const MAX_EARLIER_VERSION_COUNT = 20;
+
+/** Recently deleted, Earlier versions, or the conflicts. */
+export type HistoryKind = "deleted" | "earlier" | "conflict";
+
+/** A version of an item that is no longer in use. It stays on this device. */
+export interface HistoryEntry {
+    entryId: number;
+    /** When the version was deleted or replaced, in ms. */
+    replacedAt: number;
+    item: Item;
+}
+
+/** An edit that a merge replaced with one that never saw it. */
+export interface Conflict extends HistoryEntry {
+    /** The stored version, which is a tombstone when the item is deleted. */
+    currentItem: Item;
+}
+
+/** Where a replaced version goes. A `dropped` one holds nothing of its own, and an `erased` one must leave the disk. */
+export type Disposition = HistoryKind | "dropped" | "erased";
+
+/** A password change gives one edit a cipher under another key. */
+export function isKeyChange(previous: Item, next: Item): boolean {
+    return (
+        previous.cipher !== null &&
+        next.cipher !== null &&
+        previous.revisions[0] === next.revisions[0] &&
+        getKeyCreatedAt(previous.cipher) !== getKeyCreatedAt(next.cipher)
+    );
+}
+
+function hasSameBody(previous: Item, next: Item): boolean {
+    const isSameCipher = previous.cipher === next.cipher || isKeyChange(previous, next);
+    return previous.title === next.title && previous.text === next.text && isSameCipher;
+}
+
+function hasSameTags(first: readonly string[], second: readonly string[]): boolean {
+    return first.length === second.length && first.every((tag) => second.includes(tag));
+}
+
+/** Returns whether `next` differs from `previous` in nothing but its key and its recorded tag changes. */
+function isRedundant(previous: Item, next: Item): boolean {
+    if (next.deletedAt !== null) {
+        return isTwinTombstone(next) && isAncestor(previous, next) && previous.tagChanges.length === 0;
+    }
+    if (!hasSameBody(previous, next)) {
+        return false;
+    }
+    return (
+        hasSameTags(previous.tags, next.tags) || hasSameTags(applyTagChanges(previous.tags, next.tagChanges), next.tags)
+    );
+}
+
+/** Returns whether `next` was made with knowledge of `previous`. */
+function isSuperseded(previous: Item, next: Item): boolean {
+    if (!hasDerivedRevision(next)) {
+        return isAncestor(previous, next);
+    }
+    // Format 1 recorded no ancestors, and its tombstones no lock.
+    return next.deletedAt !== null || previous.locked === next.locked;
+}
+
+/** Returns what becomes of `previous` when `next` replaces it. */
+export function findDisposition(previous: Item, next: Item): Disposition {
+    if (previous.deletedAt !== null || isRedundant(previous, next)) {
+        return "dropped";
+    }
+    if (!isSuperseded(previous, next)) {
+        return "conflict";
+    }
+    if (next.locked && !previous.locked) {
+        return "erased";
+    }
+    return next.deletedAt === null ? "earlier" : "deleted";
+}
+
+/** Says how long `entry` is still kept. */
+export function describeTimeLeft({ replacedAt }: HistoryEntry, now: number): string {
+    // The expiry is a fixed duration, so a change of daylight saving time can move it across midnight.
+    const dayCount = Math.min(RETENTION_DAY_COUNT - differenceInCalendarDays(now, replacedAt), RETENTION_DAY_COUNT);
+    return dayCount > 0 ? `${formatCount(dayCount, "day")} left` : "Last day";
+}
