@@ -4,6 +4,7 @@ import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { nativeAppLifecycle } from "@/native/app-lifecycle";
 import type { Clock } from "@/services/clock";
 import type { Crypto } from "@/services/crypto";
+import { intlRegion } from "@/services/region";
 import type { Services } from "@/services/services";
 import type { System } from "@/services/system";
 import { buildColorVariables } from "@/styles/colors";
@@ -65,6 +66,7 @@ export function createBrowserServices(parameters: URLSearchParams): Services {
         codeScanner: createTabScanner({ isPermitted: parameters.get("camera") !== "denied" }),
         crypto: browserCrypto,
         datePicker: browserDatePicker,
+        region: intlRegion,
         fileSystem: browserFileSystem,
         haptics: { playSuccess: doNothing, playSelection: doNothing },
         network: createTabNetwork({ isWifiOn: parameters.get("wifi") !== "off" }),

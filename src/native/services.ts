@@ -14,6 +14,7 @@ import { nativeDatePicker } from "./date-picker";
 import { nativeFileSystem } from "./file-system";
 import { nativeHaptics } from "./haptics";
 import { createNativeNetwork } from "./network";
+import { nativeRegion } from "./region";
 import { createNativeScreenProtection } from "./screen-protection";
 import { nativeShareInbox } from "./share-inbox";
 import { nativeShareSheet } from "./share-sheet";
@@ -40,6 +41,7 @@ export function createNativeServices(): Services {
         fileSystem: nativeFileSystem,
         haptics: nativeHaptics,
         network: createNativeNetwork(),
+        region: nativeRegion,
         preferences: {
             readValue: (key) => AsyncStorage.getItem(key),
             writeValue: (key, value) => AsyncStorage.setItem(key, value),

@@ -9,6 +9,7 @@ import type { FileSystem } from "./file-system";
 import type { Haptics } from "./haptics";
 import type { Network } from "./network";
 import type { Preferences } from "./preferences";
+import type { Region } from "./region";
 import type { ScreenProtection } from "./screen-protection";
 import type { ShareInbox, ShareSheet } from "./share-sheet";
 import type { SpeechRecognizer } from "./speech-recognizer";
@@ -24,6 +25,7 @@ export interface CoreServices {
     fileSystem: FileSystem;
     network: Network;
     preferences: Preferences;
+    region: Region;
 }
 
 /** Everything that the phone's screens need from a device. An entry point passes it to `App`. */

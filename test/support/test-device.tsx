@@ -25,6 +25,11 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         database,
         store: await openStore(database, { clock, crypto: nodeCrypto }),
         clipboard: null,
+        region: {
+            locale: "en-GB",
+            timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+            uses24HourClock: true,
+        },
         sharedTexts: [],
         sharedFiles: [],
         savedFiles: [],
@@ -49,6 +54,7 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         crypto: nodeCrypto,
         network,
         appLifecycle: nativeAppLifecycle,
+        region: { getSettings: () => device.region },
         clipboard: {
             copyText: async (text) => void (device.clipboard = { text, isSecret: false }),
             copySecret: async (text) => void (device.clipboard = { text, isSecret: true }),
