@@ -1,4 +1,4 @@
-import { splitHeading, LOCKED_TEXT_MASK, summarizeItem, summarizeText } from "@/models/item-summary";
+import { LOCKED_TEXT_MASK, summarizeItem, summarizeText } from "@/models/item-summary";
 
 test.each([
     ["https://a.example/x", "link"],
@@ -14,6 +14,7 @@ test.each([
     ["\\\\server\\share", "path"],
     ["call mum - tomorrow", "note"],
     ["git", "note"],
+    ["Shopping\n- [ ] Limes", "checklist"],
     ["One\nTwo\nhttps://a.example", "note"],
 ])("%j is a %s", (text, kind) => {
     expect(summarizeText(text).kind).toBe(kind);
@@ -31,11 +32,24 @@ test("a long line is cut between code points", () => {
     expect(summarizeText(`a${"🙂".repeat(99_999)}`).title).toBe(`a${"🙂".repeat(199)}`);
 });
 
-test("a locked item shows only the mask", () => {
-    const summary = summarizeItem({ text: "secret", locked: true });
-    expect(summary).toEqual({ kind: "locked", title: LOCKED_TEXT_MASK, subtitle: null });
+test("a locked item shows its title and the mask", () => {
+    const summary = summarizeItem({ title: "Grafana", text: "secret", locked: true });
+    expect(summary).toEqual({ kind: "locked", title: "Grafana", subtitle: LOCKED_TEXT_MASK, link: null });
 });
 
-test("a first line with a link is not a heading", () => {
-    expect(splitHeading("https://example.com\nNote")).toEqual({ heading: null, body: "https://example.com\nNote" });
+test("a locked item with no title is called Locked note", () => {
+    expect(summarizeItem({ title: "", text: "", locked: true }).title).toBe("Locked note");
+});
+
+test("a checklist's subtitle is its progress and its open entries", () => {
+    expect(summarizeText("Shopping\n- [x] Ginger\n- [ ] Limes\n- [ ] Rice").subtitle).toBe("1 of 3 done · Limes, Rice");
+});
+
+test("a checklist with no first line of its own is called Checklist", () => {
+    expect(summarizeText("- [x] Ginger")).toMatchObject({ title: "Checklist", subtitle: "1 of 1 done" });
+});
+
+test("a link with long parameters opens whole", () => {
+    const url = `https://a.example/?q=${"x".repeat(3000)}`;
+    expect(summarizeText(`Title\n${url}`).link.url).toBe(url);
 });

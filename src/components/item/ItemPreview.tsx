@@ -3,12 +3,18 @@ import { Text as InlineText, View } from "react-native";
 
 import type { HighlightSegment } from "@/models/highlight";
 import { isMonospaced } from "@/models/item-summary";
-
-import { Text } from "../ui/Text";
-import { KindIcon } from "./KindIcon";
 import type { RowContent } from "@/models/row-content";
 
-const EN_SPACE = "\u2002";
+import { Text } from "../ui/Text";
+import { ItemTileView } from "./ItemTileView";
+
+interface ItemPreviewProps {
+    content: RowContent;
+    /** Replaces the tile. */
+    leading?: ReactNode;
+    /** Keeps the text clear of a button in the top corner. */
+    hasCornerButton?: boolean;
+}
 
 function renderLine(segments: readonly HighlightSegment[]): ReactNode {
     return segments.map(({ text, isMatch }, index) =>
@@ -22,32 +28,39 @@ function renderLine(segments: readonly HighlightSegment[]): ReactNode {
     );
 }
 
-/** The inside of an item's row. `leading` replaces the icon of its kind. */
-export function ItemPreview({ content, leading }: { content: RowContent; leading?: ReactNode }): ReactNode {
-    const { kind, firstLine, secondLine, tags, reminder, caption } = content;
+function ReminderBadge({ text, isDone }: NonNullable<RowContent["reminder"]>): ReactNode {
+    return (
+        <View className={`max-w-full rounded-sm px-1.5 ${isDone ? "bg-success-soft" : "bg-due-soft"}`}>
+            <Text variant="metaStrong" color={isDone ? "success" : "due"} numberOfLines={1}>
+                {text}
+            </Text>
+        </View>
+    );
+}
+
+/** The inside of an item's row. */
+export function ItemPreview({ content, leading, hasCornerButton = false }: ItemPreviewProps): ReactNode {
+    const { kind, tile, firstLine, secondLine, reminder, tags, caption } = content;
+    const clearanceClass = hasCornerButton ? "pr-8" : "pr-0";
     return (
         <View className="flex-1 flex-row gap-3">
-            {leading ?? <KindIcon kind={kind} />}
+            {leading ?? <ItemTileView tile={tile} />}
             <View className="flex-1 gap-0.5">
-                <Text variant={isMonospaced(kind) ? "code" : "bodyStrong"} numberOfLines={1}>
+                <Text variant={isMonospaced(kind) ? "code" : "bodyStrong"} numberOfLines={2} className={clearanceClass}>
                     {renderLine(firstLine)}
                 </Text>
                 {secondLine.length > 0 && (
-                    <Text variant="meta" color="muted" numberOfLines={1}>
+                    <Text variant="meta" color="muted" numberOfLines={1} className={clearanceClass}>
                         {renderLine(secondLine)}
                     </Text>
                 )}
                 <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
+                    {reminder && <ReminderBadge {...reminder} />}
                     <Text variant="metaMedium" color="accent" numberOfLines={1} className="min-w-20 flex-1">
-                        {tags.map((tag) => tag + EN_SPACE).join("")}
-                        {reminder && (
-                            <InlineText className={reminder.isDone ? "text-muted" : "text-due"}>
-                                {reminder.text}
-                            </InlineText>
-                        )}
+                        {tags.join(" ")}
                     </Text>
                     {caption !== undefined && (
-                        <Text variant="meta" color="muted">
+                        <Text variant="meta" color="muted" className="shrink">
                             {caption}
                         </Text>
                     )}

@@ -7,10 +7,10 @@ import { MaskedText } from "@/components/item/MaskedText";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/context/services-context";
 import { useShowToast } from "@/context/toast-context";
-import { describeKind, isMonospaced, splitHeading, summarizeItem } from "@/models/item-summary";
+import { isMonospaced, summarizeItem } from "@/models/item-summary";
 import { splitTextAtLinks } from "@/models/links";
 
-import { splitIntoBlocks } from "./text-blocks";
+import { splitIntoChunks } from "@/models/text-chunks";
 
 interface ItemTextProps {
     /** Null while a locked item is masked. */
@@ -62,18 +62,18 @@ function TextBlock({
 
 /** An item's text above `footer`. A long text is laid out block by block as it scrolls. */
 export function ItemText({ text, isLocked, footer, onReveal }: ItemTextProps): ReactNode {
-    const summary = summarizeItem({ text: text ?? "", locked: isLocked });
+    const summary = summarizeItem({ title: "", text: text ?? "", locked: isLocked });
     const { kind } = summary;
     const isCode = isLocked || isMonospaced(kind);
-    const { heading, body } = isCode ? { heading: null, body: text ?? "" } : splitHeading(text ?? "");
-    const blocks = splitIntoBlocks(body);
+    const { heading, body } = { heading: null, body: text ?? "" };
+    const blocks = splitIntoChunks(body);
 
     const header = (
         <View className="gap-3.5 px-4 pb-2">
             <View className={`flex-row items-center gap-2.5 ${heading === null && text !== null ? "pb-1.5" : ""}`}>
                 <KindIcon kind={kind} />
                 <Text variant="small" color="muted" numberOfLines={1} className="flex-1">
-                    {describeKind(summary)}
+                    {summary.title}
                 </Text>
             </View>
             {heading !== null && (
