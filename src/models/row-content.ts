@@ -1,10 +1,11 @@
-import { formatShortMonth } from "./dates";
-import { findDueMonth, replaceDueTag } from "./due";
+import type { DateFormatter } from "./date-formatter";
+import { findDueMonth, replaceDueTag, type Month } from "./due";
 import { findExcerpt, type HighlightSegment } from "./highlight";
 import type { Item } from "./item";
 import { summarizeItem, UNTITLED_LOCKED_TITLE, type ItemKind } from "./item-summary";
 import { buildItemTile, type ItemTile } from "./item-tile";
 import type { SearchTerm } from "./search-query";
+import { isSameTag, PINNED_TAG } from "./tags";
 
 export interface RowOptions {
     /** Shown after the tags: usually a short date. */
@@ -14,13 +15,18 @@ export interface RowOptions {
     hidesDueMonth?: boolean;
 }
 
+export interface RowReminder {
+    month: Month;
+    isDone: boolean;
+}
+
 /** What a row shows of an item. */
 export interface RowContent {
     kind: ItemKind;
     tile: ItemTile;
     firstLine: HighlightSegment[];
     secondLine: HighlightSegment[];
-    reminder: { text: string; isDone: boolean } | null;
+    reminder: RowReminder | null;
     tags: string[];
     caption: string | undefined;
     /** The button at the row's end. */
@@ -44,14 +50,15 @@ function joinSegments(segments: readonly HighlightSegment[]): string {
     return segments.map((segment) => segment.text).join("");
 }
 
-function buildReminder({ tags, doneAt }: Item): RowContent["reminder"] {
-    const dueMonth = findDueMonth(tags);
-    if (dueMonth === null) {
-        return null;
-    }
-    return doneAt === null
-        ? { text: `Due ${formatShortMonth(dueMonth)}`, isDone: false }
-        : { text: "Done", isDone: true };
+/** Returns `tags` without those that have a sign of their own: the due tags, and the pin when other tags remain. */
+function listPlainTags(tags: readonly string[]): string[] {
+    const undatedTags = replaceDueTag(tags, null);
+    return undatedTags.length > 1 ? undatedTags.filter((tag) => !isSameTag(tag, PINNED_TAG)) : undatedTags;
+}
+
+/** Formats the badge of a reminder: "Due Mar" or "Done". */
+export function formatReminder({ month, isDone }: RowReminder, dates: DateFormatter): string {
+    return isDone ? "Done" : `Due ${dates.formatShortMonth(month)}`;
 }
 
 /** Derives the content of the row of `item`. */
@@ -59,13 +66,14 @@ export function buildRowContent(item: Item, { caption, highlightedTerms, hidesDu
     const summary = summarizeItem(item);
     const searchedText = item.locked ? item.title : item.text;
     const excerpt = highlightedTerms === undefined ? null : findExcerpt(searchedText, highlightedTerms);
+    const dueMonth = hidesDueMonth ? null : findDueMonth(item.tags);
     return {
         kind: summary.kind,
         tile: buildItemTile(summary),
         firstLine: excerpt?.isFirstLine === true ? excerpt.segments : buildPlainLine(summary.title),
         secondLine: excerpt?.isFirstLine === false ? excerpt.segments : buildPlainLine(summary.subtitle),
-        reminder: hidesDueMonth ? null : buildReminder(item),
-        tags: replaceDueTag(item.tags, null).map((tag) => `#${tag}`),
+        reminder: dueMonth === null ? null : { month: dueMonth, isDone: item.doneAt !== null },
+        tags: listPlainTags(item.tags).map((tag) => `#${tag}`),
         caption,
         quickAction: QUICK_ACTIONS[summary.kind],
     };
@@ -77,10 +85,12 @@ export function getRowTitle({ firstLine }: RowContent): string {
 }
 
 /** Returns what a screen reader says for a row: its visible text, in order, with a word in place of the mask. */
-export function describeRow(content: RowContent): string {
+export function describeRow(content: RowContent, dates: DateFormatter): string {
     const { kind, secondLine, reminder, tags, caption } = content;
     const title = getRowTitle(content);
     const lockState = title === UNTITLED_LOCKED_TITLE ? "" : "Locked";
     const subtitle = kind === "locked" ? lockState : joinSegments(secondLine);
-    return [title, subtitle, reminder?.text, tags.join(" "), caption].filter(Boolean).join(", ");
+    return [title, subtitle, reminder && formatReminder(reminder, dates), tags.join(" "), caption]
+        .filter(Boolean)
+        .join(", ");
 }

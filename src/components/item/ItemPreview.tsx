@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { Text as InlineText, View } from "react-native";
 
+import { useDateFormatter } from "@/context/today-context";
 import type { HighlightSegment } from "@/models/highlight";
 import { isMonospaced } from "@/models/item-summary";
-import type { RowContent } from "@/models/row-content";
+import { formatReminder, type RowContent, type RowReminder } from "@/models/row-content";
 
 import { Text } from "../ui/Text";
 import { ItemTileView } from "./ItemTileView";
@@ -28,11 +29,13 @@ function renderLine(segments: readonly HighlightSegment[]): ReactNode {
     );
 }
 
-function ReminderBadge({ text, isDone }: NonNullable<RowContent["reminder"]>): ReactNode {
+function ReminderBadge({ reminder }: { reminder: RowReminder }): ReactNode {
+    const dates = useDateFormatter();
+    const { isDone } = reminder;
     return (
         <View className={`max-w-full rounded-sm px-1.5 ${isDone ? "bg-success-soft" : "bg-due-soft"}`}>
             <Text variant="metaStrong" color={isDone ? "success" : "due"} numberOfLines={1}>
-                {text}
+                {formatReminder(reminder, dates)}
             </Text>
         </View>
     );
@@ -55,7 +58,7 @@ export function ItemPreview({ content, leading, hasCornerButton = false }: ItemP
                     </Text>
                 )}
                 <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
-                    {reminder && <ReminderBadge {...reminder} />}
+                    {reminder && <ReminderBadge reminder={reminder} />}
                     <Text variant="metaMedium" color="accent" numberOfLines={1} className="min-w-20 flex-1">
                         {tags.join(" ")}
                     </Text>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { RowActions } from "@/actions/use-row-actions";
+import { useDateFormatter } from "@/context/today-context";
 import type { Item } from "@/models/item";
 
 import { Touchable } from "../controls/Touchable";
@@ -29,6 +30,7 @@ export function ItemRow({
     highlightedTerms,
     hidesDueMonth,
 }: ItemRowProps): ReactNode {
+    const dates = useDateFormatter();
     const content = buildRowContent(item, { caption, highlightedTerms, hidesDueMonth });
     return (
         <View className="px-4 pb-2">
@@ -36,7 +38,7 @@ export function ItemRow({
                 <View className="flex-row items-center rounded-lg bg-card">
                     <Touchable
                         testID="item-row"
-                        aria-label={describeRow(content)}
+                        aria-label={describeRow(content, dates)}
                         accessibilityActions={ACCESSIBILITY_ACTIONS}
                         onAccessibilityAction={({ nativeEvent }) =>
                             nativeEvent.actionName === "copy" ? actions.copyItem(item) : actions.showItemMenu(item)

@@ -42,14 +42,9 @@ function TextBlock({
             color={isCode ? "foreground" : "secondary"}
             selectable={isSelectable}
         >
-            {splitTextAtLinks(block).map(({ text, isLink }, index) =>
-                isLink ? (
-                    <InlineText
-                        key={index}
-                        role="link"
-                        className="text-accent underline"
-                        onPress={() => openLink(text)}
-                    >
+            {splitTextAtLinks(block).map(({ text, url }, index) =>
+                url !== null ? (
+                    <InlineText key={index} role="link" className="text-accent underline" onPress={() => openLink(url)}>
                         {text}
                     </InlineText>
                 ) : (
