@@ -1,27 +1,58 @@
-import { addDays } from "date-fns/addDays";
-import { startOfDay } from "date-fns/startOfDay";
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from "react";
+
+import { addDays } from "@/models/calendar";
+import { createDateFormatter, type DateFormatter } from "@/models/date-formatter";
+import type { CoreServices } from "@/services/services";
 
 import { createRequiredContext } from "./required-context";
 import { useCoreServices } from "./services-context";
 import { useVisibilityEffect } from "./use-visibility-effect";
 
-const [TodayContext, useToday] = createRequiredContext<number>("TodayContext");
+interface DateState {
+    formatter: DateFormatter;
+    /** Differs whenever the day or a region setting does. */
+    key: string;
+}
 
-export { useToday };
+const [DateFormatterContext, useDateFormatter] = createRequiredContext<DateFormatter>("DateFormatterContext");
 
-/** Provides a time, in ms, within the current local day. It updates at midnight and on return to the foreground. */
+export { useDateFormatter };
+
+/** Returns the first instant of the local day, in ms. */
+export function useToday(): number {
+    const dates = useDateFormatter();
+    return dates.getDayStart(dates.today);
+}
+
+function readDateState({ clock, region }: CoreServices): DateState {
+    const settings = region.getSettings();
+    const formatter = createDateFormatter(settings, clock.getNow());
+    return { formatter, key: JSON.stringify([formatter.today, settings]) };
+}
+
+/** Provides the date formatter, which is replaced only when the local day, the time zone or the region changes. */
 export function TodayProvider({ children }: PropsWithChildren): ReactNode {
-    const { clock } = useCoreServices();
-    const [today, setToday] = useState(() => clock.getNow());
+    const services = useCoreServices();
+    const [{ formatter, key }, setState] = useState(() => readDateState(services));
+    // Restarts the timer after each check, since timers stop in the background and may fire early.
+    const [checkedAt, setCheckedAt] = useState(() => services.clock.getNow());
 
-    useVisibilityEffect("foreground", () => setToday(clock.getNow()));
+    function refreshFormatter(): void {
+        const state = readDateState(services);
+        if (state.key !== key) {
+            setState(state);
+        }
+        setCheckedAt(services.clock.getNow());
+    }
 
+    useVisibilityEffect("foreground", refreshFormatter);
+
+    const onMidnight = useEffectEvent(refreshFormatter);
     useEffect(() => {
-        const msUntilMidnight = startOfDay(addDays(today, 1)).getTime() - clock.getNow();
-        const timer = setTimeout(() => setToday(clock.getNow()), msUntilMidnight);
+        const nextMidnight = formatter.getDayStart(addDays(formatter.today, 1));
+        const timer = setTimeout(() => onMidnight(), nextMidnight - checkedAt);
         return () => clearTimeout(timer);
-    }, [clock, today]);
+    }, [formatter, checkedAt]);
 
-    return <TodayContext value={today}>{children}</TodayContext>;
+    return <DateFormatterContext value={formatter}>{children}</DateFormatterContext>;
 }

@@ -4,6 +4,9 @@ import { UserError } from "./user-error";
 
 export const SUGGESTION_COUNT = 20;
 
+/** Counting stops above this value, which a list shows as "1,000+". */
+export const MAX_RESULT_COUNT = 1000;
+
 const MAX_TERM_COUNT = 100;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 const NON_WORD_CHARACTER_PATTERN = /[^\p{L}\p{N}]/u;
