@@ -1,17 +1,38 @@
+import { parseArgs } from "node:util";
+
 import { defineConfig } from "@playwright/test";
 
-import { findChromium } from "./dev/node/chromium";
+import { findChromium } from "./scripts/chromium";
 
 const PORT = 8097;
 
 /** Set to the address of a running `npm run dev` to skip the production build. */
 const runningAppUrl = process.env.TAGLEAF_URL;
 
+/** Playwright starts `webServer` for every project, and the desktop's projects do not use the phone's preview. */
+function isDesktopRun(): boolean {
+    const { values } = parseArgs({ options: { project: { type: "string", multiple: true } }, strict: false });
+    return values.project?.every((name) => String(name).startsWith("desktop")) ?? false;
+}
+
+const chromium = { launchOptions: { executablePath: findChromium() } };
+
 const phone = {
+    ...chromium,
+    locale: "en-GB",
     baseURL: runningAppUrl ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     permissions: ["clipboard-read", "clipboard-write"],
     actionTimeout: 30_000,
+};
+
+const desktop = { timezoneId: "UTC", locale: "en-GB", actionTimeout: 30_000 };
+
+const previewServer = {
+    command: `npx expo export --platform web && npx expo serve --port ${PORT}`,
+    cwd: "dev",
+    port: PORT,
+    timeout: 900_000,
 };
 
 export default defineConfig({
@@ -20,19 +41,11 @@ export default defineConfig({
     workers: 2,
     timeout: 120_000,
     expect: { timeout: 15_000 },
-    use: { launchOptions: { executablePath: findChromium() } },
     projects: [
         { name: "app", testMatch: "test/browser/*.spec.ts", use: phone },
-        { name: "desktop", testMatch: "test/desktop/*.spec.ts" },
+        { name: "desktop", testMatch: "test/desktop/*.spec.ts", use: { ...desktop, ...chromium } },
         { name: "screenshots", testMatch: "test/browser/screenshots.ts", use: { ...phone, deviceScaleFactor: 2 } },
         { name: "bench", testMatch: "bench/screens.ts", use: phone },
     ],
-    webServer: runningAppUrl
-        ? undefined
-        : {
-              command: `npx expo export --platform web && npx expo serve --port ${PORT}`,
-              cwd: "dev",
-              port: PORT,
-              timeout: 900_000,
-          },
+    webServer: runningAppUrl || isDesktopRun() ? undefined : previewServer,
 });

@@ -2,16 +2,17 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { buildSync } from "esbuild";
+import { build } from "esbuild";
 
-import { EMPTY_EXPORT_ELEMENT } from "../../src/backup/desktop-page";
+import { EMPTY_EXPORT_ELEMENT } from "../../src/export/desktop-page";
 import { buildFontCss } from "./fonts";
+import { reactCompilerPlugin } from "./react-compiler";
 import { buildTokenCss } from "./tokens";
 
 const PROJECT_DIRECTORY = join(__dirname, "../..");
 
-function bundleFile(entryPath: string): string {
-    const { outputFiles } = buildSync({
+async function bundleFile(entryPath: string): Promise<string> {
+    const { outputFiles } = await build({
         absWorkingDir: PROJECT_DIRECTORY,
         entryPoints: [entryPath],
         bundle: true,
@@ -20,7 +21,8 @@ function bundleFile(entryPath: string): string {
         format: "esm",
         jsx: "automatic",
         target: ["chrome120", "firefox125", "safari17"],
-        loader: { ".svg": "dataurl" },
+        loader: { ".svg": "dataurl", ".wasm": "binary" },
+        plugins: [reactCompilerPlugin],
     });
     return outputFiles.map((file) => file.text).join("");
 }
@@ -29,15 +31,22 @@ function buildHashSource(content: string): string {
     return `'sha256-${createHash("sha256").update(content).digest("base64")}'`;
 }
 
-/** Builds the desktop page, without notes, as one HTML document. */
-export function buildPageHtml(): string {
+interface PageOptions {
+    entryPath: string;
+    /** The Content-Security-Policy's `connect-src`. */
+    connectSource: string;
+    trailingHtml: string;
+}
+
+async function buildHtml({ entryPath, connectSource, trailingHtml }: PageOptions): Promise<string> {
     // esbuild escapes "</script" but not "<!--", which also changes where an HTML parser ends the element.
-    const script = bundleFile("desktop/main.tsx").replaceAll("<!--", "\\x3C!--");
-    const style = buildFontCss() + buildTokenCss() + bundleFile("desktop/styles/index.css");
+    const script = (await bundleFile(entryPath)).replaceAll("<!--", "\\x3C!--");
+    const style = buildFontCss() + buildTokenCss() + (await bundleFile("desktop/styles/index.css"));
     const icon = readFileSync(join(PROJECT_DIRECTORY, "assets/icon.svg"), "base64");
     const policy = [
         "default-src 'none'",
-        `script-src ${buildHashSource(script)}`,
+        `script-src ${buildHashSource(script)} 'wasm-unsafe-eval'`,
+        `connect-src ${connectSource}`,
         `style-src ${buildHashSource(style)}`,
         "font-src data:",
         "img-src data:",
@@ -60,8 +69,18 @@ export function buildPageHtml(): string {
 <body>
 <div id="root"></div>
 <noscript>This page needs JavaScript to show your notes. Open it in a browser on your computer.</noscript>
-${EMPTY_EXPORT_ELEMENT}
+${trailingHtml}
 </body>
 </html>
 `;
+}
+
+/** Builds the page that the host serves, as one HTML document. It can connect only to the host. */
+export function buildAppHtml(): Promise<string> {
+    return buildHtml({ entryPath: "desktop/main.tsx", connectSource: "'self'", trailingHtml: "" });
+}
+
+/** Builds the read-only page, without notes, as one HTML document. It can connect to nothing. */
+export function buildExportPageHtml(): Promise<string> {
+    return buildHtml({ entryPath: "desktop/main.tsx", connectSource: "'none'", trailingHtml: EMPTY_EXPORT_ELEMENT });
 }

@@ -1,7 +1,7 @@
 /* The --color-* and --font-* properties come from src/styles, through build/tokens.ts. */
 :root {
     --family-sans: "Inter", system-ui, sans-serif;
-    --family-mono: "JetBrains Mono", ui-monospace, monospace;
+    --family-mono: "IBM Plex Mono", ui-monospace, monospace;
     --radius: 0.75rem;
     --bar-height: 4.25rem;
     --hairline: 1px solid var(--color-border);

@@ -9,7 +9,7 @@ import { encryptText } from "@/lock/cipher";
 import { setPassword } from "@/lock/password";
 import { createItem } from "@/storage/item-actions";
 
-import { buildPageHtml } from "../../desktop/build/page-html";
+import { buildExportPageHtml } from "../../desktop/build/page-html";
 import { openTestStore, START_TIME } from "../support/store";
 import { readOutputFile } from "../support/read-output";
 
@@ -50,7 +50,7 @@ export const test = baseTest.extend({
     permissions: ["clipboard-read", "clipboard-write"],
 
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
-    pageHtml: [({}, provide) => provide(buildPageHtml()), { scope: "worker" }],
+    pageHtml: [async ({}, provide) => provide(await buildExportPageHtml()), { scope: "worker" }],
 
     /** Opens `html` over file://. The test fails on any other request, and on any uncaught error. */
     openHtml: async ({ page }, provide, testInfo) => {

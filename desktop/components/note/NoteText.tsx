@@ -5,8 +5,8 @@ import { splitTextAtLinks } from "@/models/links";
 
 function renderLinks(text: string): ReactNode {
     return splitTextAtLinks(text).map((segment, index) =>
-        segment.isLink ? (
-            <a key={index} href={segment.text} target="_blank" rel="noreferrer">
+        segment.url !== null ? (
+            <a key={index} href={segment.url} target="_blank" rel="noreferrer">
                 {segment.text}
             </a>
         ) : (
