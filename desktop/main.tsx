@@ -1,6 +1,5 @@
 import { createRoot } from "react-dom/client";
 
-import { App } from "./App";
-import { readEmbeddedExport } from "./notebook/export-source";
+import { LoadingScreen } from "./components/start/LoadingScreen";
 
-createRoot(document.getElementById("root") as HTMLElement).render(<App embeddedExport={readEmbeddedExport()} />);
+createRoot(document.getElementById("root") as HTMLElement).render(<LoadingScreen fileName="your notes" />);

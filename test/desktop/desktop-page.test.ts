@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { buildDesktopFile, EMPTY_EXPORT_ELEMENT } from "@/backup/desktop-page";
+import { buildDesktopFile, EMPTY_EXPORT_ELEMENT } from "@/export/desktop-page";
 
 import { readOutputFile } from "../support/read-output";
 
