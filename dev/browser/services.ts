@@ -1,15 +1,11 @@
-import { sha256 } from "@noble/hashes/sha2.js";
-import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
-
 import { nativeAppLifecycle } from "@/native/app-lifecycle";
 import type { Clock } from "@/services/clock";
-import type { Crypto } from "@/services/crypto";
 import { intlRegion } from "@/services/region";
 import type { Services } from "@/services/services";
 import type { System } from "@/services/system";
 import { buildColorVariables } from "@/styles/colors";
 
-import { webEncryption } from "../../desktop/web-encryption";
+import { webCrypto } from "../../desktop/services/web-crypto";
 import { createTabScanner } from "./code-scanner";
 import { openBrowserDatabase } from "./database";
 import { browserDatePicker } from "./date-picker";
@@ -19,12 +15,6 @@ import { seedDatabase } from "./seed";
 import { createScriptedRecognizer } from "./speech-recognizer";
 
 function doNothing(): void {}
-
-const browserCrypto: Crypto = {
-    ...webEncryption,
-    createUuid: () => crypto.randomUUID(),
-    computeSha256: (text) => bytesToHex(sha256(utf8ToBytes(text))),
-};
 
 const browserSystem: System = {
     applyTheme(_setting, scheme, backgroundColor) {
@@ -56,7 +46,7 @@ export function createBrowserServices(parameters: URLSearchParams): Services {
         async openDatabase() {
             const database = await openBrowserDatabase(`${storeName}.sqlite`);
             if (seed !== null) {
-                await seedDatabase(database, seed, { clock, crypto: browserCrypto });
+                await seedDatabase(database, seed, { clock, crypto: webCrypto });
             }
             return database;
         },
@@ -64,7 +54,7 @@ export function createBrowserServices(parameters: URLSearchParams): Services {
         clipboard: { copyText, copySecret: copyText },
         clock,
         codeScanner: createTabScanner({ isPermitted: parameters.get("camera") !== "denied" }),
-        crypto: browserCrypto,
+        crypto: webCrypto,
         datePicker: browserDatePicker,
         region: intlRegion,
         fileSystem: browserFileSystem,
