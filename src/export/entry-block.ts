@@ -1,6 +1,6 @@
 import { decodeCipher } from "@/models/cipher-layout";
 import { validateContent, type ItemContent } from "@/models/item";
-import { parseTags } from "@/models/tags";
+import { migrateTags, parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 import { UserError } from "@/models/user-error";
 
@@ -64,13 +64,19 @@ function parseBody({ headerLineNumber, bodyLines, metadataLine }: EntryBlock, fo
     return { title: "", text, cipher: null };
 }
 
+/** Version 1.0.0 accepted tags that the current rules split or drop, so the notes that it wrote are migrated. */
+function parseHeader({ header, metadataLine }: EntryBlock, formatVersion: number): string[] {
+    const isFromFirstRelease = formatVersion === 1 && metadataLine !== null && header.startsWith("# ");
+    return isFromFirstRelease ? migrateTags(header.slice("# ".length).split(" ")) : parseTags(header);
+}
+
 /** Parses and validates one note. Throws `UnreadableFileError` with a line number. */
 export function parseEntryBlock(block: EntryBlock, formatVersion: number): ExportEntry {
     const { headerLineNumber, header, bodyLines, metadataLine } = block;
     const metadataLineNumber = headerLineNumber + 1 + bodyLines.length;
     const metadata =
         metadataLine === null ? EMPTY_METADATA : parseAtLine(metadataLineNumber, () => parseMetadataLine(metadataLine));
-    const entry = { ...parseBody(block, formatVersion), tags: parseTags(header), ...metadata };
+    const entry = { ...parseBody(block, formatVersion), tags: parseHeader(block, formatVersion), ...metadata };
     parseAtLine(headerLineNumber, () => validateContent(entry));
     return entry;
 }

@@ -15,8 +15,6 @@ export interface BackupLocation {
  * `location` cannot be used, and the platform's own error otherwise.
  */
 export interface BackupDirectory {
-    /** Asks for a directory and keeps access to it. Returns null when the user cancels. */
-    pickLocation(): Promise<BackupLocation | null>;
     listFileNames(location: BackupLocation): Promise<string[]>;
     /** Creates `file`, whose name is not in use. A failure may leave a part of it behind. */
     writeFile(location: BackupLocation, file: OutputFile): Promise<void>;
@@ -25,6 +23,13 @@ export interface BackupDirectory {
     /** Renames in one atomic step. `newName` is not in use. */
     renameFile(location: BackupLocation, name: string, newName: string): Promise<void>;
     deleteFile(location: BackupLocation, name: string): Promise<void>;
+    /** Asks a system that suspends apps for time to finish in the background. Returns the function that ends it. */
+    beginBackgroundTask?(): () => void;
+}
+
+export interface DirectoryPicker {
+    /** Asks for a directory and keeps access to it. Returns null when the user cancels. */
+    pickLocation(): Promise<BackupLocation | null>;
 }
 
 /** The backup directory was moved or deleted, or its drive is not connected. */
