@@ -17,6 +17,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ProgressOverlay } from "@/components/ui/ProgressOverlay";
 import { ToastAnnouncer } from "@/components/ui/ToastAnnouncer";
+import { CurrentListProvider } from "@/context/current-list-context";
 import { LockProvider } from "@/context/lock-context";
 import { ProgressProvider, useProgressState } from "@/context/progress-context";
 import { CoreServicesContext, ServicesContext, useServices } from "@/context/services-context";
@@ -73,7 +74,9 @@ function AppContent(): ReactNode {
                         <LockProvider>
                             <ProgressProvider>
                                 <ActionSheetProvider>
-                                    <RootNavigator />
+                                    <CurrentListProvider>
+                                        <RootNavigator />
+                                    </CurrentListProvider>
                                 </ActionSheetProvider>
                                 <LongTaskOverlay />
                                 <ToastAnnouncer />

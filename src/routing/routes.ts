@@ -3,7 +3,8 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabRoutes = {
-    Search: { query: string } | undefined;
+    /** `importId` lists the notes that one import brought. */
+    Search: { query: string; isOutsideProject?: boolean } | { importId: number } | undefined;
     Tags: undefined;
     Due: undefined;
     Timeline: undefined;

@@ -1,3 +1,4 @@
+import type { BackupSettings } from "./backup-settings";
 import type { Reader, Transaction } from "./transaction";
 
 export interface LockAttempts {
@@ -7,7 +8,7 @@ export interface LockAttempts {
 }
 
 /** The device-local values in the database. None is exported or synced. */
-export interface Settings {
+export interface Settings extends BackupSettings {
     activeProject: string;
     /** In ms. */
     lastExportAt: number;
