@@ -1,11 +1,11 @@
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 
-import type { ProgressListener } from "@/models/batches";
-
 import { createRequiredContext } from "./required-context";
 
 /** Shorter tasks show no overlay, which would only flash. */
 const OVERLAY_DELAY_MS = 200;
+/** The overlay is a modal that reports no dismissal. On iOS, a sheet opened over it can leave it blocking touches. */
+const OVERLAY_DISMISSAL_MS = 150;
 
 export interface Progress {
     label: string;
@@ -15,10 +15,16 @@ export interface Progress {
     countsItems: boolean;
 }
 
-/** Runs `task`, showing its progress over the app once it has taken long enough to notice. */
+/** A `ProgressListener` that can also name the current phase. */
+type LongTaskListener = (completedCount: number, totalCount: number, phaseLabel?: string) => void;
+
+/**
+ * Runs `task`, showing its progress over the app once it has taken long enough to notice. Settles after the overlay
+ * has gone, so the caller can then open a sheet or a picker. `task` itself must not.
+ */
 type RunLongTask = <Result>(
     label: string,
-    task: (onProgress: ProgressListener) => Promise<Result>,
+    task: (onProgress: LongTaskListener) => Promise<Result>,
     options?: Pick<Progress, "countsItems">,
 ) => Promise<Result>;
 
@@ -33,15 +39,24 @@ export function ProgressProvider({ children }: PropsWithChildren): ReactNode {
 
     const runLongTask: RunLongTask = (label, task, { countsItems } = { countsItems: true }) => {
         const startTime = performance.now();
-        return task((completedCount, totalCount) => {
-            if (performance.now() - startTime >= OVERLAY_DELAY_MS) {
-                // On iOS, an overlay that appears at the very end could collide with the share sheet.
-                const isFinished = completedCount === totalCount;
-                setProgress((current) =>
-                    isFinished && current === null ? null : { label, countsItems, completedCount, totalCount },
-                );
+        const overlay = { isShown: false };
+
+        function reportProgress(completedCount: number, totalCount: number, phaseLabel = label): void {
+            const isWorthShowing = performance.now() - startTime >= OVERLAY_DELAY_MS && completedCount !== totalCount;
+            if (overlay.isShown || isWorthShowing) {
+                overlay.isShown = true;
+                setProgress({ label: phaseLabel, countsItems, completedCount, totalCount });
             }
-        }).finally(() => setProgress(null));
+        }
+
+        async function hideOverlay(): Promise<void> {
+            if (overlay.isShown) {
+                setProgress(null);
+                await new Promise((resolve) => setTimeout(resolve, OVERLAY_DISMISSAL_MS));
+            }
+        }
+
+        return task(reportProgress).finally(hideOverlay);
     };
 
     return (

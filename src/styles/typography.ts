@@ -1,10 +1,10 @@
 /** Each weight is a separate family, because Android cannot select a weight of a font loaded at run time. */
 export const FONT_FAMILIES = {
-    regular: "Inter_400Regular",
-    medium: "Inter_500Medium",
-    semibold: "Inter_600SemiBold",
-    bold: "Inter_700Bold",
-    mono: "JetBrainsMono_400Regular",
+    regular: "Inter-Regular",
+    medium: "Inter-Medium",
+    semibold: "Inter-SemiBold",
+    bold: "Inter-Bold",
+    mono: "IBMPlexMono-Regular",
 } as const;
 
 /** Font sizes and line heights, in points. */
@@ -21,3 +21,6 @@ export const MAX_FONT_SCALE = 2;
 
 /** The largest text scale in headers and the tab bar, whose controls share one line. */
 export const CHROME_FONT_SCALE = 1.2;
+
+/** The largest text scale in a menu, whose rows have a fixed height. */
+export const MENU_FONT_SCALE = 1.45;

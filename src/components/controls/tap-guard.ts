@@ -1,6 +1,7 @@
 import type { GestureResponderEvent } from "react-native";
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+/** Two taps within this time are a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 const DOUBLE_TAP_DISTANCE = 32;
 
 interface Tap {
@@ -11,6 +12,7 @@ interface Tap {
 
 /** The latest tap that may have moved something. There is one for the app, as there is one screen. */
 let previousTap: Tap | null = null;
+let ignoredUntilMs = 0;
 
 /** Returns null for an activation with no position: a keyboard's or a screen reader's. */
 function readTap(event: GestureResponderEvent | undefined): Tap | null {
@@ -25,13 +27,22 @@ function isDoubleTap(first: Tap, second: Tap): boolean {
     return intervalMs < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_DISTANCE;
 }
 
+/** Ignores taps anywhere for `durationMs`. It follows a tap on a library's control, whose position is unknown. */
+export function ignoreTaps(durationMs: number): void {
+    ignoredUntilMs = performance.now() + durationMs;
+}
+
+function isIgnored(tap: Tap): boolean {
+    return performance.now() < ignoredUntilMs || (previousTap !== null && isDoubleTap(previousTap, tap));
+}
+
 /**
  * Returns whether a press should act. The second half of a double tap must not, because the first half may have put
  * another control under the finger. A press with `isRepeatable` moves nothing, so any tap may follow it.
  */
 export function acceptTap(event: GestureResponderEvent | undefined, isRepeatable = false): boolean {
     const tap = readTap(event);
-    if (tap !== null && previousTap !== null && isDoubleTap(previousTap, tap)) {
+    if (tap !== null && isIgnored(tap)) {
         return false;
     }
     previousTap = isRepeatable ? null : tap;

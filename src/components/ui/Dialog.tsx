@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "../controls/IconButton";
 import { acceptTap } from "../controls/tap-guard";
+import { useMenuState } from "../menu/menu-context";
 import { Text } from "./Text";
 
 interface DialogProps {
@@ -16,9 +17,12 @@ interface DialogProps {
 /** A modal card, open while it is mounted. It sits near the top, where the keyboard cannot cover it. */
 export function Dialog({ title, onClose, onShow, children }: PropsWithChildren<DialogProps>): ReactNode {
     const insets = useSafeAreaInsets();
+    const { isMenuOpen } = useMenuState();
     return (
         <Modal
             transparent
+            // A modal would cover a menu that the dialog opens.
+            visible={!isMenuOpen}
             statusBarTranslucent
             navigationBarTranslucent
             aria-label={title}

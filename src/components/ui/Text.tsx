@@ -3,11 +3,8 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type
 
 import { FONT_FAMILIES, MAX_FONT_SCALE, TYPE_SCALE } from "@/styles/typography";
 
-/** Without it, the fonts draw `--`, `!=` and `->` as single glyphs, which misleads in a command or password. */
-const LITERAL_GLYPHS: TextStyle = { fontVariant: ["no-contextual"] };
-
 function buildTextStyle(size: keyof typeof TYPE_SCALE, family: keyof typeof FONT_FAMILIES): TextStyle {
-    return { ...TYPE_SCALE[size], fontFamily: FONT_FAMILIES[family], ...LITERAL_GLYPHS };
+    return { ...TYPE_SCALE[size], fontFamily: FONT_FAMILIES[family] };
 }
 
 /** Styles rather than classes, because NativeWind drops `line-height` on a phone. */
