@@ -49,6 +49,7 @@ export async function getBlockedUntil(store: Store): Promise<number | null> {
 export async function runLimitedAttempt<Result>(
     store: Store,
     checkPassword: () => Promise<Result | null>,
+    wrongPasswordError: UserError = new UserError("wrong-password", "Wrong password"),
 ): Promise<Result> {
     const blockedUntil = await store.write(async (transaction) => {
         const currentBlockEnd = await clampBlockedUntil(transaction);
@@ -65,7 +66,7 @@ export async function runLimitedAttempt<Result>(
     }
     const result = await checkPassword();
     if (result === null) {
-        throw new UserError("wrong-password", "Wrong password");
+        throw wrongPasswordError;
     }
     await store.write((transaction) => writeSetting(transaction, "lockAttempts", null));
     return result;

@@ -1,12 +1,23 @@
-import { fromByteArray } from "base64-js";
-
-import { decodeCipher, encodeCipher, encodeCipherHeader, IV_LENGTH, type CipherHeader } from "@/models/cipher-layout";
+import {
+    decodeCipher,
+    encodeCipher,
+    encodeCipherHeader,
+    getKeyId,
+    IV_LENGTH,
+    type CipherHeader,
+} from "@/models/cipher-layout";
 import type { Encryption } from "@/services/crypto";
 
 /** A derived key with the header that every cipher under it carries. */
 export interface LockKey {
     header: CipherHeader;
     bytes: Uint8Array;
+}
+
+/** The text of a cipher, with the key that opened it. */
+export interface OpenedCipher {
+    text: string;
+    key: LockKey;
 }
 
 /** Returns the key that one password gives for the parameters in `header`. */
@@ -17,12 +28,17 @@ export function createKeyDeriver(encryption: Encryption, password: string): Deri
     const passwordBytes = new TextEncoder().encode(password.normalize("NFKC"));
     const derivations = new Map<string, Promise<Uint8Array>>();
     return async (header) => {
-        const cacheKey = `${header.iterationCount} ${fromByteArray(header.salt)}`;
+        const keyId = getKeyId(header);
         const derivation =
-            derivations.get(cacheKey) ?? encryption.deriveKey(passwordBytes, header.salt, header.iterationCount);
-        derivations.set(cacheKey, derivation);
+            derivations.get(keyId) ?? encryption.deriveKey(passwordBytes, header.salt, header.iterationCount);
+        derivations.set(keyId, derivation);
         return { header, bytes: await derivation };
     };
+}
+
+/** Returns a deriver that always gives `bytes`, so it opens only the ciphers under that one key. */
+export function createFixedKeyDeriver(bytes: Uint8Array): DeriveLockKey {
+    return async (header) => ({ header, bytes });
 }
 
 /** Encrypts `text` under `key` with a fresh IV. */
@@ -38,7 +54,7 @@ export async function decryptCipher(
     encryption: Encryption,
     deriveKey: DeriveLockKey,
     cipher: string,
-): Promise<{ text: string; key: LockKey } | null> {
+): Promise<OpenedCipher | null> {
     const { header, iv, ciphertext } = decodeCipher(cipher);
     const key = await deriveKey(header);
     const plaintext = await encryption.decrypt(ciphertext, {

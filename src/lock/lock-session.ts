@@ -1,39 +1,47 @@
 import type { Item } from "@/models/item";
 
-import type { LockKey } from "./cipher";
+import type { LockKey, OpenedCipher } from "./cipher";
+import type { Reencryption } from "./reencryption";
 
 /** The secrets that are in memory between an unlock and the app's next trip to the background. */
 export interface LockState {
     /** Increases each time the secrets are dropped. */
     epoch: number;
     deviceKey: LockKey | null;
-    /** The text of each revealed cipher. A cipher has a random IV, so it belongs to one item. */
-    revealedTexts: ReadonlyMap<string, string>;
+    /** By cipher. A cipher has a random IV, so it belongs to one item. */
+    revealedCiphers: ReadonlyMap<string, OpenedCipher>;
 }
 
 export interface Secrets {
     deviceKey?: LockKey | null;
-    revealed?: { cipher: string; text: string };
+    revealed?: OpenedCipher & { cipher: string };
 }
 
 export interface LockSession {
     getState(): LockState;
     /** Returns the unsubscribe function. */
     subscribe(listener: () => void): () => void;
-    /** Keeps `secrets`, unless the session was cleared since `epoch`, when the work that produced them began. */
-    addSecrets(epoch: number, secrets: Secrets): void;
+    /**
+     * Keeps `secrets` and returns true, unless the session was cleared since `epoch`, when the work that produced
+     * them began.
+     */
+    addSecrets(epoch: number, secrets: Secrets): boolean;
+    /** Like `addSecrets` for the new device key. What was revealed stays revealed under its new cipher. */
+    applyReencryption(epoch: number, reencryption: Reencryption): boolean;
+    /** Masks `item` again. */
+    hideItem(item: Pick<Item, "cipher">): void;
     clear(): void;
 }
 
 /** Returns the text of `item` if it is unlocked or revealed, or null. */
-export function getVisibleText(state: LockState, item: Item): string | null {
-    return item.cipher === null ? item.text : (state.revealedTexts.get(item.cipher) ?? null);
+export function getVisibleText(state: LockState, item: Pick<Item, "text" | "cipher">): string | null {
+    return item.cipher === null ? item.text : (state.revealedCiphers.get(item.cipher)?.text ?? null);
 }
 
 /** Creates an empty session. */
 export function createLockSession(): LockSession {
     const listeners = new Set<() => void>();
-    let state: LockState = { epoch: 0, deviceKey: null, revealedTexts: new Map() };
+    let state: LockState = { epoch: 0, deviceKey: null, revealedCiphers: new Map() };
 
     function setState(nextState: LockState): void {
         state = nextState;
@@ -48,14 +56,36 @@ export function createLockSession(): LockSession {
         },
         addSecrets(epoch, { deviceKey, revealed }) {
             if (epoch !== state.epoch) {
-                return;
+                return false;
             }
-            const revealedTexts = new Map(state.revealedTexts);
+            const revealedCiphers = new Map(state.revealedCiphers);
             if (revealed !== undefined) {
-                revealedTexts.set(revealed.cipher, revealed.text);
+                revealedCiphers.set(revealed.cipher, { text: revealed.text, key: revealed.key });
             }
-            setState({ epoch, deviceKey: deviceKey ?? state.deviceKey, revealedTexts });
+            setState({ epoch, deviceKey: deviceKey ?? state.deviceKey, revealedCiphers });
+            return true;
         },
-        clear: () => setState({ epoch: state.epoch + 1, deviceKey: null, revealedTexts: new Map() }),
+        applyReencryption(epoch, { key, replacements }) {
+            if (epoch !== state.epoch) {
+                return false;
+            }
+            const revealedCiphers = new Map(state.revealedCiphers);
+            for (const [formerCipher, { text }] of state.revealedCiphers) {
+                const cipher = replacements.get(formerCipher);
+                if (cipher !== undefined) {
+                    revealedCiphers.set(cipher, { text, key });
+                }
+            }
+            setState({ epoch, deviceKey: key, revealedCiphers });
+            return true;
+        },
+        hideItem({ cipher }) {
+            if (cipher !== null) {
+                const revealedCiphers = new Map(state.revealedCiphers);
+                revealedCiphers.delete(cipher);
+                setState({ ...state, revealedCiphers });
+            }
+        },
+        clear: () => setState({ epoch: state.epoch + 1, deviceKey: null, revealedCiphers: new Map() }),
     };
 }

@@ -1,53 +1,94 @@
-import { fromByteArray } from "base64-js";
-
-import { DAMAGED_CIPHER_MESSAGE, decodeCipher, getKeyCreatedAt } from "@/models/cipher-layout";
+import { DAMAGED_CIPHER_MESSAGE, getCipherKeyId, getKeyCreatedAt, getKeyId } from "@/models/cipher-layout";
 import { UserError } from "@/models/user-error";
-import { requireItem } from "@/storage/item-actions";
 import type { Store } from "@/storage/store";
-import { writeItems } from "@/storage/write-items";
 
 import { runLimitedAttempt } from "./attempt-limit";
-import { createKeyDeriver, decryptCipher, encryptText, type LockKey } from "./cipher";
-import { readVerifier, writeVerifier } from "./password";
+import { recordPasswordEntry } from "./biometric-unlock";
+import {
+    createFixedKeyDeriver,
+    createKeyDeriver,
+    decryptCipher,
+    type DeriveLockKey,
+    type LockKey,
+    type OpenedCipher,
+} from "./cipher";
+import { readVerifier } from "./password";
+import { reencryptCiphers, type KeyChangeOptions, type Reencryption } from "./reencryption";
+import { writeVerifier } from "./verifier";
+
+/** A typed password, or the key bytes that the keystore released after a biometric check. */
+export type Credential = string | Uint8Array;
 
 /** What to offer when a cipher opened with a password that is not this device's. */
 export type KeyOffer = "adopt" | "relock";
 
-export interface UnlockResult {
-    text: string;
-    /** The key of the cipher. */
-    key: LockKey;
-    /** This device's key, when the same password gives it. */
+export interface UnlockResult extends OpenedCipher {
+    /** This device's key, when the same credential gives it. */
     deviceKey: LockKey | null;
     offer: KeyOffer | null;
 }
 
-/** Opens `cipher` with `password` under the attempt limit. Throws `UserError` with the cause when it does not open. */
-export async function unlockCipher(store: Store, cipher: string, password: string): Promise<UnlockResult> {
-    const { header } = decodeCipher(cipher);
+interface Decryptions {
+    opened: OpenedCipher | null;
+    deviceKey: LockKey | null;
+}
+
+/** Returns null when `deriveKey` opens neither `cipher` nor `verifier`. */
+async function decryptWithVerifier(
+    store: Store,
+    deriveKey: DeriveLockKey,
+    cipher: string,
+    verifier: string | null,
+): Promise<Decryptions | null> {
+    const [opened, openedVerifier] = await Promise.all([
+        decryptCipher(store.crypto, deriveKey, cipher),
+        verifier === null ? null : decryptCipher(store.crypto, deriveKey, verifier),
+    ]);
+    return opened === null && openedVerifier === null ? null : { opened, deviceKey: openedVerifier?.key ?? null };
+}
+
+async function checkCredential(
+    store: Store,
+    credential: Credential,
+    cipher: string,
+    verifier: string | null,
+): Promise<Decryptions> {
+    if (typeof credential !== "string") {
+        const decryptions = await decryptWithVerifier(store, createFixedKeyDeriver(credential), cipher, verifier);
+        if (decryptions === null) {
+            throw new UserError("wrong-key", "The stored key does not open this note. Enter your password.");
+        }
+        return decryptions;
+    }
+    const deriveKey = createKeyDeriver(store.crypto, credential);
+    const decryptions = await runLimitedAttempt(store, () => decryptWithVerifier(store, deriveKey, cipher, verifier));
+    if (decryptions.deviceKey !== null) {
+        await recordPasswordEntry(store);
+    }
+    return decryptions;
+}
+
+/**
+ * Opens `cipher` with `credential`; a password is checked under the attempt limit. Throws `UserError` with the cause
+ * when it does not open.
+ */
+export async function unlockCipher(store: Store, cipher: string, credential: Credential): Promise<UnlockResult> {
+    const keyId = getCipherKeyId(cipher);
     const verifier = await readVerifier(store);
-    const deriveKey = createKeyDeriver(store.crypto, password);
+    const { opened, deviceKey } = await checkCredential(store, credential, cipher, verifier);
 
-    const { decrypted, deviceKey } = await runLimitedAttempt(store, async () => {
-        const [decryptedCipher, decryptedVerifier] = await Promise.all([
-            decryptCipher(store.crypto, deriveKey, cipher),
-            verifier === null ? null : decryptCipher(store.crypto, deriveKey, verifier),
-        ]);
-        const isKnownPassword = decryptedCipher !== null || decryptedVerifier !== null;
-        return isKnownPassword ? { decrypted: decryptedCipher, deviceKey: decryptedVerifier?.key ?? null } : null;
-    });
-
-    if (decrypted === null) {
-        const hasDeviceSalt = deviceKey !== null && fromByteArray(deviceKey.header.salt) === fromByteArray(header.salt);
+    if (opened === null) {
+        const isUnderDeviceKey = deviceKey !== null && getKeyId(deviceKey.header) === keyId;
         throw new UserError(
             "cipher-not-opened",
-            hasDeviceSalt ? DAMAGED_CIPHER_MESSAGE : "This note was locked with another password. Enter that one.",
+            isUnderDeviceKey ? DAMAGED_CIPHER_MESSAGE : "This note was locked with another password. Enter that one.",
         );
     }
     if (deviceKey !== null) {
-        return { ...decrypted, deviceKey, offer: null };
+        return { ...opened, deviceKey, offer: null };
     }
-    return { ...decrypted, deviceKey, offer: header.keyCreatedAt >= getKeyCreatedAt(verifier) ? "adopt" : "relock" };
+    const isNewerKey = opened.key.header.keyCreatedAt >= getKeyCreatedAt(verifier);
+    return { ...opened, deviceKey, offer: isNewerKey ? "adopt" : "relock" };
 }
 
 /** Makes the password that gave `key` this device's password. No cipher changes. */
@@ -55,15 +96,13 @@ export function adoptKey(store: Store, key: LockKey): Promise<void> {
     return store.write((transaction) => writeVerifier(transaction, key));
 }
 
-/** Encrypts `text`, the content of a locked item, under a newer `key`. `updatedAt` is unchanged. */
-export function relockItem(store: Store, id: string, text: string, key: LockKey): Promise<string> {
-    return store.write(async (transaction) => {
-        const item = await requireItem(transaction, id);
-        if (!item.locked) {
-            throw new UserError("item-not-locked", "This note is no longer locked.");
-        }
-        const cipher = await encryptText(store.crypto, key, text);
-        await writeItems(transaction, [{ ...item, cipher }]);
-        return cipher;
-    });
+/** Re-encrypts under `deviceKey` every stored cipher that is under `olderKey`. */
+export function relockCiphers(
+    store: Store,
+    olderKey: LockKey,
+    deviceKey: LockKey,
+    options: KeyChangeOptions = {},
+): Promise<Reencryption> {
+    const deriveOlderKey = createFixedKeyDeriver(olderKey.bytes);
+    return store.write((transaction) => reencryptCiphers(transaction, [deriveOlderKey], deviceKey, options));
 }

@@ -82,6 +82,16 @@ export function decodeCipher(cipher: string): CipherParts {
     };
 }
 
+/** Returns the identifier of the key in `header`. One password gives the same key bytes for equal identifiers. */
+export function getKeyId({ iterationCount, salt }: CipherHeader): string {
+    return `${iterationCount} ${fromByteArray(salt)}`;
+}
+
+/** Returns the identifier of the key that `cipher` is under. */
+export function getCipherKeyId(cipher: string): string {
+    return getKeyId(decodeCipher(cipher).header);
+}
+
 /** Returns the `keyCreatedAt` of `cipher`, or 0 for an unlocked item. */
 export function getKeyCreatedAt(cipher: string | null): number {
     return cipher === null ? 0 : decodeCipher(cipher).header.keyCreatedAt;

@@ -9,7 +9,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useItemActions } from "@/actions/use-item-actions";
-import { useLockPrompts } from "@/actions/use-lock-prompts";
+import { useLockPrompts } from "@/hooks/use-lock-prompts";
 import { useRunAction } from "@/hooks/use-run-action";
 import { useSubmission } from "@/hooks/use-submission";
 import type { Item } from "@/models/item";

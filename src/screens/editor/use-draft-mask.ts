@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useLockSession, useLockState } from "@/context/lock-context";
-import { useLockPrompts } from "@/actions/use-lock-prompts";
+import { useLockPrompts } from "@/hooks/use-lock-prompts";
 import { useScreenProtection } from "@/actions/use-screen-protection";
 import type { Item } from "@/models/item";
 
@@ -22,7 +22,7 @@ export function useDraftMask(item: Item | null, isLockOn: boolean): DraftMask {
     useScreenProtection(isSecret);
 
     async function requestAccess(): Promise<boolean> {
-        if (isMasked && (await (item?.locked ? requestText(item) : requestKey("draft"))) === null) {
+        if (isMasked && (await (item?.locked ? requestText(item) : requestKey("save"))) === null) {
             return false;
         }
         setAccessEpoch(session.getState().epoch);

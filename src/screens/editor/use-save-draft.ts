@@ -1,6 +1,6 @@
 import { useLockSession } from "@/context/lock-context";
 import { useStore } from "@/context/store-context";
-import { useLockPrompts } from "@/actions/use-lock-prompts";
+import { useLockPrompts } from "@/hooks/use-lock-prompts";
 import { encryptText } from "@/lock/cipher";
 import { getVisibleText } from "@/lock/lock-session";
 import type { Item } from "@/models/item";
@@ -27,7 +27,7 @@ export function useSaveDraft(item: Item | null, project: string | null): (draft:
         const cipher = await encryptText(store.crypto, key, text);
         // An edited item stays revealed, while a newly locked one is masked at once.
         if (item?.locked) {
-            session.addSecrets(epoch, { revealed: { cipher, text } });
+            session.addSecrets(epoch, { revealed: { cipher, text, key } });
         }
         return cipher;
     }

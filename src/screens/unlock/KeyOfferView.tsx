@@ -3,36 +3,20 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { TextButton } from "@/components/controls/TextButton";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
-import type { KeyOffer } from "@/lock/unlock";
-
-const OFFERS = {
-    adopt: {
-        title: "A password from elsewhere",
-        message: "This note opened with a password that was set on another device. New locks here can use it too.",
-        acceptLabel: "Use this password on this device",
-    },
-    relock: {
-        title: "An older password",
-        message: "This note opened with a password that you used before. It can use your current one instead.",
-        acceptLabel: "Lock with current password",
-    },
-};
-
-interface KeyOfferViewProps {
-    offer: KeyOffer;
-    onAccept(): void;
-    onDecline(): void;
-}
+import { useSubmission } from "@/hooks/use-submission";
+import type { UnlockStep } from "@/hooks/use-unlock-prompt";
 
 /** Offers to bring an item and this device under one password. */
-export function KeyOfferView({ offer, onAccept, onDecline }: KeyOfferViewProps): ReactNode {
-    const { title, message, acceptLabel } = OFFERS[offer];
+export function KeyOfferView({ step }: { step: Extract<UnlockStep, { type: "offer" }> }): ReactNode {
+    const acceptance = useSubmission(step.accept);
     return (
         <Screen title="Unlocked">
-            <EmptyState icon="key" tone="lock" title={title} message={message}>
-                <Button label={acceptLabel} onPress={onAccept} />
-                <TextButton label="Not now" onPress={onDecline} />
+            <EmptyState icon="key" tone="lock" title={step.title} message={step.message}>
+                {acceptance.error !== null && <Notice icon="warning-outline" tone="error" message={acceptance.error} />}
+                <Button label={step.acceptLabel} disabled={acceptance.isPending} onPress={acceptance.submit} />
+                <TextButton label="Not now" onPress={step.decline} />
             </EmptyState>
         </Screen>
     );

@@ -1,0 +1,86 @@
+import { useState } from "react";
+
+import { useLockSession } from "@/context/lock-context";
+import { useStore } from "@/context/store-context";
+import { useShowToast } from "@/context/toast-context";
+import {
+    summarizeOtherPasswords,
+    unifyPasswords,
+    type OtherPasswordSummary,
+    type PasswordUnification,
+} from "@/lock/other-passwords";
+import type { LockPrompt } from "@/lock/prompt-controller";
+import { describeMove, describeOtherCiphers } from "@/lock/prompt-texts";
+
+import { useExistingPassword } from "./use-existing-password";
+import { usePasswordAttempt, type FormField } from "./use-password-attempt";
+import { useSetting } from "./use-setting";
+import { useStoreQuery } from "./use-store-query";
+
+type KeptPassword = PasswordUnification["keptPassword"];
+
+const EMPTY_SUMMARY: OtherPasswordSummary = { itemCount: 0, copyCount: 0, hasNewerKey: false };
+
+export interface UnifyPasswordsForm {
+    message: string;
+    otherPassword: FormField;
+    /** Null on a device with no password, which takes the other one. */
+    devicePassword: FormField | null;
+    keptPassword: KeptPassword;
+    setKeptPassword(keptPassword: KeptPassword): void;
+    blockedMs: number;
+    isPending: boolean;
+    canSubmit: boolean;
+    submit(): void;
+}
+
+/** Counts what is locked under a key other than this device's. The counts are 0 while they load. */
+export function useOtherPasswordSummary(): OtherPasswordSummary {
+    return useStoreQuery(["other-passwords"], summarizeOtherPasswords).data ?? EMPTY_SUMMARY;
+}
+
+/** Returns the state of the form that brings the notes of two passwords under one. */
+export function useUnifyPasswordsForm(prompt: LockPrompt): UnifyPasswordsForm {
+    const store = useStore();
+    const session = useLockSession();
+    const showToast = useShowToast();
+    const summary = useOtherPasswordSummary();
+    const hasPassword = useSetting("lockVerifier") !== null;
+    const [otherPassword, setOtherPassword] = useExistingPassword();
+    const [devicePassword, setDevicePassword] = useExistingPassword();
+    const [chosenPassword, setKeptPassword] = useState<KeptPassword | null>(null);
+    const keptPassword = chosenPassword ?? (summary.hasNewerKey ? "other" : "device");
+
+    const attempt = usePasswordAttempt(async () => {
+        const { epoch } = session.getState();
+        const passwords = { otherPassword, devicePassword: hasPassword ? devicePassword : null, keptPassword };
+        const reencryption = await unifyPasswords(store, passwords, { signal: prompt.signal });
+        showToast({ message: describeMove(reencryption) });
+        const isKeyKept = session.applyReencryption(epoch, reencryption);
+        prompt.finish(isKeyKept ? { status: "password-set", key: reencryption.key } : { status: "canceled" });
+    });
+    const isFilled = otherPassword !== "" && (!hasPassword || devicePassword !== "");
+    const canSubmit = isFilled && !attempt.isPending && attempt.blockedMs === 0;
+    const isDevicePasswordWrong = attempt.errorCode === "wrong-password";
+    const otherPasswordError = isDevicePasswordWrong ? null : attempt.error;
+    const devicePasswordError = isDevicePasswordWrong ? attempt.error : null;
+
+    const advice = hasPassword
+        ? "Enter both to bring them under one. If the two are the same, type it twice."
+        : "Enter it to use it on this device too.";
+    return {
+        message: `Locked with a password that was set earlier or on another device: ${describeOtherCiphers(summary)}. ${advice}`,
+        otherPassword: attempt.buildField(otherPassword, setOtherPassword, otherPasswordError),
+        devicePassword: hasPassword ? attempt.buildField(devicePassword, setDevicePassword, devicePasswordError) : null,
+        keptPassword,
+        setKeptPassword,
+        blockedMs: attempt.blockedMs,
+        isPending: attempt.isPending,
+        canSubmit,
+        submit() {
+            if (canSubmit) {
+                attempt.submit();
+            }
+        },
+    };
+}
