@@ -1,6 +1,6 @@
 import { useLockSession, usePromptController } from "@/context/lock-context";
 import { useStore } from "@/context/store-context";
-import type { LockKey } from "@/lock/cipher";
+import { encryptText, type LockKey } from "@/lock/cipher";
 import { getVisibleText } from "@/lock/lock-session";
 import { readVerifier } from "@/lock/password";
 import type { KeyPurpose } from "@/lock/prompt-controller";
@@ -14,6 +14,11 @@ export interface LockPrompts {
     requestKey(purpose: KeyPurpose): Promise<LockKey | null>;
     /** Asks for a first password when none is set. */
     ensurePassword(): Promise<boolean>;
+    /**
+     * Encrypts the new `text` of a revealed item under the key that opened it, with no prompt, and reveals the new
+     * cipher. Returns null when `item` is not revealed.
+     */
+    encryptRevealedText(item: Pick<Item, "cipher">, text: string): Promise<string | null>;
 }
 
 /** Returns the functions that take an action through Unlock and then let it continue. */
@@ -53,6 +58,16 @@ export function useLockPrompts(): LockPrompts {
             }
             const result = await openPrompt({ type: "unlock", purpose, cipher: verifier, title: "" });
             return "key" in result ? result.key : null;
+        },
+        async encryptRevealedText(item, text) {
+            const { epoch, revealedCiphers } = session.getState();
+            const key = revealedCiphers.get(item.cipher ?? "")?.key;
+            if (key === undefined) {
+                return null;
+            }
+            const cipher = await encryptText(store.crypto, key, text);
+            session.addSecrets(epoch, { revealed: { cipher, text, key } });
+            return cipher;
         },
         async ensurePassword() {
             return (await readVerifier(store)) !== null || (await requestFirstKey()) !== null;

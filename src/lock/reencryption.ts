@@ -1,6 +1,7 @@
 import { processInBatches, type ProgressListener } from "@/models/batches";
 import { getCipherKeyId, getKeyCreatedAt, getKeyId, MAX_KEY_CREATED_AT } from "@/models/cipher-layout";
 import { UserError } from "@/models/user-error";
+import { expireEarlierBackups } from "@/storage/change-log";
 import { scheduleErasure } from "@/storage/erasure";
 import { readStoredCiphers, replaceCiphers } from "@/storage/stored-ciphers";
 import type { Transaction } from "@/storage/transaction";
@@ -94,8 +95,9 @@ export async function reencryptCiphers(
     });
     await replaceCiphers(transaction, replacements);
     await writeVerifier(transaction, key);
-    // The former password may be known to someone else, so its ciphers must not remain in the log.
+    // The former password may be known to someone else, so its ciphers must not remain in the log or a backup.
     await scheduleErasure(transaction);
+    await expireEarlierBackups(transaction);
     throwIfAborted(options.signal);
 
     const reencryptedIds = new Set<string>();

@@ -12,7 +12,7 @@ export function LockPromptRouter(): ReactNode {
         if (navigation === undefined) {
             return undefined;
         }
-        const findUnlockRoute = () => navigation.getRootState().routes.find((route) => route.name === "Unlock");
+        const findUnlockRoute = () => navigation.getRootState()?.routes.find((route) => route.name === "Unlock");
 
         // A listener, not an effect: the screen has to be gone before the action that waited for it navigates.
         const unsubscribeFromPrompts = controller.subscribe(() => {
@@ -24,7 +24,7 @@ export function LockPromptRouter(): ReactNode {
                 navigation.dispatch({
                     ...StackActions.pop(),
                     source: route.key,
-                    target: navigation.getRootState().key,
+                    target: navigation.getRootState()?.key,
                 });
             }
         });

@@ -1,0 +1,1 @@
+export { useLockPrompts } from "@/hooks/use-lock-prompts";
