@@ -1,12 +1,5 @@
 import "../global.css";
 
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular";
-import { ActionSheetProvider } from "@expo/react-native-action-sheet";
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
@@ -15,6 +8,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { MenuProvider } from "@/components/menu/MenuProvider";
+import { FONT_ASSETS } from "@/components/ui/font-assets";
 import { ProgressOverlay } from "@/components/ui/ProgressOverlay";
 import { ToastAnnouncer } from "@/components/ui/ToastAnnouncer";
 import { CurrentListProvider } from "@/context/current-list-context";
@@ -30,15 +25,6 @@ import { RootNavigator } from "@/navigation/RootNavigator";
 import { FailureScreen } from "@/screens/failure/FailureScreen";
 import type { Services } from "@/services/services";
 
-const FONTS = {
-    Inter_400Regular,
-    Inter_500Medium,
-    Inter_600SemiBold,
-    Inter_700Bold,
-    JetBrainsMono_400Regular,
-    ...Ionicons.font,
-};
-
 function LongTaskOverlay(): ReactNode {
     return <ProgressOverlay progress={useProgressState().progress} />;
 }
@@ -51,7 +37,7 @@ function RenderFailure({ error, resetErrorBoundary }: FallbackProps): ReactNode 
 function AppContent(): ReactNode {
     const { system } = useServices();
     const opening = useOpenStore();
-    const [areFontsLoaded, fontError] = useFonts(FONTS);
+    const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
     const isReady = opening.status !== "opening" && (areFontsLoaded || fontError !== null);
 
     useEffect(() => {
@@ -73,11 +59,10 @@ function AppContent(): ReactNode {
                     <StoreProvider store={opening.store}>
                         <LockProvider>
                             <ProgressProvider>
-                                <ActionSheetProvider>
-                                    <CurrentListProvider>
-                                        <RootNavigator />
-                                    </CurrentListProvider>
-                                </ActionSheetProvider>
+                                <CurrentListProvider>
+                                    <RootNavigator />
+                                </CurrentListProvider>
+
                                 <LongTaskOverlay />
                                 <ToastAnnouncer />
                             </ProgressProvider>
@@ -103,7 +88,9 @@ export function App({ services }: { services: Services }): ReactNode {
                         <KeyboardProvider>
                             <ThemeProvider>
                                 <ThemedStatusBar />
-                                <AppContent />
+                                <MenuProvider>
+                                    <AppContent />
+                                </MenuProvider>
                             </ThemeProvider>
                         </KeyboardProvider>
                     </SafeAreaProvider>

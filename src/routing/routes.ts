@@ -27,6 +27,8 @@ export type StackRoutes = {
     Sync: undefined;
     Backup: undefined;
     Help: undefined;
+    LargeType: { itemId: string; lineIndex: number };
+    QrCode: { itemId: string };
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -32,10 +32,9 @@ export async function openSetting(page, name) {
 
 /** Chooses an option of the open action sheet, which ignores presses while it slides in. */
 export async function chooseAction(page, label) {
-    const sheet = page.getByRole("dialog").last();
-    await sheet.getByRole("button", { name: label, exact: true }).hover();
-    await page.waitForTimeout(300);
-    await sheet.getByRole("button", { name: label, exact: true }).click();
+    const option = page.getByTestId(`menu-option ${label}`);
+    await option.click();
+    await expect(option).toBeHidden();
 }
 
 export async function saveNote(page, text, tags) {

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, waitFor, within } from "@testing-library/react-native";
-import { ActionSheetIOS, AppState, Modal, Platform, View } from "react-native";
+import { AppState, Platform, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
 import { App } from "@/App";
@@ -9,13 +9,8 @@ import { addItem } from "./store";
 import { createTestDevice } from "./test-device";
 
 const appStateListeners = new Set<(status: string) => void>();
-let nativeSheet = null;
 
 beforeEach(() => {
-    nativeSheet = null;
-    jest.spyOn(ActionSheetIOS, "showActionSheetWithOptions").mockImplementation(({ options }, select) => {
-        nativeSheet = { options, select };
-    });
     jest.spyOn(AppState, "addEventListener").mockImplementation((_event, listener) => {
         appStateListeners.add(listener);
         return { remove: () => appStateListeners.delete(listener) };
@@ -33,16 +28,8 @@ export function performAction(action) {
 export const setAppState = (status) =>
     performAction(() => [...appStateListeners].forEach((listener) => listener(status)));
 
-async function chooseNativeAction(label) {
-    await waitFor(() => expect(nativeSheet?.options).toContain(label));
-    const { options, select } = nativeSheet;
-    nativeSheet = null;
-    await performAction(() => select(options.indexOf(label)));
-}
-
-async function chooseDrawnAction(view, label) {
-    const listOptions = () =>
-        view.UNSAFE_getAllByType(Modal).flatMap((modal) => within(modal).queryAllByLabelText(label));
+async function chooseMenuOption(view, label) {
+    const listOptions = () => view.queryAllByTestId(`menu-option ${label}`);
     await waitFor(() => expect(listOptions()).toHaveLength(1));
     // The sheet ignores presses while it slides in or out, so the press repeats until the option is gone.
     await waitFor(() => {
@@ -73,7 +60,7 @@ function buildDriver(view, device) {
         typeText: (label, text) => fireOnElement(app.findField(label), "changeText", text),
         findField: (label) => waitFor(() => getOnlyField(view, label)),
         openTab: (name) => app.press(new RegExp(`^${name}`), "tab"),
-        chooseAction: (label) => (Platform.OS === "ios" ? chooseNativeAction(label) : chooseDrawnAction(view, label)),
+        chooseAction: (label) => chooseMenuOption(view, label),
         /** Returns the first part of the label of each visible row, in list order. */
         getRowTitles: (testId = "item-row") =>
             view
