@@ -1,16 +1,14 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { QueryClient, QueryClientProvider, type QueryKey } from "@tanstack/react-query";
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { describeError } from "@/models/user-error";
 import { eraseExpiredEntries, hasExpiredEntries } from "@/storage/recently-deleted";
+import { isAffected, type Resources } from "@/storage/resources";
 import type { Store } from "@/storage/store";
 
 import { createRequiredContext } from "./required-context";
 import { useShowToast } from "./toast-context";
-import { useToday } from "./today-context";
-
-/** The first element of the key of every query that a commit refreshes. */
-export const STORE_QUERY_KEY = "store";
+import { useVisibilityEffect } from "./use-visibility-effect";
 
 const [StoreContext, useStore] = createRequiredContext<Store>("StoreContext");
 
@@ -25,18 +23,39 @@ function createQueryClient(): QueryClient {
     });
 }
 
-/** Provides `store`, refreshes every query after each commit, and expires Recently deleted. */
+/** What each query has read so far. An entry lasts as long as its query, which owns the key. */
+const resourcesByQueryKey = new WeakMap<QueryKey, Resources>();
+
+/** Returns the set in which the query that owns `queryKey` records what it reads. */
+export function getQueryResources(queryKey: QueryKey): Resources {
+    const resources = resourcesByQueryKey.get(queryKey) ?? new Set();
+    resourcesByQueryKey.set(queryKey, resources);
+    return resources;
+}
+
+function refreshAffectedQueries(queryClient: QueryClient, writtenResources: Resources): void {
+    void queryClient.invalidateQueries({
+        predicate: (query) => isAffected(getQueryResources(query.queryKey), writtenResources),
+    });
+}
+
+async function removeExpiredEntries(store: Store): Promise<void> {
+    if (await store.read((reader) => hasExpiredEntries(reader, store.clock.getNow()))) {
+        await store.write(eraseExpiredEntries);
+    }
+}
+
+/** Provides `store`, refreshes the queries that a commit affects, and runs expiry and erasure. */
 export function StoreProvider({ store, children }: PropsWithChildren<{ store: Store }>): ReactNode {
     const [queryClient] = useState(createQueryClient);
     const showToast = useShowToast();
-    const today = useToday();
 
     useEffect(
         () =>
             store.subscribe((event) => {
                 if (event.type === "committed") {
-                    void queryClient.invalidateQueries({ queryKey: [STORE_QUERY_KEY] });
-                } else {
+                    refreshAffectedQueries(queryClient, event.writtenResources);
+                } else if (event.type === "erasure-failed") {
                     showToast({
                         message: `Removed text is not erased from storage yet. ${describeError(event.error)}`,
                     });
@@ -45,13 +64,14 @@ export function StoreProvider({ store, children }: PropsWithChildren<{ store: St
         [store, queryClient, showToast],
     );
 
-    useEffect(() => {
-        // A commit refreshes every screen, so start-up writes only when it has to.
-        store
-            .read((reader) => hasExpiredEntries(reader, today))
-            .then((hasExpired) => (hasExpired ? store.write(eraseExpiredEntries) : undefined))
-            .catch((error: unknown) => showToast({ message: describeError(error) }));
-    }, [store, today, showToast]);
+    const expireEntries = useCallback(() => {
+        removeExpiredEntries(store).catch((error: unknown) => showToast({ message: describeError(error) }));
+    }, [store, showToast]);
+    useEffect(expireEntries, [expireEntries]);
+    useVisibilityEffect("foreground", expireEntries);
+
+    useEffect(() => store.subscribeToIdle(store.runPendingErasure), [store]);
+    useVisibilityEffect("background", store.runPendingErasure);
 
     return (
         <StoreContext value={store}>

@@ -6,7 +6,7 @@ import {
     type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { STORE_QUERY_KEY, useStore } from "@/context/store-context";
+import { getQueryResources, useStore } from "@/context/store-context";
 import type { Page } from "@/storage/item-rows";
 import type { Reader } from "@/storage/transaction";
 
@@ -22,14 +22,14 @@ export interface PagedResult<Value, FirstPage = unknown> {
 }
 
 /**
- * Reads from the store, and again after each commit. While a new `queryKey` loads, the previous data stays,
+ * Reads from the store, and again after each commit to a table or setting that `read` used. While a new `queryKey` loads, the previous data stays,
  * and a late reply for an earlier key is ignored.
  */
 export function useStoreQuery<Data>(queryKey: QueryKey, read: (reader: Reader) => Promise<Data>): UseQueryResult<Data> {
     const store = useStore();
     return useQuery({
-        queryKey: [STORE_QUERY_KEY, ...queryKey],
-        queryFn: () => store.read(read),
+        queryKey,
+        queryFn: (context) => store.read(read, getQueryResources(context.queryKey)),
         placeholderData: keepPreviousData,
     });
 }
@@ -41,8 +41,12 @@ export function usePagedQuery<Value, Cursor, Extra = unknown>(
 ): PagedResult<Value, Extra> {
     const store = useStore();
     const { data, error, fetchNextPage, hasNextPage, refetch } = useInfiniteQuery({
-        queryKey: [STORE_QUERY_KEY, ...queryKey],
-        queryFn: ({ pageParam }) => store.read((reader) => readPage(reader, pageParam as Cursor | null)),
+        queryKey,
+        queryFn: (context) =>
+            store.read(
+                (reader) => readPage(reader, context.pageParam as Cursor | null),
+                getQueryResources(context.queryKey),
+            ),
         initialPageParam: null as Cursor | null,
         getNextPageParam: (page) => page.nextCursor,
         placeholderData: keepPreviousData,

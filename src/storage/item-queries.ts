@@ -1,14 +1,17 @@
 import { processInBatches, yieldToEventLoop } from "@/models/batches";
-import { buildTombstone, type Item } from "@/models/item";
+import type { Item } from "@/models/item";
 
+import { IN_JSON_LIST } from "./bulk-sql";
 import {
     BATCH_SIZE,
     convertItemRow,
+    convertTombstoneRow,
     CURSOR_COLUMN,
     ITEM_COLUMNS,
     MAX_SORT_KEY,
     type CursorRow,
     type ItemRow,
+    type TombstoneRow,
 } from "./item-rows";
 import { queryCount, type Reader } from "./transaction";
 
@@ -22,16 +25,18 @@ export async function readItem(reader: Reader, id: string): Promise<Item | null>
 export async function readItemsById(reader: Reader, ids: readonly string[]): Promise<Map<string, Item>> {
     const items = new Map<string, Item>();
     await processInBatches(ids, BATCH_SIZE, async (batch) => {
-        const rows = await reader.query<ItemRow & { is_deleted: number }>(
-            `WITH requested (id) AS (SELECT value FROM json_each(?))
-             SELECT ${ITEM_COLUMNS}, 0 AS is_deleted FROM requested CROSS JOIN items USING (id)
-             UNION ALL
-             SELECT id, '', '', NULL, created_at, deleted_at, NULL, 1 FROM requested CROSS JOIN tombstones USING (id)`,
-            [JSON.stringify(batch)],
-        );
-        for (const row of rows) {
-            const item = convertItemRow(row);
-            items.set(row.id, row.is_deleted ? buildTombstone(item, item.updatedAt) : item);
+        const itemRows = await reader.query<ItemRow>(`SELECT ${ITEM_COLUMNS} FROM items WHERE id ${IN_JSON_LIST}`, [
+            JSON.stringify(batch),
+        ]);
+        itemRows.forEach((row) => items.set(row.id, convertItemRow(row)));
+
+        const otherIds = batch.filter((id) => !items.has(id));
+        if (otherIds.length > 0) {
+            const tombstoneRows = await reader.query<TombstoneRow>(
+                `SELECT * FROM tombstones WHERE id ${IN_JSON_LIST}`,
+                [JSON.stringify(otherIds)],
+            );
+            tombstoneRows.forEach((row) => items.set(row.id, convertTombstoneRow(row)));
         }
     });
     return items;

@@ -1,12 +1,18 @@
-import type { Item } from "@/models/item";
+import { getKeyCreatedAt } from "@/models/cipher-layout";
+import { findDueMonth } from "@/models/due";
+import { buildTombstone, type Item, type TagChange } from "@/models/item";
+import { computeItemHash } from "@/models/item-merge";
+import type { Crypto } from "@/services/crypto";
+import type { SqlValue } from "@/services/database";
 
 export const PAGE_SIZE = 50;
 
 /** Rows per statement in bulk reads and writes. Each statement is one call into native code on a phone. */
 export const BATCH_SIZE = 1000;
 
-/** The columns of `ItemRow`, common to `items` and `recently_deleted`. */
-export const ITEM_COLUMNS = "id, text, tags, cipher, created_at, updated_at, done_at";
+/** The columns of `ItemRow`, common to every table that stores whole items. */
+export const ITEM_COLUMNS =
+    "id, title, text, tags, cipher, created_at, updated_at, done_at, done_changed_at, revisions, tag_changes";
 
 /** Sort keys exceed 2^53, so JavaScript holds them as text. */
 export const CURSOR_COLUMN = "CAST(sort_key AS TEXT) AS cursor";
@@ -14,11 +20,9 @@ export const CURSOR_COLUMN = "CAST(sort_key AS TEXT) AS cursor";
 /** Greater than every sort key. */
 export const MAX_SORT_KEY = "9223372036854775807";
 
-/** Appended to a prefix, it bounds the range of strings with that prefix. LIKE would scan the table. */
-export const MAX_CODE_POINT = "\u{10FFFF}";
-
-export interface ItemRow {
+export type ItemRow = {
     id: string;
+    title: string;
     text: string;
     /** Separated by spaces, which no tag contains. */
     tags: string;
@@ -26,7 +30,21 @@ export interface ItemRow {
     created_at: string;
     updated_at: string;
     done_at: string | null;
-}
+    done_changed_at: string | null;
+    /** Separated by spaces. */
+    revisions: string;
+    /** A JSON array of `TagChange`. */
+    tag_changes: string;
+};
+
+export type TombstoneRow = {
+    id: string;
+    created_at: string;
+    deleted_at: string;
+    is_locked: number;
+    revisions: string;
+    hash: string;
+};
 
 export type CursorRow = ItemRow & { cursor: string };
 
@@ -40,6 +58,7 @@ export interface Page<Value, Cursor> {
 export function convertItemRow(row: ItemRow): Item {
     return {
         id: row.id,
+        title: row.title,
         text: row.text,
         tags: row.tags.split(" "),
         locked: row.cipher !== null,
@@ -48,6 +67,54 @@ export function convertItemRow(row: ItemRow): Item {
         updatedAt: row.updated_at,
         deletedAt: null,
         doneAt: row.done_at,
+        doneChangedAt: row.done_changed_at,
+        revisions: row.revisions.split(" "),
+        tagChanges: JSON.parse(row.tag_changes) as TagChange[],
+    };
+}
+
+/** Converts a live item to a row. */
+export function buildItemRow(item: Item): ItemRow {
+    return {
+        id: item.id,
+        title: item.title,
+        text: item.text,
+        tags: item.tags.join(" "),
+        cipher: item.cipher,
+        created_at: item.createdAt,
+        updated_at: item.updatedAt,
+        done_at: item.doneAt,
+        done_changed_at: item.doneChangedAt,
+        revisions: item.revisions.join(" "),
+        tag_changes: JSON.stringify(item.tagChanges),
+    };
+}
+
+/** Converts a row of `tombstones` to an item. */
+export function convertTombstoneRow(row: TombstoneRow): Item {
+    const fields = { id: row.id, createdAt: row.created_at, locked: row.is_locked === 1 };
+    return buildTombstone({ ...fields, revisions: row.revisions.split(" ") }, row.deleted_at);
+}
+
+/** Converts a deleted item to a row of `tombstones`. */
+export function buildTombstoneRow(item: Item, crypto: Crypto): TombstoneRow {
+    return {
+        id: item.id,
+        created_at: item.createdAt,
+        deleted_at: item.updatedAt,
+        is_locked: Number(item.locked),
+        revisions: item.revisions.join(" "),
+        hash: computeItemHash(item, crypto),
+    };
+}
+
+/** Converts a live item to a row of `items`, which also has derived columns. The caller adds `sort_key`. */
+export function buildStoredItemRow(item: Item, crypto: Crypto): Record<string, SqlValue> {
+    return {
+        ...buildItemRow(item),
+        due_month: findDueMonth(item.tags),
+        key_created_at: getKeyCreatedAt(item.cipher),
+        hash: computeItemHash(item, crypto),
     };
 }
 

@@ -1,63 +1,35 @@
-import { processInBatches } from "@/models/batches";
-import { findDueMonth } from "@/models/due";
+import { processInBatches, type ProgressListener } from "@/models/batches";
 import type { Item } from "@/models/item";
-import { computeItemVersion } from "@/models/item-version";
-import { buildSearchText } from "@/models/search-text";
-import type { SqlValue } from "@/services/database";
 
-import type { TagIds } from "./tag-counts";
+import { IN_JSON_LIST, insertRows, updateRows } from "./bulk-sql";
+import { getTextWeight, indexTexts, unindexTexts } from "./item-indexes";
+import { BATCH_SIZE, buildStoredItemRow, buildTombstoneRow, CURSOR_COLUMN } from "./item-rows";
+import { allocateSortKeys } from "./sort-keys";
+import {
+    createTagIndexChanges,
+    recordTagDifference,
+    recordTags,
+    updateTagIndex,
+    type TagIndexChanges,
+} from "./tag-index";
 import type { Transaction } from "./transaction";
 
-/** sort_key = updatedAt in ms × SLOT_COUNT + slot, where the slot separates items of one millisecond. */
-const SLOT_COUNT = 1_000_000;
-
-/** FTS5 writes one segment per statement, and an id is small, so deletions go in larger batches than insertions. */
-const DELETION_BATCH_SIZE = 10_000;
-
-function deleteRows(transaction: Transaction, table: string, items: readonly Item[]): Promise<void> {
-    return processInBatches(items, DELETION_BATCH_SIZE, (batch) =>
-        transaction.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
-            JSON.stringify(batch.map((item) => item.id)),
-        ]),
-    );
+/** A new version of an item, live or a tombstone, with the stored version that it replaces, if there is one. */
+export interface ItemChange {
+    previous: Item | undefined;
+    next: Item;
 }
 
-/** Inserts `rows`, which have the same keys, in one statement. The keys are the column names. */
-async function insertRows(transaction: Transaction, table: string, rows: Record<string, SqlValue>[]): Promise<void> {
-    if (rows[0] !== undefined) {
-        const columns = Object.keys(rows[0]);
-        const values = columns.map((_, index) => `fields ->> ${index}`);
-        // Materializing each row as JSONB parses it once, not once per column.
-        await transaction.run(
-            `WITH source (fields) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
-             INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM source`,
-            [JSON.stringify(rows.map(Object.values))],
-        );
-    }
+/** The state of one call of `replaceItemRows`. */
+interface RowWriter {
+    transaction: Transaction;
+    tagChanges: TagIndexChanges;
 }
 
-/** Returns a free sort key for each item, as text, in ascending order. FTS5 is fastest with ascending row ids. */
-async function allocateSortKeys(transaction: Transaction, items: readonly Item[]): Promise<[string, Item][]> {
-    if (items.length === 0) {
-        return [];
-    }
-    const entries = items
-        .map((item) => ({ item, time: Math.max(0, Date.parse(item.updatedAt)) }))
-        .sort((first, second) => first.time - second.time);
-    const usedSlots = await transaction.query<{ time: number; slot: number }>(
-        `SELECT value AS time, sort_key % ${SLOT_COUNT} AS slot FROM json_each(?)
-         CROSS JOIN items ON sort_key = (
-             SELECT max(sort_key) FROM items
-             WHERE sort_key >= value * ${SLOT_COUNT} AND sort_key < (value + 1) * ${SLOT_COUNT}
-         )`,
-        [JSON.stringify([...new Set(entries.map((entry) => entry.time))])],
-    );
-    const lastSlots = new Map(usedSlots.map(({ time, slot }) => [time, slot]));
-    return entries.map(({ item, time }) => {
-        const slot = (lastSlots.get(time) ?? -1) + 1;
-        lastSlots.set(time, slot);
-        return [String(BigInt(time) * BigInt(SLOT_COUNT) + BigInt(slot)), item];
-    });
+type KeyRow = { id: string; cursor: string; tags: string };
+
+function serializeIds(items: readonly Item[]): string {
+    return JSON.stringify(items.map((item) => item.id));
 }
 
 function isLive(item: Item): boolean {
@@ -68,35 +40,111 @@ function isTombstone(item: Item): boolean {
     return item.deletedAt !== null;
 }
 
-/** Deletes the rows of stored `items`. Triggers update the tag and full-text indexes. */
-export async function deleteItemRows(transaction: Transaction, items: readonly Item[]): Promise<void> {
-    await deleteRows(transaction, "items", items.filter(isLive));
-    await deleteRows(transaction, "tombstones", items.filter(isTombstone));
+/** Returns whether a change keeps the sort key and the indexed text, as a tag change and a key change do. */
+function canUpdateInPlace({ previous, next }: ItemChange): boolean {
+    if (previous === undefined || isTombstone(previous) || isTombstone(next)) {
+        return false;
+    }
+    return previous.updatedAt === next.updatedAt && previous.text === next.text && previous.title === next.title;
 }
 
-/** Inserts the rows of one batch of `items`, whose ids are not stored. Triggers update the indexes. */
-export async function insertItemRows(transaction: Transaction, items: readonly Item[], tagIds: TagIds): Promise<void> {
-    const itemRows = (await allocateSortKeys(transaction, items.filter(isLive))).map(([sortKey, item]) => {
-        const { keyCreatedAt, contentHash } = computeItemVersion(item, transaction.crypto);
-        return {
-            sort_key: sortKey,
-            id: item.id,
-            created_at: item.createdAt,
-            updated_at: item.updatedAt,
-            done_at: item.doneAt,
-            due_month: findDueMonth(item.tags),
-            key_created_at: keyCreatedAt,
-            content_hash: contentHash,
-            tags: item.tags.join(" "),
-            tag_ids: JSON.stringify(item.tags.map((name) => tagIds.get(name))),
-            cipher: item.cipher,
-            search_text: buildSearchText(item.text),
-            text: item.text,
-        };
-    });
-    await insertRows(transaction, "items", itemRows);
-    const tombstoneRows = items.filter(isTombstone).map(({ id, createdAt, updatedAt }) => {
-        return { id, created_at: createdAt, deleted_at: updatedAt };
-    });
-    await insertRows(transaction, "tombstones", tombstoneRows);
+async function deleteLiveItems({ transaction, tagChanges }: RowWriter, items: readonly Item[]): Promise<void> {
+    if (items.length === 0) {
+        return;
+    }
+    const rows = await transaction.query<KeyRow>(
+        `DELETE FROM items WHERE id ${IN_JSON_LIST} RETURNING id, ${CURSOR_COLUMN}, tags`,
+        [serializeIds(items)],
+    );
+    rows.forEach((row) => recordTags(tagChanges.removed, row.tags.split(" "), row.cursor));
+    await unindexTexts(
+        transaction,
+        rows.map((row) => row.cursor),
+    );
+}
+
+async function insertLiveItems({ transaction, tagChanges }: RowWriter, items: readonly Item[]): Promise<void> {
+    if (items.length === 0) {
+        return;
+    }
+    const entries = await allocateSortKeys(transaction, items);
+    const rows = entries.map(({ sortKey, item }) => ({
+        sort_key: sortKey,
+        ...buildStoredItemRow(item, transaction.crypto),
+    }));
+    await insertRows(transaction, "items", rows);
+    await indexTexts(
+        transaction,
+        entries.map(({ sortKey, item }) => ({ sortKey, title: item.title, text: item.text })),
+    );
+    entries.forEach(({ sortKey, item }) => recordTags(tagChanges.added, item.tags, sortKey));
+}
+
+async function updateLiveItems({ transaction, tagChanges }: RowWriter, items: readonly Item[]): Promise<void> {
+    if (items.length === 0) {
+        return;
+    }
+    const rows = await transaction.query<KeyRow>(
+        `SELECT id, ${CURSOR_COLUMN}, tags FROM items WHERE id ${IN_JSON_LIST}`,
+        [serializeIds(items)],
+    );
+    const tagsById = new Map(items.map((item) => [item.id, item.tags]));
+    for (const row of rows) {
+        recordTagDifference(tagChanges, row.cursor, row.tags.split(" "), tagsById.get(row.id) ?? []);
+    }
+    await updateRows(
+        transaction,
+        "items",
+        items.map((item) => buildStoredItemRow(item, transaction.crypto)),
+    );
+}
+
+async function replaceTombstones(transaction: Transaction, previousItems: Item[], nextItems: Item[]): Promise<void> {
+    if (previousItems.length > 0) {
+        await transaction.run(`DELETE FROM tombstones WHERE id ${IN_JSON_LIST}`, [serializeIds(previousItems)]);
+    }
+    const rows = nextItems.map((item) => buildTombstoneRow(item, transaction.crypto));
+    await insertRows(transaction, "tombstones", rows);
+}
+
+async function writeBatch(writer: RowWriter, changes: readonly ItemChange[]): Promise<void> {
+    const updatedItems: Item[] = [];
+    const removedItems: Item[] = [];
+    const insertedItems: Item[] = [];
+    for (const change of changes) {
+        if (canUpdateInPlace(change)) {
+            updatedItems.push(change.next);
+            continue;
+        }
+        insertedItems.push(change.next);
+        if (change.previous !== undefined) {
+            removedItems.push(change.previous);
+        }
+    }
+    await updateLiveItems(writer, updatedItems);
+    await deleteLiveItems(writer, removedItems.filter(isLive));
+    await insertLiveItems(writer, insertedItems.filter(isLive));
+    await replaceTombstones(writer.transaction, removedItems.filter(isTombstone), insertedItems.filter(isTombstone));
+}
+
+/**
+ * Stores `changes`, whose ids are distinct, and maintains every index. Keeps no history and schedules no erasure:
+ * `writeItems` does both.
+ */
+export async function replaceItemRows(
+    transaction: Transaction,
+    changes: readonly ItemChange[],
+    onProgress?: ProgressListener,
+): Promise<void> {
+    const writer = { transaction, tagChanges: createTagIndexChanges() };
+    await processInBatches(
+        changes,
+        BATCH_SIZE,
+        async (batch, startIndex) => {
+            await writeBatch(writer, batch);
+            onProgress?.(startIndex + batch.length, changes.length);
+        },
+        ({ next }) => getTextWeight(next.cipher ?? next.text),
+    );
+    await updateTagIndex(transaction, writer.tagChanges);
 }

@@ -1,132 +1,66 @@
+import type { StorageProgressListener } from "@/models/storage-progress";
 import { UserError } from "@/models/user-error";
 import type { Database } from "@/services/database";
 
-import { runInTransaction } from "./transaction";
+import { rebuildIndexes } from "./item-indexes";
+import type { Migration, SchemaTransaction } from "./schema/migration";
+import { migrateToSchema1 } from "./schema/schema-1";
+import { migrateToSchema2 } from "./schema/schema-2";
+import type { Reader } from "./transaction";
 
-/** Migration N is at index N - 1. A released migration is never edited. */
-const MIGRATIONS: readonly string[] = [
-    `
-    -- sort_key grows with updated_at and is shared with item_tags and item_search, so no search sorts.
-    CREATE TABLE items (
-        sort_key INTEGER PRIMARY KEY,
-        id TEXT NOT NULL UNIQUE,
-        created_at TEXT NOT NULL,
-        updated_at TEXT NOT NULL,
-        done_at TEXT,
-        due_month TEXT,
-        key_created_at INTEGER NOT NULL,
-        content_hash TEXT NOT NULL,
-        tags TEXT NOT NULL,
-        tag_ids TEXT NOT NULL, -- A JSON array.
-        cipher TEXT,
-        search_text TEXT NOT NULL,
-        text TEXT NOT NULL
-    );
-    CREATE INDEX items_by_created_at ON items (created_at);
-    CREATE INDEX open_items_by_due_month ON items (due_month, created_at)
-        WHERE due_month IS NOT NULL AND done_at IS NULL;
-    CREATE INDEX locked_items ON items (key_created_at) WHERE cipher IS NOT NULL;
+/** Migration N is at index N - 1. What a released migration stores never changes. */
+const MIGRATIONS: readonly Migration[] = [migrateToSchema1, migrateToSchema2];
 
-    CREATE TABLE tombstones (id TEXT PRIMARY KEY, created_at TEXT NOT NULL, deleted_at TEXT NOT NULL) WITHOUT ROWID;
+export const SCHEMA_VERSION = MIGRATIONS.length;
 
-    CREATE TABLE tags (
-        id INTEGER PRIMARY KEY,
-        key TEXT NOT NULL UNIQUE,
-        name TEXT NOT NULL,
-        search_text TEXT NOT NULL,
-        item_count INTEGER NOT NULL
-    );
-    CREATE INDEX tags_by_name ON tags (search_text, key);
-    CREATE INDEX tags_by_count ON tags (item_count DESC, search_text, key);
-
-    -- The app writes only tag_spellings. Its triggers derive tags, whose name is the spelling with the lowest id.
-    CREATE TABLE tag_spellings (
-        id INTEGER PRIMARY KEY,
-        name TEXT NOT NULL UNIQUE,
-        key TEXT NOT NULL,
-        search_text TEXT NOT NULL,
-        item_count INTEGER NOT NULL
-    );
-    CREATE INDEX tag_spellings_by_key ON tag_spellings (key);
-    CREATE TRIGGER add_spelling AFTER INSERT ON tag_spellings BEGIN
-        INSERT INTO tags (key, name, search_text, item_count) VALUES (new.key, new.name, new.search_text, new.item_count)
-            ON CONFLICT (key) DO UPDATE SET item_count = item_count + excluded.item_count;
-    END;
-    CREATE TRIGGER count_spelling AFTER UPDATE ON tag_spellings BEGIN
-        UPDATE tags SET item_count = item_count + new.item_count - old.item_count WHERE key = new.key;
-        DELETE FROM tag_spellings WHERE id = new.id AND item_count = 0;
-    END;
-    CREATE TRIGGER remove_spelling AFTER DELETE ON tag_spellings BEGIN
-        DELETE FROM tags WHERE key = old.key AND item_count = 0;
-        UPDATE tags SET name = (SELECT name FROM tag_spellings WHERE key = old.key ORDER BY id) WHERE key = old.key;
-    END;
-
-    CREATE TABLE item_tags (
-        tag_id INTEGER NOT NULL,
-        sort_key INTEGER NOT NULL,
-        PRIMARY KEY (tag_id, sort_key)
-    ) WITHOUT ROWID;
-
-    -- The prefix index serves the first keystroke of a search, which matches too many words to list.
-    CREATE VIRTUAL TABLE item_search USING fts5 (
-        search_text, tag_ids,
-        content = items, content_rowid = sort_key,
-        tokenize = 'unicode61 remove_diacritics 0', columnsize = 0, prefix = '1'
-    );
-    CREATE VIRTUAL TABLE item_search_words USING fts5vocab (item_search, instance);
-
-    -- A row of items is never updated: every change gives it a new sort_key.
-    CREATE TRIGGER index_item AFTER INSERT ON items BEGIN
-        INSERT INTO item_search (rowid, search_text, tag_ids) VALUES (new.sort_key, new.search_text, new.tag_ids);
-        INSERT INTO item_tags (tag_id, sort_key) SELECT value, new.sort_key FROM json_each(new.tag_ids);
-    END;
-    CREATE TRIGGER unindex_item AFTER DELETE ON items BEGIN
-        INSERT INTO item_search (item_search, rowid, search_text, tag_ids)
-            VALUES ('delete', old.sort_key, old.search_text, old.tag_ids);
-        DELETE FROM item_tags WHERE sort_key = old.sort_key AND tag_id IN (SELECT value FROM json_each(old.tag_ids));
-    END;
-
-    CREATE TABLE recently_deleted (
-        entry_id INTEGER PRIMARY KEY AUTOINCREMENT,
-        reason TEXT NOT NULL CHECK (reason IN ('deleted', 'replaced')),
-        removed_at INTEGER NOT NULL,
-        id TEXT NOT NULL,
-        created_at TEXT NOT NULL,
-        updated_at TEXT NOT NULL,
-        done_at TEXT,
-        tags TEXT NOT NULL,
-        cipher TEXT,
-        text TEXT NOT NULL
-    );
-    CREATE INDEX recently_deleted_by_id ON recently_deleted (id);
-    CREATE INDEX recently_deleted_by_removed_at ON recently_deleted (removed_at);
-
-    CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
-    `,
-];
-
-/** Configures the connection and applies pending migrations. Writes nothing to a database that it refuses. */
-export async function prepareDatabase(database: Database): Promise<void> {
-    const [row] = await database.query<{ user_version: number }>("PRAGMA user_version");
+/** Returns the schema version, which is 0 for a new database. Throws `UserError` above `SCHEMA_VERSION`. */
+export async function readSchemaVersion(reader: Reader): Promise<number> {
+    const [row] = await reader.query<{ user_version: number }>("PRAGMA user_version");
     const schemaVersion = row?.user_version ?? 0;
-    if (schemaVersion > MIGRATIONS.length) {
+    if (schemaVersion > SCHEMA_VERSION) {
         throw new UserError(
             "schema-too-new",
             "Your notes were saved by a newer version of Tagleaf. Update the app to open them.",
         );
     }
+    return schemaVersion;
+}
+
+/** Sets the pragmas of a new connection. */
+export function configureConnection(database: Database): Promise<void> {
     // temp_store keeps note text out of temporary files, which secure_delete does not cover.
-    await database.execute(`
+    return database.execute(`
         PRAGMA secure_delete = ON;
         PRAGMA journal_mode = WAL;
         PRAGMA synchronous = FULL;
         PRAGMA temp_store = MEMORY;
         PRAGMA cache_size = -32000;
     `);
-    if (schemaVersion < MIGRATIONS.length) {
-        const pendingSql = MIGRATIONS.slice(schemaVersion).join("\n");
-        await runInTransaction(database, () =>
-            database.execute(`${pendingSql} PRAGMA user_version = ${MIGRATIONS.length};`),
+}
+
+/** Runs the migrations that lead from `fromVersion` to `toVersion`. Fills no derived table. */
+export async function runMigrations(
+    transaction: SchemaTransaction,
+    fromVersion: number,
+    toVersion: number,
+    onProgress?: StorageProgressListener,
+): Promise<void> {
+    for (const migrate of MIGRATIONS.slice(fromVersion, toVersion)) {
+        await migrate(transaction, (completedCount, totalCount) =>
+            onProgress?.({ phase: "converting", completedCount, totalCount }),
         );
     }
+    await transaction.execute(`PRAGMA user_version = ${toVersion}`);
+}
+
+/** Migrates from `fromVersion` to `SCHEMA_VERSION`, then recomputes the derived tables. */
+export async function upgradeSchema(
+    transaction: SchemaTransaction,
+    fromVersion: number,
+    onProgress?: StorageProgressListener,
+): Promise<void> {
+    await runMigrations(transaction, fromVersion, SCHEMA_VERSION, onProgress);
+    await rebuildIndexes(transaction, (completedCount, totalCount) =>
+        onProgress?.({ phase: "indexing", completedCount, totalCount }),
+    );
 }

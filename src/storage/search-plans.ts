@@ -1,102 +1,121 @@
-import type { SearchMode, SearchTerm } from "@/models/search-query";
-import { truncateText } from "@/models/text";
+import type { SearchMode } from "@/models/search-query";
 import type { SqlValue } from "@/services/database";
 
-/** Above this many items, FTS5 intersects tags faster than one probe of `item_tags` per item does. */
-const MAX_PROBED_ITEM_COUNT = 1000;
+const TRIGRAM_LENGTH = 3;
 
-/** FTS5 is quadratic in the length of a phrase, so it gets only the start of a longer term. */
-const MAX_PHRASE_LENGTH = 100;
+/** More trigrams would slow the index query and exclude hardly any further candidates. */
+const MAX_TRIGRAM_COUNT = 12;
 
-/** One way to find matching items: a query that selects their `sort_key` and can be read in that order. */
-export interface SearchPlan {
-    mode: SearchMode;
+export interface SqlQuery {
     sql: string;
     parameters: SqlValue[];
 }
 
-/** A term with the id of the tag that it names, if that tag exists. */
-export interface ResolvedTerm extends SearchTerm {
-    tagId: number | undefined;
-    /** The indexed words that the term matches, or null to match it as a prefix. */
-    words: string[] | null;
+/** The results of a search: the union of `sources`, each of which selects `sort_key` from an index in that order. */
+export interface SearchPlan {
+    mode: SearchMode;
+    sources: SqlQuery[];
 }
 
-export const ALL_ITEMS_PLAN: SearchPlan = { mode: "recent", sql: "SELECT sort_key FROM items", parameters: [] };
-
-/** Quotes `text` as an FTS5 phrase, inside which no character is an operator. */
-function quotePhrase(text: string): string {
-    return `"${text.replaceAll('"', '""')}"`;
+/** The tags that one term names. An item satisfies the term with any of them. */
+export interface TagGroup {
+    tagIds: number[];
+    itemCount: number;
 }
 
-/** Builds the FTS5 expression for the items whose text may hold `searchText`. Punctuation is not compared. */
-export function buildPhraseMatch(searchText: string, isPrefix: boolean): string {
-    const phrase = truncateText(searchText, MAX_PHRASE_LENGTH);
-    return `search_text: ${quotePhrase(phrase)}${isPrefix || phrase !== searchText ? "*" : ""}`;
+/** A term of a full-text search, in the form that `buildSearchText` returns. */
+export interface TextTerm {
+    text: string;
+    tagIds: number[];
 }
 
-/** Builds the SQL condition that the item whose sort key is in `sortKeyColumn` carries the tag `tagId`. */
-function buildTagCondition(tagId: number | string, sortKeyColumn: string): string {
-    return `EXISTS (SELECT 1 FROM item_tags AS probe WHERE probe.tag_id = ${tagId} AND probe.sort_key = ${sortKeyColumn})`;
+export const RECENT_PLAN: SearchPlan = {
+    mode: "recent",
+    sources: [{ sql: "SELECT sort_key FROM items", parameters: [] }],
+};
+
+/** Builds the condition that the item in the row `driver` carries one of `tagIds`, which are ids or columns. */
+export function buildTagCondition(tagIds: readonly (number | string)[]): string {
+    return `EXISTS (SELECT 1 FROM item_tags WHERE tag_id IN (${tagIds.join()}) AND sort_key = driver.sort_key)`;
 }
 
-/** Selects the items that carry all of `tagIds`, which are ids or columns, by probing each item of the first. */
-export function buildTagProbeSql([firstId, ...otherIds]: readonly (number | string)[]): string {
-    const conditions = [`tag_id = ${firstId}`, ...otherIds.map((id) => buildTagCondition(id, "driver.sort_key"))];
-    return `SELECT sort_key FROM item_tags AS driver WHERE ${conditions.join(" AND ")}`;
+/** Plans a search for the items that satisfy all of `groups`. It reads the smallest group and probes the others. */
+export function buildTagPlan(mode: SearchMode, groups: readonly TagGroup[]): SearchPlan {
+    const [smallestGroup, ...otherGroups] = [...groups].sort((first, second) => first.itemCount - second.itemCount);
+    const probes = otherGroups.map((group) => buildTagCondition(group.tagIds));
+    const sources = (smallestGroup?.tagIds ?? []).map((tagId) => ({
+        sql: `SELECT sort_key FROM item_tags AS driver WHERE ${[`tag_id = ${tagId}`, ...probes].join(" AND ")}`,
+        parameters: [],
+    }));
+    return { mode, sources };
 }
 
-/** Plans a search for the items that satisfy all FTS5 expressions in `matches` and all SQL `conditions`. */
-export function buildMatchPlan(
-    matches: readonly string[],
-    conditions: readonly string[] = [],
-    parameters: readonly SqlValue[] = [],
-): SearchPlan {
-    return {
-        mode: "text",
-        sql: `SELECT rowid AS sort_key FROM item_search WHERE ${[...conditions, "item_search MATCH ?"].join(" AND ")}`,
-        parameters: [...parameters, matches.join(" AND ")],
-    };
-}
-
-/** Plans a search for the items that carry all of `tags`, which are ordered least used first. */
-export function buildTagPlan(mode: SearchMode, tags: readonly { id: number; itemCount: number }[]): SearchPlan {
-    if (tags.length > 1 && tags.every((tag) => tag.itemCount > MAX_PROBED_ITEM_COUNT)) {
-        return { ...buildMatchPlan(tags.map((tag) => `tag_ids: ${tag.id}`)), mode };
+/** Returns trigrams that cover `text`, or none when it has fewer than three characters. */
+function listTrigrams(text: string): string[] {
+    const characters = Array.from(text);
+    const lastStart = characters.length - TRIGRAM_LENGTH;
+    const trigrams: string[] = [];
+    for (let index = 0; lastStart >= 0 && index < characters.length; index += TRIGRAM_LENGTH) {
+        const start = Math.min(index, lastStart);
+        trigrams.push(characters.slice(start, start + TRIGRAM_LENGTH).join(""));
     }
-    return { mode, sql: buildTagProbeSql(tags.map((tag) => tag.id)), parameters: [] };
+    return trigrams;
 }
 
-/** Builds the condition that an item has the tag of `term`, or its text, which is the one parameter. */
-function buildSubstringCondition({ tagId }: ResolvedTerm, sortKeyColumn: string): string {
-    const textCondition = "instr(search_text, ?)";
-    return tagId === undefined ? textCondition : `(${textCondition} OR ${buildTagCondition(tagId, sortKeyColumn)})`;
+/** Builds the FTS5 query for the texts that may contain all of `terms`. Inside quotes no character is an operator. */
+function buildTrigramMatch(terms: readonly TextTerm[]): string {
+    const trigrams = [...new Set(terms.flatMap((term) => listTrigrams(term.text)))].slice(0, MAX_TRIGRAM_COUNT);
+    return trigrams.map((trigram) => `"${trigram.replaceAll('"', '""')}"`).join(" AND ");
 }
 
-function buildTermMatch({ text, words, tagId }: ResolvedTerm): string {
-    const phrases = words?.map((word) => buildPhraseMatch(word, false)) ?? [buildPhraseMatch(text, true)];
-    return `(${[...phrases, ...(tagId === undefined ? [] : [`tag_ids: ${tagId}`])].join(" OR ")})`;
+/** Builds the rule of full-text search: each term occurs in the item's text or title, or is one of its tags. */
+function buildTextCondition(terms: readonly TextTerm[], project: TagGroup | null): SqlQuery {
+    const conditions = terms.map(({ tagIds }) => {
+        const containsTerm = "instr(driver.search_text, ?)";
+        return tagIds.length === 0 ? containsTerm : `(${containsTerm} OR ${buildTagCondition(tagIds)})`;
+    });
+    if (project !== null) {
+        conditions.push(buildTagCondition(project.tagIds));
+    }
+    return { sql: conditions.join(" AND "), parameters: terms.map((term) => term.text) };
 }
 
-/** Plans a search of the full-text index. A term that the index cannot match exactly is also compared as text. */
-export function buildWordPlan(terms: readonly ResolvedTerm[], projectId: number | undefined): SearchPlan {
-    const matches = terms.filter((term) => term.hasWord).map(buildTermMatch);
-    const inexactTerms = terms.filter((term) => !term.isSingleWord || term.text.length > MAX_PHRASE_LENGTH);
-    return buildMatchPlan(
-        projectId === undefined ? matches : [...matches, `tag_ids: ${projectId}`],
-        inexactTerms.map((term) => buildSubstringCondition(term, "item_search.rowid")),
-        inexactTerms.map((term) => term.text),
-    );
+/** Plans a full-text search. The indexes only choose the candidates, to which `buildTextCondition` then applies. */
+export function buildTextPlan(terms: readonly TextTerm[], project: TagGroup | null): SearchPlan {
+    const condition = buildTextCondition(terms, project);
+
+    function selectFromAllItems(): SqlQuery {
+        return { ...condition, sql: `SELECT sort_key FROM item_texts AS driver WHERE ${condition.sql}` };
+    }
+    function selectFromTag(tagId: number): SqlQuery {
+        const sql = `SELECT tagged.sort_key FROM item_tags AS tagged CROSS JOIN item_texts AS driver USING (sort_key)
+                     WHERE tagged.tag_id = ${tagId} AND ${condition.sql}`;
+        return { ...condition, sql };
+    }
+    function selectFromTrigrams(matchedTerms: readonly TextTerm[]): SqlQuery {
+        const sql = `SELECT item_search.rowid AS sort_key
+                     FROM item_search CROSS JOIN item_texts AS driver ON driver.sort_key = item_search.rowid
+                     WHERE item_search MATCH ? AND ${condition.sql}`;
+        return { sql, parameters: [buildTrigramMatch(matchedTerms), ...condition.parameters] };
+    }
+
+    const indexedTerms = terms.filter((term) => listTrigrams(term.text).length > 0);
+    const textOnlyTerms = indexedTerms.filter((term) => term.tagIds.length === 0);
+    if (textOnlyTerms.length > 0) {
+        return { mode: "text", sources: [selectFromTrigrams(textOnlyTerms)] };
+    }
+    const [taggedTerm] = indexedTerms;
+    if (taggedTerm !== undefined) {
+        return { mode: "text", sources: [selectFromTrigrams([taggedTerm]), ...taggedTerm.tagIds.map(selectFromTag)] };
+    }
+    return { mode: "text", sources: project === null ? [selectFromAllItems()] : project.tagIds.map(selectFromTag) };
 }
 
-/** Plans a scan for `terms` anywhere in the text. */
-export function buildSubstringPlan(terms: readonly ResolvedTerm[], projectId: number | undefined): SearchPlan {
-    const source =
-        projectId === undefined ? "items" : `(${buildTagProbeSql([projectId])}) CROSS JOIN items USING (sort_key)`;
-    const conditions = terms.map((term) => buildSubstringCondition(term, "items.sort_key"));
+/** Builds the query for the greatest `limit` sort keys of `plan` below `maxSortKey`. A `limit` of -1 gives all. */
+export function buildSortKeyQuery({ sources }: SearchPlan, maxSortKey: string, limit: number): SqlQuery {
+    const selects = sources.map(({ sql }) => `SELECT sort_key FROM (${sql}) WHERE sort_key < CAST(? AS INTEGER)`);
     return {
-        mode: "text",
-        sql: `SELECT sort_key FROM ${source} WHERE ${conditions.join(" AND ")}`,
-        parameters: terms.map((term) => term.text),
+        sql: `${selects.join(" UNION ")} ORDER BY sort_key DESC LIMIT ${limit}`,
+        parameters: sources.flatMap(({ parameters }) => [...parameters, maxSortKey]),
     };
 }

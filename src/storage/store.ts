@@ -1,12 +1,22 @@
+import type { StorageProgressListener } from "@/models/storage-progress";
+import { isCorruptionError } from "@/models/damage";
+import { UserError } from "@/models/user-error";
 import type { Clock } from "@/services/clock";
 import type { Crypto } from "@/services/crypto";
-import type { Database } from "@/services/database";
+import type { Database, SqlValue } from "@/services/database";
 
 import { runPendingErasure } from "./erasure";
-import { prepareDatabase } from "./migrations";
+import { createIdleTimer } from "./idle-timer";
+import { configureConnection, readSchemaVersion, SCHEMA_VERSION, upgradeSchema } from "./migrations";
+import { createResourceTracker, type Resources, type ResourceTracker, type SchemaRow } from "./resources";
 import { runInTransaction, type Reader, type Transaction } from "./transaction";
 
-export type StoreEvent = { type: "committed" } | { type: "erasure-failed"; error: unknown };
+export type StoreEvent =
+    | { type: "committed"; writtenResources: Resources }
+    /** Sent once per series of failures. */
+    | { type: "erasure-failed"; error: unknown }
+    /** Sent at the first corruption error. Every later write is refused. */
+    | { type: "damaged" };
 
 /**
  * The only path to the database. Tasks run one at a time on one connection, so a read never sees a partial write.
@@ -15,67 +25,146 @@ export type StoreEvent = { type: "committed" } | { type: "erasure-failed"; error
 export interface Store {
     clock: Clock;
     crypto: Crypto;
-    read<Result>(task: (reader: Reader) => Promise<Result>): Promise<Result>;
+    /** Runs `task`, and adds what it reads to `readResources`. */
+    read<Result>(task: (reader: Reader) => Promise<Result>, readResources?: Resources): Promise<Result>;
     /** Runs `task` in one transaction, then notifies subscribers. */
     write<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
     /** Returns the unsubscribe function. */
     subscribe(listener: (event: StoreEvent) => void): () => void;
-    /** Waits for queued tasks, a pending erasure included, and closes the connection. */
+    /** Calls `listener` each time 10 s have passed with no read or write. Returns the unsubscribe function. */
+    subscribeToIdle(listener: () => void): () => void;
+    /** Erases removed text from disk, if a write asked for that. A failure is an event, not a rejection. */
+    runPendingErasure(): Promise<void>;
+    /** Waits for queued tasks, runs a pending erasure, and closes the connection. Later calls do nothing more. */
     close(): Promise<void>;
 }
 
-/** Migrates `database` and returns its store. Closes `database` when it cannot be used. */
-export async function openStore(
+export type StoreServices = Pick<Store, "clock" | "crypto">;
+
+/** Migrates `database` in one transaction. Writes nothing to a database that it refuses. */
+async function prepareDatabase(
     database: Database,
-    { clock, crypto }: Pick<Store, "clock" | "crypto">,
-): Promise<Store> {
-    try {
-        await prepareDatabase(database);
-    } catch (error) {
-        await database.close();
-        throw error;
+    { clock, crypto }: StoreServices,
+    onProgress: StorageProgressListener | undefined,
+): Promise<ResourceTracker> {
+    const schemaVersion = await readSchemaVersion(database);
+    await configureConnection(database);
+    if (schemaVersion < SCHEMA_VERSION) {
+        const transaction = { ...database, crypto, now: clock.getNow() };
+        await runInTransaction(database, () => upgradeSchema(transaction, schemaVersion, onProgress));
     }
+    return createResourceTracker(await database.query<SchemaRow>("SELECT type, tbl_name, sql FROM sqlite_schema"));
+}
 
+/** Returns `query` and `run`, which report each statement to `onStatement` first. */
+function observeStatements(
+    database: Database,
+    onStatement: (sql: string, parameters?: readonly SqlValue[]) => void,
+): Pick<Database, "query" | "run"> {
+    return {
+        query(sql, parameters) {
+            onStatement(sql, parameters);
+            return database.query(sql, parameters);
+        },
+        run(sql, parameters) {
+            onStatement(sql, parameters);
+            return database.run(sql, parameters);
+        },
+    };
+}
+
+function createStore(database: Database, { clock, crypto }: StoreServices, tracker: ResourceTracker): Store {
     const listeners = new Set<(event: StoreEvent) => void>();
+    const idleTimer = createIdleTimer();
     let queueTail: Promise<unknown> = Promise.resolve();
-
-    function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-        const result = queueTail.then(task);
-        queueTail = result.catch(() => undefined);
-        return result;
-    }
+    let closing: Promise<void> | undefined;
+    let isDamaged = false;
+    let hasErasureFailed = false;
 
     function emitEvent(event: StoreEvent): void {
         listeners.forEach((listener) => listener(event));
     }
 
-    function enqueueErasure(): void {
-        enqueueTask(() => runPendingErasure(database)).catch((error: unknown) =>
-            emitEvent({ type: "erasure-failed", error }),
-        );
+    function detectDamage(error: unknown): void {
+        if (!isDamaged && isCorruptionError(error)) {
+            isDamaged = true;
+            emitEvent({ type: "damaged" });
+        }
     }
 
-    async function write<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-        const { query, run } = database;
-        const result = await enqueueTask(() =>
-            runInTransaction(database, () => task({ query, run, crypto, now: clock.getNow() })),
-        );
-        // Subscribers go first, so that the reads that refresh the screens do not wait for an erasure.
-        emitEvent({ type: "committed" });
-        enqueueErasure();
+    function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+        const result = queueTail.then(task);
+        queueTail = result.catch(detectDamage);
         return result;
     }
 
-    enqueueErasure();
+    function read<Result>(task: (reader: Reader) => Promise<Result>, resources?: Resources): Promise<Result> {
+        const reader = observeStatements(database, (sql, parameters) => {
+            if (resources !== undefined) {
+                tracker.addReadResources(resources, sql, parameters);
+            }
+        });
+        return idleTimer.trackActivity(enqueueTask(() => task(reader)));
+    }
+
+    async function write<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+        const writtenResources: Resources = new Set();
+        const statements = observeStatements(database, (sql, parameters) =>
+            tracker.addWrittenResources(writtenResources, sql, parameters),
+        );
+        async function runTask(): Promise<Result> {
+            if (isDamaged) {
+                throw new UserError("database-damaged", "Nothing can be saved until your notes are repaired.");
+            }
+            return runInTransaction(database, () => task({ ...statements, crypto, now: clock.getNow() }));
+        }
+        const result = await idleTimer.trackActivity(enqueueTask(runTask));
+        emitEvent({ type: "committed", writtenResources });
+        return result;
+    }
+
+    async function eraseRemovedText(): Promise<void> {
+        try {
+            await enqueueTask(async () => (isDamaged ? undefined : runPendingErasure(database)));
+            hasErasureFailed = false;
+        } catch (error) {
+            if (!hasErasureFailed && !isCorruptionError(error)) {
+                emitEvent({ type: "erasure-failed", error });
+            }
+            hasErasureFailed = true;
+        }
+    }
+
+    async function close(): Promise<void> {
+        await eraseRemovedText();
+        await enqueueTask(() => database.close());
+    }
+
     return {
         clock,
         crypto,
+        read,
         write,
-        read: (task) => enqueueTask(() => task(database)),
         subscribe(listener) {
             listeners.add(listener);
             return () => listeners.delete(listener);
         },
-        close: () => enqueueTask(() => database.close()),
+        subscribeToIdle: idleTimer.subscribe,
+        runPendingErasure: () => closing ?? eraseRemovedText(),
+        close: () => (closing ??= close()),
     };
+}
+
+/** Migrates `database` and returns its store. Closes `database` when it cannot be used. */
+export async function openStore(
+    database: Database,
+    services: StoreServices,
+    onProgress?: StorageProgressListener,
+): Promise<Store> {
+    try {
+        return createStore(database, services, await prepareDatabase(database, services, onProgress));
+    } catch (error) {
+        await database.close();
+        throw error;
+    }
 }
