@@ -8,9 +8,10 @@ import { BackupScreen } from "@/screens/backup/BackupScreen";
 import { DetailScreen } from "@/screens/detail/DetailScreen";
 import { EditorScreen } from "@/screens/editor/EditorScreen";
 import { HelpScreen } from "@/screens/help/HelpScreen";
-import { PasswordScreen } from "@/screens/password/PasswordScreen";
+
 import { RecentlyDeletedScreen } from "@/screens/recently-deleted/RecentlyDeletedScreen";
 import { SyncScreen } from "@/screens/sync/SyncScreen";
+import { LockPromptRouter } from "@/screens/unlock/LockPromptRouter";
 import { UnlockScreen } from "@/screens/unlock/UnlockScreen";
 
 import type { StackRoutes } from "@/routing/routes";
@@ -44,9 +45,9 @@ export function RootNavigator(): ReactNode {
                 >
                     <Stack.Screen name="Editor" component={EditorScreen} />
                     <Stack.Screen name="Unlock" component={UnlockScreen} />
-                    <Stack.Screen name="Password" component={PasswordScreen} />
                 </Stack.Group>
             </Stack.Navigator>
+            <LockPromptRouter />
         </NavigationContainer>
     );
 }

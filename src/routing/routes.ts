@@ -11,18 +11,14 @@ export type TabRoutes = {
     Settings: undefined;
 };
 
-/** What an unlock is for: a stored item's text, saving a locked item, or showing a masked draft. */
-export type UnlockRequest = { purpose: "item"; itemId: string } | { purpose: "save" } | { purpose: "draft" };
-
-export type PasswordMode = "set" | "change" | "forgot";
-
 /** Parameters never hold a password or the text of a locked item. */
 export type StackRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     Detail: { itemId: string };
-    Editor: { itemId?: string; sharedText?: string };
-    Unlock: UnlockRequest;
-    Password: { mode: PasswordMode };
+    /** `conflictId` combines that conflict with its item. `storedDraftId` reopens a draft of an earlier run. */
+    Editor: { itemId?: string; sharedText?: string; conflictId?: number; storedDraftId?: string };
+    /** Shows the open lock prompt. Only `LockPromptRouter` navigates to it. */
+    Unlock: undefined;
     RecentlyDeleted: undefined;
     Sync: undefined;
     Backup: undefined;

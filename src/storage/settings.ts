@@ -1,3 +1,5 @@
+import type { StoredDraft } from "@/models/draft";
+
 import type { BackupSettings } from "./backup-settings";
 import type { Reader, Transaction } from "./transaction";
 
@@ -17,6 +19,12 @@ export interface Settings extends BackupSettings {
     /** A constant encrypted under the lock key. Its header holds the salt and the iteration count. */
     lockVerifier: string;
     lockAttempts: LockAttempts;
+    /** Present while the keystore holds the lock key. The time is in ms. */
+    biometricUnlock: { passwordEnteredAt: number };
+    /** Whether the editor corrects and capitalizes typed text. */
+    isProseTypingOn: true;
+    /** The drafts that were open when the app last went to the background, oldest first. None has Lock on. */
+    storedDrafts: StoredDraft[];
     isErasurePending: true;
 }
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { Row } from "@/components/controls/Row";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { TextButton } from "@/components/controls/TextButton";
+import { LockSettings } from "@/components/lock/LockSettings";
 import { TagPrompt } from "@/components/tag/TagPrompt";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
@@ -35,7 +36,7 @@ export function SettingsScreen(): ReactNode {
     const today = useToday();
     const runAction = useRunAction();
     const tagActions = useTagActions();
-    const verifier = useSetting("lockVerifier");
+
     const project = useSetting("activeProject");
     const lastSyncAt = useSetting("lastSyncAt");
     const deletedCount = useDeletedEntryCount();
@@ -50,13 +51,8 @@ export function SettingsScreen(): ReactNode {
                     value={theme.setting}
                     onChange={(setting) => runAction(() => theme.changeSetting(setting))}
                 />
+                <LockSettings />
                 <RowGroup label="Notes">
-                    <Row
-                        icon="lock-closed-outline"
-                        label="Lock password"
-                        value={verifier === null ? "Not set" : verifier && "Set"}
-                        onPress={() => navigation.navigate("Password", { mode: verifier === null ? "set" : "change" })}
-                    />
                     <Row
                         icon="briefcase-outline"
                         label={project ? `Project: ${project}` : "Project"}
