@@ -1,3 +1,5 @@
+import { isCorruptionError } from "./damage";
+
 /**
  * An expected refusal. Its `message` is written for the user and is shown unchanged. Code tells refusals apart by
  * `code`, and reads their values from the fields of a subclass, never from the message.
@@ -12,7 +14,6 @@ export class UserError<Code extends string = string> extends Error {
 }
 
 const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|not enough space|out of space/i;
-const CORRUPTION_PATTERN = /file is not a database|disk image is malformed|malformed database schema/i;
 
 /** Returns the text that explains `error` to the user. */
 export function describeError(error: unknown): string {
@@ -21,9 +22,9 @@ export function describeError(error: unknown): string {
     }
     const detail = error instanceof Error ? error.message : String(error);
     if (DISK_FULL_PATTERN.test(detail)) {
-        return "This phone is out of storage. Free some space and try again.";
+        return "This device is out of storage. Free some space and try again.";
     }
-    if (CORRUPTION_PATTERN.test(detail)) {
+    if (isCorruptionError(error)) {
         return "The file that holds your notes is damaged. Tagleaf has left it as it is.";
     }
     return `Something went wrong: ${detail}`;
