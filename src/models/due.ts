@@ -1,3 +1,4 @@
+import { addMonths } from "date-fns/addMonths";
 import { format } from "date-fns/format";
 
 import { normalizeTagKey } from "./tags";
@@ -37,6 +38,19 @@ export function replaceDueTag(tags: readonly string[], month: Month | null): str
     return month === null ? otherTags : [...otherTags, DUE_PREFIX + month];
 }
 
+/** Returns `tags` with a due tag for `month`, unless it has one. */
+export function addDueTag(tags: readonly string[], month: Month): string[] {
+    return listDueMonths(tags).includes(month) ? [...tags] : [...tags, DUE_PREFIX + month];
+}
+
+/** Returns `tags` without the due tags of `lastMonth` and earlier. */
+export function removeDueTagsThrough(tags: readonly string[], lastMonth: Month): string[] {
+    return tags.filter((tag) => {
+        const month = parseDueTag(tag);
+        return month === null || month > lastMonth;
+    });
+}
+
 /** Returns the local month that contains `time`. */
 export function getLocalMonth(time: number | Date): Month {
     return format(time, "yyyy-MM");
@@ -45,4 +59,9 @@ export function getLocalMonth(time: number | Date): Month {
 /** Returns local midnight on the first day of `month`. */
 export function getMonthStart(month: Month): Date {
     return new Date(Number(month.slice(0, 4)), Number(month.slice(5)) - 1);
+}
+
+/** Returns the month after `month`. */
+export function getNextMonth(month: Month): Month {
+    return getLocalMonth(addMonths(getMonthStart(month), 1));
 }

@@ -1,18 +1,34 @@
 import { mapInBatches, type ProgressListener } from "@/models/batches";
-import { buildItem, formatTimestamp, isSameContent, validateContent, type Item, type ItemContent } from "@/models/item";
-import { buildDeletion, changeDone, reviseItem, reviveItem } from "@/models/item-changes";
+import {
+    buildItem,
+    getNextTimestamp,
+    isSameContent,
+    validateContent,
+    type Item,
+    type ItemContent,
+} from "@/models/item";
+import { buildDeletion, changeDone, joinHistories, reviseItem, reviveItem } from "@/models/item-changes";
 import { parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 import { UserError } from "@/models/user-error";
 
+import { readNewestDeletedEntryIds, removeHistoryEntries } from "./history";
+import { readDeletedEntries, readDeletedEntriesOfItems, readHistoryEntry, type DeletedEntry } from "./history-queries";
 import { readItem, readItemsById, readLiveItems } from "./item-queries";
 import { BATCH_SIZE } from "./item-rows";
-import { readDeletedEntries, removeRestoredEntries } from "./recently-deleted";
 import type { Store } from "./store";
-import type { Reader } from "./transaction";
+import type { Reader, Transaction } from "./transaction";
 import { writeItems } from "./write-items";
 
-function prepareContent({ title = "", text, tags, cipher }: ItemContent): ItemContent {
+export interface EditOptions {
+    /** False for ticking a checkbox. */
+    keepsVersion?: boolean;
+    /** Set when the user has picked a due month. It reopens a done reminder, even if the month is the same. */
+    reopensReminder?: boolean;
+}
+
+/** Returns `content` as it is stored. Throws `UserError` when it breaks a limit. */
+export function prepareContent({ title = "", text, tags, cipher }: ItemContent): ItemContent {
     const content = { title: normalizeText(title).trim(), text: "", tags: parseTags(tags.join(" ")), cipher };
     if (cipher === null) {
         // Only a locked item has a title, so removing the lock makes it the first line.
@@ -35,74 +51,118 @@ export async function requireItem(reader: Reader, id: string): Promise<Item> {
 /** Validates and stores a new item. */
 export function createItem(store: Store, content: ItemContent): Promise<Item> {
     return store.write(async (transaction) => {
-        const item = buildItem(store.crypto.createUuid(), prepareContent(content), formatTimestamp(transaction.now));
-        await writeItems(transaction, [item]);
+        const createdAt = getNextTimestamp(null, transaction.now);
+        const item = buildItem(store.crypto.createUuid(), prepareContent(content), createdAt);
+        await writeItems(transaction, [item], { storedItems: new Map() });
         return item;
     });
 }
 
-/** Validates and stores an edit. Writes nothing when the content is unchanged. */
-export function editItem(store: Store, id: string, changes: Partial<ItemContent>): Promise<Item> {
+async function writeEdit(
+    transaction: Transaction,
+    previous: Item,
+    changes: Partial<ItemContent>,
+    { keepsVersion, reopensReminder = false }: EditOptions = {},
+): Promise<Item> {
+    const content = prepareContent({ ...previous, ...changes });
+    let item = isSameContent(previous, content) ? previous : reviseItem(previous, content, transaction);
+    if (reopensReminder && item.doneAt !== null) {
+        item = changeDone(item, false, transaction.now);
+    }
+    if (item !== previous) {
+        await writeItems(transaction, [item], { keepsVersion, storedItems: new Map([[item.id, previous]]) });
+    }
+    return item;
+}
+
+/** Validates and stores an edit. Writes nothing when nothing changes. */
+export function editItem(
+    store: Store,
+    id: string,
+    changes: Partial<ItemContent>,
+    options?: EditOptions,
+): Promise<Item> {
+    return store.write(async (transaction) =>
+        writeEdit(transaction, await requireItem(transaction, id), changes, options),
+    );
+}
+
+/**
+ * Makes an earlier version the item's content, as an edit. `text` is the version's plaintext. An unlocked item stays
+ * unlocked, because a lock would erase the version that this edit replaces.
+ */
+export function restoreEarlierVersion(store: Store, entryId: number, text: string): Promise<Item> {
     return store.write(async (transaction) => {
-        const previous = await requireItem(transaction, id);
-        const content = prepareContent({ ...previous, ...changes });
-        if (isSameContent(previous, content)) {
-            return previous;
+        const entry = await readHistoryEntry(transaction, "earlier", entryId);
+        if (entry === null) {
+            throw new UserError("entry-not-found", "This version is no longer kept.");
         }
-        const item = reviseItem(previous, content, transaction);
-        await writeItems(transaction, [item]);
-        return item;
+        const { id, title, tags, cipher } = entry.item;
+        const current = await requireItem(transaction, id);
+        await removeHistoryEntries(transaction, [entryId]);
+        return writeEdit(transaction, current, { title, text, tags, cipher: current.locked ? cipher : null });
     });
 }
 
-/** Marks the reminder of an item as done, or reopens it. */
-export function setItemDone(store: Store, id: string, isDone: boolean): Promise<Item> {
-    return store.write(async (transaction) => {
-        const previous = await requireItem(transaction, id);
-        if (isDone === (previous.doneAt !== null)) {
-            return previous;
-        }
-        const item = changeDone(previous, isDone, transaction.now);
-        await writeItems(transaction, [item]);
-        return item;
-    });
+/** Moves the live `items`, as stored, to Recently deleted. Returns the entry ids that `restoreEntries` takes. */
+export async function writeDeletions(
+    transaction: Transaction,
+    items: readonly Item[],
+    onProgress?: ProgressListener,
+): Promise<number[]> {
+    const tombstones = await mapInBatches(items, BATCH_SIZE, (item) => buildDeletion(item, transaction));
+    onProgress?.(0, tombstones.length);
+    const storedItems = new Map(items.map((item) => [item.id, item]));
+    const { deleted } = await writeItems(transaction, tombstones, { storedItems, onProgress });
+    return readNewestDeletedEntryIds(transaction, deleted.length);
 }
 
-/** Moves items to Recently deleted, leaving tombstones. Returns the entry ids that `restoreEntries` takes. */
+/** Moves the items in `ids` to Recently deleted. Returns the entry ids that `restoreEntries` takes. */
 export function deleteItems(store: Store, ids: readonly string[], onProgress?: ProgressListener): Promise<number[]> {
-    return store.write(async (transaction) => {
-        const tombstones = await mapInBatches(await readLiveItems(transaction, ids), BATCH_SIZE, (item) =>
-            buildDeletion(item, transaction),
-        );
-        onProgress?.(0, tombstones.length);
-        return (await writeItems(transaction, tombstones, { onProgress })).entryIds.deleted;
-    });
+    return store.write(async (transaction) =>
+        writeDeletions(transaction, await readLiveItems(transaction, ids), onProgress),
+    );
 }
 
-/** Restores Recently deleted entries as edits. An entry whose item is live becomes a separate item. */
+/** Returns each item's tombstone with the revisions of all its deleted copies, which a restore has then seen. */
+async function readTombstoneHistories(
+    reader: Reader,
+    tombstones: ReadonlyMap<string, Item>,
+): Promise<Map<string, Item>> {
+    const histories = new Map(tombstones);
+    for (const { item } of await readDeletedEntriesOfItems(reader, [...tombstones.keys()])) {
+        histories.set(item.id, joinHistories(histories.get(item.id) ?? item, item));
+    }
+    return histories;
+}
+
+/**
+ * Restores entries of Recently deleted: exactly as they were if no sync has begun since their deletion, and otherwise
+ * as edits. Returns the restored items. Throws `UserError` when all of `entryIds` were deleted forever.
+ */
 export function restoreEntries(
     store: Store,
     entryIds: readonly number[],
     onProgress?: ProgressListener,
 ): Promise<Item[]> {
     return store.write(async (transaction) => {
-        const entries = await readDeletedEntries(transaction, entryIds);
-        const copies = entries.map((entry) => entry.item);
-        const storedItems = await readItemsById(
-            transaction,
-            copies.map((copy) => copy.id),
+        const entries = new Map<string, DeletedEntry>();
+        for (const entry of await readDeletedEntries(transaction, entryIds)) {
+            entries.set(entry.item.id, entry);
+        }
+        if (entries.size === 0 && entryIds.length > 0) {
+            const subject = entryIds.length === 1 ? "This note is" : "These notes are";
+            throw new UserError(
+                "entry-not-found",
+                `${subject} no longer in Recently deleted, so nothing was restored.`,
+            );
+        }
+        const storedItems = await readItemsById(transaction, [...entries.keys()]);
+        const histories = await readTombstoneHistories(transaction, storedItems);
+        const items = await mapInBatches([...entries.values()], BATCH_SIZE, ({ item, isUnsynced }) =>
+            isUnsynced ? item : reviveItem(histories.get(item.id) ?? item, item, transaction),
         );
-        const items = await mapInBatches(copies, BATCH_SIZE, (copy) => {
-            const stored = storedItems.get(copy.id);
-            // A second copy of one item must not take the same id.
-            storedItems.delete(copy.id);
-            if (stored === undefined || stored.deletedAt === null) {
-                return { ...copy, id: store.crypto.createUuid(), updatedAt: formatTimestamp(transaction.now) };
-            }
-            return reviveItem(stored, copy, transaction);
-        });
-        await removeRestoredEntries(transaction, entryIds);
-        await writeItems(transaction, items, { onProgress });
+        await writeItems(transaction, items, { storedItems, onProgress });
         return items;
     });
 }

@@ -1,6 +1,7 @@
 import { processInBatches, type ProgressListener } from "@/models/batches";
 import type { Item } from "@/models/item";
 import { isSameItem, mergeItems } from "@/models/item-merge";
+import { isTwinTombstone } from "@/models/twins";
 
 import { readItemsById } from "./item-queries";
 import { BATCH_SIZE } from "./item-rows";
@@ -23,7 +24,7 @@ export interface MergeOutcome {
 function recordChange(outcome: MergeOutcome, stored: Item | undefined, merged: Item): void {
     const wasLive = stored !== undefined && stored.deletedAt === null;
     if (merged.deletedAt !== null) {
-        outcome.deletedCount += Number(wasLive);
+        outcome.deletedCount += Number(wasLive && !isTwinTombstone(merged));
     } else if (!wasLive) {
         outcome.addedCount += 1;
     } else {
@@ -64,6 +65,6 @@ export async function mergeIncomingItems(
             }
         }
     });
-    await writeItems(transaction, changedItems, { isMerge: true, onProgress });
-    return outcome;
+    const { conflict } = await writeItems(transaction, changedItems, { isMerge: true, storedItems, onProgress });
+    return { ...outcome, conflictItemIds: [...new Set(conflict.map((item) => item.id))] };
 }

@@ -1,15 +1,17 @@
 import { processInBatches, type ProgressListener } from "@/models/batches";
 import type { Item } from "@/models/item";
 import { changeTags } from "@/models/item-changes";
-import { MAX_TAG_COUNT, normalizeTagKey, isSameTag, removeDuplicateTags, requireSingleTag } from "@/models/tags";
+import { isSameTag, MAX_TAG_COUNT, normalizeTagKey, removeDuplicateTags, requireSingleTag } from "@/models/tags";
 
 import { readLiveItems, readTaggedItems } from "./item-queries";
 import { BATCH_SIZE } from "./item-rows";
+import { replaceItemRows } from "./item-tables";
 import { readSetting, writeSetting } from "./settings";
 import type { Store } from "./store";
-import type { Transaction } from "./transaction";
-import { writeItems } from "./write-items";
+import { readTagsByKey } from "./tag-queries";
+import type { Reader, Transaction } from "./transaction";
 
+/** What a bulk change did, or would do. */
 export interface BulkResult {
     changedCount: number;
     /** Items left unchanged because they would have no tag. */
@@ -20,34 +22,52 @@ export interface BulkResult {
 
 type TagTransform = (tags: string[]) => string[];
 
-async function transformTags(
-    transaction: Transaction,
+/** Passes each item that `transform` changes, with its new tags, to `onChange`. */
+async function planTagChanges(
     items: readonly Item[],
     transform: TagTransform,
-    onProgress: ProgressListener | undefined,
+    onChange?: (item: Item, tags: string[]) => void,
 ): Promise<BulkResult> {
-    const changedItems: Item[] = [];
-    const storedItems = new Map<string, Item>();
     const result: BulkResult = { changedCount: 0, lastTagCount: 0, tagLimitCount: 0 };
-    function transformItem(item: Item): void {
+    function planItem(item: Item): void {
         const tags = removeDuplicateTags(transform(item.tags));
         if (tags.length === 0) {
             result.lastTagCount += 1;
         } else if (tags.length > MAX_TAG_COUNT) {
             result.tagLimitCount += 1;
         } else if (tags.join() !== item.tags.join()) {
-            storedItems.set(item.id, item);
-            changedItems.push(changeTags(item, tags, transaction.now));
+            result.changedCount += 1;
+            onChange?.(item, tags);
         }
     }
-    await processInBatches(items, BATCH_SIZE, (batch) => batch.forEach(transformItem));
-    onProgress?.(0, changedItems.length);
-    await writeItems(transaction, changedItems, { storedItems, onProgress });
-    return { ...result, changedCount: changedItems.length };
+    await processInBatches(items, BATCH_SIZE, (batch) => batch.forEach(planItem));
+    return result;
 }
 
-function createTagRemover(key: string): TagTransform {
-    return (tags) => tags.filter((name) => normalizeTagKey(name) !== key);
+async function writeTagChanges(
+    transaction: Transaction,
+    items: readonly Item[],
+    transform: TagTransform,
+    onProgress: ProgressListener | undefined,
+): Promise<BulkResult> {
+    const changes: { previous: Item; next: Item }[] = [];
+    const result = await planTagChanges(items, transform, (previous, tags) =>
+        changes.push({ previous, next: changeTags(previous, tags, transaction.now) }),
+    );
+    onProgress?.(0, changes.length);
+    // A tag change replaces no version, so `writeItems` would have nothing to add.
+    await replaceItemRows(transaction, changes, onProgress);
+    return result;
+}
+
+function createTagAdder(name: string): TagTransform {
+    const tag = requireSingleTag(name);
+    return (tags) => [...tags, tag];
+}
+
+function createTagRemover(name: string): TagTransform {
+    const key = normalizeTagKey(requireSingleTag(name));
+    return (tags) => tags.filter((tag) => normalizeTagKey(tag) !== key);
 }
 
 async function replaceProject(transaction: Transaction, tag: string, replacement: string | null): Promise<void> {
@@ -64,6 +84,21 @@ export function setProject(store: Store, name: string | null): Promise<void> {
     );
 }
 
+/** Returns what `addTagToItems` would do. */
+export async function previewTagAddition(reader: Reader, ids: readonly string[], name: string): Promise<BulkResult> {
+    return planTagChanges(await readLiveItems(reader, ids), createTagAdder(name));
+}
+
+/** Returns what `removeTagFromItems` would do, or `removeTag` when `ids` is null. */
+export async function previewTagRemoval(
+    reader: Reader,
+    ids: readonly string[] | null,
+    name: string,
+): Promise<BulkResult> {
+    const items = await (ids === null ? readTaggedItems(reader, normalizeTagKey(name)) : readLiveItems(reader, ids));
+    return planTagChanges(items, createTagRemover(name));
+}
+
 /** Adds one tag to the items in `ids`. */
 export function addTagToItems(
     store: Store,
@@ -71,10 +106,9 @@ export function addTagToItems(
     name: string,
     onProgress?: ProgressListener,
 ): Promise<BulkResult> {
-    return store.write(async (transaction) => {
-        const tag = requireSingleTag(name);
-        return transformTags(transaction, await readLiveItems(transaction, ids), (tags) => [...tags, tag], onProgress);
-    });
+    return store.write(async (transaction) =>
+        writeTagChanges(transaction, await readLiveItems(transaction, ids), createTagAdder(name), onProgress),
+    );
 }
 
 /** Removes one tag from the items in `ids`. */
@@ -84,22 +118,24 @@ export function removeTagFromItems(
     name: string,
     onProgress?: ProgressListener,
 ): Promise<BulkResult> {
-    return store.write(async (transaction) => {
-        const key = normalizeTagKey(requireSingleTag(name));
-        return transformTags(transaction, await readLiveItems(transaction, ids), createTagRemover(key), onProgress);
-    });
+    return store.write(async (transaction) =>
+        writeTagChanges(transaction, await readLiveItems(transaction, ids), createTagRemover(name), onProgress),
+    );
 }
 
-/** Removes `tag` from every item, and clears the project if it is that tag. */
+/** Removes `tag` from every item that has another tag. Clears the project if it is that tag and any item lost it. */
 export function removeTag(store: Store, tag: string, onProgress?: ProgressListener): Promise<BulkResult> {
     return store.write(async (transaction) => {
-        const key = normalizeTagKey(tag);
-        await replaceProject(transaction, tag, null);
-        return transformTags(transaction, await readTaggedItems(transaction, key), createTagRemover(key), onProgress);
+        const items = await readTaggedItems(transaction, normalizeTagKey(tag));
+        const result = await writeTagChanges(transaction, items, createTagRemover(tag), onProgress);
+        if (result.changedCount > 0) {
+            await replaceProject(transaction, tag, null);
+        }
+        return result;
     });
 }
 
-/** Renames `tag` on every item, merging it into `newName` if that tag exists. The project follows. */
+/** Renames `tag` on every item. If `newName` is another existing tag, they merge under that tag's spelling. */
 export function renameTag(
     store: Store,
     tag: string,
@@ -108,9 +144,11 @@ export function renameTag(
 ): Promise<BulkResult> {
     return store.write(async (transaction) => {
         const key = normalizeTagKey(tag);
-        const newTag = requireSingleTag(newName);
+        const typedTag = requireSingleTag(newName);
+        const [target] = isSameTag(tag, typedTag) ? [] : await readTagsByKey(transaction, [normalizeTagKey(typedTag)]);
+        const newTag = target?.name ?? typedTag;
         await replaceProject(transaction, tag, newTag);
-        return transformTags(
+        return writeTagChanges(
             transaction,
             await readTaggedItems(transaction, key),
             (tags) => tags.map((name) => (normalizeTagKey(name) === key ? newTag : name)),

@@ -1,119 +1,90 @@
-import { processInBatches, type ProgressListener } from "@/models/batches";
-import { getKeyCreatedAt } from "@/models/cipher-layout";
+import { mapInBatches, processInBatches, type ProgressListener } from "@/models/batches";
+import { findDisposition, isKeyChange, type Disposition } from "@/models/history";
 import type { Item } from "@/models/item";
 
 import { scheduleErasure } from "./erasure";
+import { eraseUnlockedVersions, insertHistoryEntries, removeHistoryEntries } from "./history";
+import { readDeletedEntriesOfItems } from "./history-queries";
 import { readItemsById } from "./item-queries";
 import { BATCH_SIZE } from "./item-rows";
-import { deleteItemRows, insertItemRows } from "./item-tables";
-import { deleteUnlockedCopies, keepCopies, type RemovalReason } from "./recently-deleted";
-import { updateTagCounts } from "./tag-counts";
+import { replaceItemRows } from "./item-tables";
 import type { Transaction } from "./transaction";
 
-const CHARACTERS_PER_WEIGHT_UNIT = 500;
-
 export interface WriteOptions {
-    /** Set by sync and import: text that the write replaces is kept in Recently deleted. */
+    /** Set when the items come from another device, by sync or import. */
     isMerge?: boolean;
+    /** False keeps no earlier version of the replaced items. */
+    keepsVersion?: boolean;
     onProgress?: ProgressListener;
-    /** The stored versions of exactly the written items, by id, when the caller has read them in this transaction. */
+    /** The stored versions of the written items, by id, when the caller has read them in this transaction. */
     storedItems?: ReadonlyMap<string, Item>;
 }
 
-export interface WriteResult {
-    /** The Recently deleted entries that the write created, by reason. */
-    entryIds: Record<RemovalReason, number[]>;
+/** The versions that a write replaced, by what became of them. */
+export type ReplacedVersions = Record<Disposition, Item[]>;
+
+interface Replacement {
+    previous: Item;
+    next: Item;
 }
 
-/** A typical item weighs about 1 and a long one more, which bounds both the rows and the text in one statement. */
-function getWeight(item: Item | undefined): number {
-    return item === undefined ? 0 : 1 + (item.cipher ?? item.text).length / CHARACTERS_PER_WEIGHT_UNIT;
-}
-
-/** A password change gives a cipher of equal length under another key, and leaves `updatedAt` unchanged. */
-function isKeyChange(previous: Item, next: Item): boolean {
-    return (
-        previous.updatedAt === next.updatedAt &&
-        previous.cipher?.length === next.cipher?.length &&
-        getKeyCreatedAt(previous.cipher) !== getKeyCreatedAt(next.cipher)
-    );
-}
-
-/** Returns why `previous` belongs in Recently deleted when `next` replaces it, or null. */
-function findRemovalReason(previous: Item, next: Item, isMerge: boolean): RemovalReason | null {
-    if (previous.deletedAt !== null) {
-        return null;
-    }
-    if (next.deletedAt !== null) {
-        return "deleted";
-    }
-    const isTextReplaced = previous.text !== next.text || previous.cipher !== next.cipher;
-    const becomesLocked = next.locked && !previous.locked;
-    return isMerge && isTextReplaced && !becomesLocked && !isKeyChange(previous, next) ? "replaced" : null;
-}
-
-/** Keeps in Recently deleted, or erases, what `items` replace. Adds the new entries to `result`. */
-async function retireVersions(
+/** Takes the items that are live again out of Recently deleted. Returns each copy with the item that replaces it. */
+async function takeDeletedCopies(
     transaction: Transaction,
-    items: readonly Item[],
-    previousItems: ReadonlyMap<string, Item>,
-    isMerge: boolean,
-    result: WriteResult,
-): Promise<void> {
-    const removedItems: Record<RemovalReason, Item[]> = { deleted: [], replaced: [] };
-    const newlyLockedIds: string[] = [];
-    let hadPlaintext = false;
-    for (const item of items) {
-        const previous = previousItems.get(item.id);
-        if (previous === undefined) {
-            continue;
-        }
-        const reason = findRemovalReason(previous, item, isMerge);
-        if (reason !== null) {
-            removedItems[reason].push(previous);
-        }
-        if (item.locked && !previous.locked) {
-            newlyLockedIds.push(item.id);
-            hadPlaintext ||= previous.text !== "";
-        }
-    }
+    replacements: readonly Replacement[],
+): Promise<Replacement[]> {
+    const revivals = replacements.filter(
+        ({ previous, next }) => previous.deletedAt !== null && next.deletedAt === null,
+    );
+    const revivedItems = new Map(revivals.map(({ next }) => [next.id, next]));
+    const entries = await readDeletedEntriesOfItems(transaction, [...revivedItems.keys()]);
+    const entryIds = entries.map((entry) => entry.entryId);
+    await removeHistoryEntries(transaction, entryIds);
+    return entries.map(({ item }) => ({ previous: item, next: revivedItems.get(item.id) as Item }));
+}
 
-    for (const reason of ["deleted", "replaced"] as const) {
-        result.entryIds[reason].push(...(await keepCopies(transaction, removedItems[reason], reason)));
+async function classifyVersions(replacements: readonly Replacement[]): Promise<ReplacedVersions> {
+    const versions: ReplacedVersions = { dropped: [], erased: [], deleted: [], earlier: [], conflict: [] };
+    await processInBatches(replacements, BATCH_SIZE, (batch) => {
+        for (const { previous, next } of batch) {
+            versions[findDisposition(previous, next)].push(previous);
+        }
+    });
+    return versions;
+}
+
+/** Erases the plaintext of newly locked items, and the ciphers that a password change replaced. */
+async function eraseExposedVersions(transaction: Transaction, replacements: readonly Replacement[]): Promise<void> {
+    const lockedIds = replacements
+        .filter(({ previous, next }) => next.locked && !previous.locked)
+        .map(({ next }) => next.id);
+    if (lockedIds.length > 0) {
+        await eraseUnlockedVersions(transaction, lockedIds);
     }
-    await deleteUnlockedCopies(transaction, newlyLockedIds);
-    if (hadPlaintext) {
+    if (lockedIds.length > 0 || replacements.some(({ previous, next }) => isKeyChange(previous, next))) {
         await scheduleErasure(transaction);
     }
 }
 
 /**
- * Stores valid `items` (live or tombstones, with distinct ids) over any stored versions. Every change to an item
- * passes through here, which maintains the indexes, Recently deleted, and the erasure of newly locked text.
+ * Stores valid `items` (live or tombstones, with distinct ids) over any stored versions. Each replaced version goes
+ * where `findDisposition` says: to Recently deleted, the earlier versions or the conflicts, or off the disk.
  */
 export async function writeItems(
     transaction: Transaction,
     items: readonly Item[],
-    { isMerge = false, onProgress, storedItems }: WriteOptions = {},
-): Promise<WriteResult> {
-    const result: WriteResult = { entryIds: { deleted: [], replaced: [] } };
-    const previousItems =
-        storedItems ??
-        (await readItemsById(
-            transaction,
-            items.map((item) => item.id),
-        ));
-    const replacedItems = [...previousItems.values()];
-    const tagIds = await updateTagCounts(transaction, replacedItems, items);
-    await deleteItemRows(transaction, replacedItems);
+    { isMerge = false, keepsVersion = true, onProgress, storedItems }: WriteOptions = {},
+): Promise<ReplacedVersions> {
+    const ids = items.map((item) => item.id);
+    const previousItems = storedItems ?? (await readItemsById(transaction, ids));
+    const changes = await mapInBatches(items, BATCH_SIZE, (next) => ({ previous: previousItems.get(next.id), next }));
+    await replaceItemRows(transaction, changes, onProgress);
 
-    async function writeBatch(batch: Item[], startIndex: number): Promise<void> {
-        await insertItemRows(transaction, batch, tagIds);
-        await retireVersions(transaction, batch, previousItems, isMerge, result);
-        onProgress?.(startIndex + batch.length, items.length);
-    }
-    await processInBatches(items, BATCH_SIZE, writeBatch, (item) =>
-        Math.max(getWeight(item), getWeight(previousItems.get(item.id))),
-    );
-    return result;
+    const replacements = changes.filter((change): change is Replacement => change.previous !== undefined);
+    const versions = await classifyVersions([...replacements, ...(await takeDeletedCopies(transaction, replacements))]);
+    await insertHistoryEntries(transaction, "deleted", versions.deleted, { isUnsynced: !isMerge });
+    await insertHistoryEntries(transaction, "earlier", keepsVersion ? versions.earlier : []);
+    await insertHistoryEntries(transaction, "conflict", versions.conflict);
+    await eraseExposedVersions(transaction, replacements);
+    return versions;
 }

@@ -1,0 +1,96 @@
+import { processInBatches, type ProgressListener } from "@/models/batches";
+import type { Conflict } from "@/models/history";
+import { isSameContent, type Item, type ItemContent } from "@/models/item";
+import { joinHistories, reviseItem, reviveItem } from "@/models/item-changes";
+import { UserError } from "@/models/user-error";
+
+import { scheduleErasure } from "./erasure";
+import { insertHistoryEntries, removeHistoryEntries } from "./history";
+import { listConflictIds, readConflicts } from "./history-queries";
+import { prepareContent } from "./item-actions";
+import { BATCH_SIZE } from "./item-rows";
+import type { Store } from "./store";
+import type { Transaction } from "./transaction";
+import { writeItems } from "./write-items";
+
+/** How a conflict ends. */
+export interface Resolution {
+    /** What the item becomes. Omitted to keep the version in use. */
+    content?: ItemContent;
+    /** Encrypts an unlocked version that a locked result leaves over. Without it, that version is erased. */
+    encryptText?(text: string): Promise<string>;
+}
+
+/** Returns the item with `content`, as an edit that follows both sides of `conflict`. */
+function buildResolvedItem({ currentItem, item }: Conflict, content: ItemContent, transaction: Transaction): Item {
+    const base =
+        currentItem.deletedAt === null ? joinHistories(currentItem, item) : reviveItem(currentItem, item, transaction);
+    return reviseItem(base, content, transaction);
+}
+
+/** Keeps the versions that were not chosen, under their item or in Recently deleted. Plaintext of a locked item goes. */
+async function storeUnchosenVersions(
+    transaction: Transaction,
+    pairs: readonly { version: Item; result: Item }[],
+): Promise<void> {
+    const keptPairs = pairs.filter(({ version, result }) => version.locked || !result.locked);
+    const earlierVersions = keptPairs.filter(({ result }) => result.deletedAt === null).map(({ version }) => version);
+    const deletedVersions = keptPairs.filter(({ result }) => result.deletedAt !== null).map(({ version }) => version);
+    await insertHistoryEntries(transaction, "earlier", earlierVersions);
+    await insertHistoryEntries(transaction, "deleted", deletedVersions);
+    if (keptPairs.length < pairs.length) {
+        await scheduleErasure(transaction);
+    }
+}
+
+/** Ends one conflict. Returns whether the item changed, in which case the other device needs another sync. */
+export function resolveConflict(
+    store: Store,
+    entryId: number,
+    { content, encryptText }: Resolution = {},
+): Promise<boolean> {
+    return store.write(async (transaction) => {
+        const [conflict] = await readConflicts(transaction, [entryId]);
+        if (conflict === undefined) {
+            throw new UserError("conflict-not-found", "This note has already been reviewed.");
+        }
+        const { currentItem, item: otherItem } = conflict;
+        const preparedContent = content === undefined ? currentItem : prepareContent(content);
+        const isChanged = !isSameContent(currentItem, preparedContent);
+        const result = isChanged ? buildResolvedItem(conflict, preparedContent, transaction) : currentItem;
+        await removeHistoryEntries(transaction, [entryId]);
+        if (isChanged) {
+            await writeItems(transaction, [result], { keepsVersion: false });
+        }
+
+        const pairs = [];
+        for (const version of [currentItem, otherItem]) {
+            if (version.deletedAt !== null || isSameContent(version, result)) {
+                continue;
+            }
+            if (result.locked && !version.locked && encryptText !== undefined) {
+                const cipher = await encryptText(version.text);
+                pairs.push({ version: { ...version, title: result.title, text: "", locked: true, cipher }, result });
+                await scheduleErasure(transaction);
+            } else {
+                pairs.push({ version, result });
+            }
+        }
+        await storeUnchosenVersions(transaction, pairs);
+        return isChanged;
+    });
+}
+
+/** "Keep all in use": ends every conflict and changes no item. */
+export function dismissConflicts(store: Store, onProgress?: ProgressListener): Promise<void> {
+    return store.write(async (transaction) => {
+        const entryIds = await listConflictIds(transaction);
+        await processInBatches(entryIds, BATCH_SIZE, async (batch, startIndex) => {
+            const conflicts = await readConflicts(transaction, batch);
+            await removeHistoryEntries(transaction, batch);
+            const pairs = conflicts.map(({ item, currentItem }) => ({ version: item, result: currentItem }));
+            await storeUnchosenVersions(transaction, pairs);
+            onProgress?.(startIndex + batch.length, entryIds.length);
+        });
+    });
+}
