@@ -1,13 +1,13 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-
 import { getKeyCreatedAt } from "./cipher-layout";
 import { hasDerivedRevision, type Item } from "./item";
 import { applyTagChanges, isAncestor } from "./item-merge";
 import { formatCount } from "./text";
 import { isTwinTombstone } from "./twins";
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 export const RETENTION_DAY_COUNT = 30;
-export const RETENTION_MS = RETENTION_DAY_COUNT * 24 * 60 * 60 * 1000;
+export const RETENTION_MS = RETENTION_DAY_COUNT * DAY_MS;
 export const MAX_EARLIER_VERSION_COUNT = 20;
 
 /** Recently deleted, Earlier versions, or the conflicts. */
@@ -85,9 +85,8 @@ export function findDisposition(previous: Item, next: Item): Disposition {
     return next.deletedAt === null ? "earlier" : "deleted";
 }
 
-/** Says how long `entry` is still kept. */
-export function describeTimeLeft({ replacedAt }: HistoryEntry, now: number): string {
-    // The expiry is a fixed duration, so a change of daylight saving time can move it across midnight.
-    const dayCount = Math.min(RETENTION_DAY_COUNT - differenceInCalendarDays(now, replacedAt), RETENTION_DAY_COUNT);
-    return dayCount > 0 ? `${formatCount(dayCount, "day")} left` : "Last day";
+/** Says how long `entry` is still kept. It counts spans of 24 hours, which no change of time zone affects. */
+export function describeTimeLeft({ replacedAt }: Pick<HistoryEntry, "replacedAt">, now: number): string {
+    const dayCount = Math.min(Math.ceil((replacedAt + RETENTION_MS - now) / DAY_MS), RETENTION_DAY_COUNT);
+    return dayCount > 1 ? `${formatCount(dayCount, "day")} left` : "Last day";
 }

@@ -6,7 +6,7 @@ import { UserError } from "@/models/user-error";
 
 import { requireItem } from "./item-actions";
 import type { Store } from "./store";
-import { writeItems } from "./write-items";
+import { writeItemRows } from "./write-items";
 
 /** One item before and after a tag change. `undoItemChange` takes it. */
 export interface ItemChange {
@@ -24,15 +24,14 @@ function changeItem(store: Store, id: string, change: (item: Item, now: number) 
             throw new UserError("invalid-content", problem);
         }
         if (item !== previous) {
-            await writeItems(transaction, [item], { keepsVersion: false, storedItems: new Map([[id, previous]]) });
+            await writeItemRows(transaction, [item], new Map([[id, previous]]));
         }
         return { previous, item };
     });
 }
 
 /** Returns the last month that the open reminder of `tags` covers: this month, or its own if that is later. */
-function getLastCoveredMonth(tags: readonly string[], now: number): Month {
-    const currentMonth = getLocalMonth(now);
+function getLastCoveredMonth(tags: readonly string[], currentMonth: Month): Month {
     const dueMonth = findDueMonth(tags) ?? currentMonth;
     return dueMonth > currentMonth ? dueMonth : currentMonth;
 }
@@ -58,21 +57,26 @@ export function setItemTag(
  * Marks a reminder done, or reopens it. With a later due tag, Mark done instead removes the due tags that have come
  * due, and the item stays open.
  */
-export function setItemDone(store: Store, id: string, isDone: boolean): Promise<ItemChange> {
+export function setItemDone(
+    store: Store,
+    id: string,
+    isDone: boolean,
+    currentMonth: Month = getLocalMonth(store.clock.getNow()),
+): Promise<ItemChange> {
     return changeItem(store, id, (item, now) => {
         if (isDone === (item.doneAt !== null)) {
             return item;
         }
-        const remainingTags = removeDueTagsThrough(item.tags, getLastCoveredMonth(item.tags, now));
+        const remainingTags = removeDueTagsThrough(item.tags, getLastCoveredMonth(item.tags, currentMonth));
         const hasLaterMonth = findDueMonth(remainingTags) !== null;
         return isDone && hasLaterMonth ? changeTags(item, remainingTags, now) : changeDone(item, isDone, now);
     });
 }
 
 /** Moves a reminder to next month, or to the month after its own if that is still to come. Later due tags stay. */
-export function postponeItem(store: Store, id: string): Promise<ItemChange> {
+export function postponeItem(store: Store, id: string, currentMonth: Month): Promise<ItemChange> {
     return changeItem(store, id, (item, now) => {
-        const lastMonth = getLastCoveredMonth(item.tags, now);
+        const lastMonth = getLastCoveredMonth(item.tags, currentMonth);
         return changeTags(item, addDueTag(removeDueTagsThrough(item.tags, lastMonth), getNextMonth(lastMonth)), now);
     });
 }

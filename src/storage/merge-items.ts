@@ -13,6 +13,8 @@ export interface MergeOutcome {
     addedCount: number;
     updatedCount: number;
     deletedCount: number;
+    /** The replaced versions that are now earlier versions. */
+    replacedCount: number;
     /** Of the updated items, those that became locked. */
     lockedCount: number;
     /** Of the updated items, those whose lock was removed. */
@@ -46,6 +48,7 @@ export async function mergeIncomingItems(
         addedCount: 0,
         updatedCount: 0,
         deletedCount: 0,
+        replacedCount: 0,
         lockedCount: 0,
         unlockedItemIds: [],
         conflictItemIds: [],
@@ -65,6 +68,14 @@ export async function mergeIncomingItems(
             }
         }
     });
-    const { conflict } = await writeItems(transaction, changedItems, { isMerge: true, storedItems, onProgress });
-    return { ...outcome, conflictItemIds: [...new Set(conflict.map((item) => item.id))] };
+    const { earlier, conflict } = await writeItems(transaction, changedItems, {
+        isMerge: true,
+        storedItems,
+        onProgress,
+    });
+    return {
+        ...outcome,
+        replacedCount: earlier.length,
+        conflictItemIds: [...new Set(conflict.map((item) => item.id))],
+    };
 }

@@ -5,11 +5,11 @@ import { isSameTag, MAX_TAG_COUNT, normalizeTagKey, removeDuplicateTags, require
 
 import { readLiveItems, readTaggedItems } from "./item-queries";
 import { BATCH_SIZE } from "./item-rows";
-import { replaceItemRows } from "./item-tables";
 import { readSetting, writeSetting } from "./settings";
 import type { Store } from "./store";
 import { readTagsByKey } from "./tag-queries";
 import type { Reader, Transaction } from "./transaction";
+import { writeItemRows } from "./write-items";
 
 /** What a bulk change did, or would do. */
 export interface BulkResult {
@@ -50,13 +50,14 @@ async function writeTagChanges(
     transform: TagTransform,
     onProgress: ProgressListener | undefined,
 ): Promise<BulkResult> {
-    const changes: { previous: Item; next: Item }[] = [];
-    const result = await planTagChanges(items, transform, (previous, tags) =>
-        changes.push({ previous, next: changeTags(previous, tags, transaction.now) }),
-    );
-    onProgress?.(0, changes.length);
-    // A tag change replaces no version, so `writeItems` would have nothing to add.
-    await replaceItemRows(transaction, changes, onProgress);
+    const storedItems = new Map<string, Item>();
+    const changedItems: Item[] = [];
+    const result = await planTagChanges(items, transform, (item, tags) => {
+        storedItems.set(item.id, item);
+        changedItems.push(changeTags(item, tags, transaction.now));
+    });
+    onProgress?.(0, changedItems.length);
+    await writeItemRows(transaction, changedItems, storedItems, onProgress);
     return result;
 }
 

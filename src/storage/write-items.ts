@@ -2,6 +2,8 @@ import { mapInBatches, processInBatches, type ProgressListener } from "@/models/
 import { findDisposition, isKeyChange, type Disposition } from "@/models/history";
 import type { Item } from "@/models/item";
 
+import { logItemChanges } from "./change-log";
+import { eraseDraftsOfItems } from "./drafts";
 import { scheduleErasure } from "./erasure";
 import { eraseUnlockedVersions, insertHistoryEntries, removeHistoryEntries } from "./history";
 import { readDeletedEntriesOfItems } from "./history-queries";
@@ -60,10 +62,27 @@ async function eraseExposedVersions(transaction: Transaction, replacements: read
         .map(({ next }) => next.id);
     if (lockedIds.length > 0) {
         await eraseUnlockedVersions(transaction, lockedIds);
+        await eraseDraftsOfItems(transaction, lockedIds);
     }
     if (lockedIds.length > 0 || replacements.some(({ previous, next }) => isKeyChange(previous, next))) {
         await scheduleErasure(transaction);
     }
+}
+
+/** Stores `items` over `storedItems` and keeps no history. Only a tag change, which replaces no version, stops here. */
+export async function writeItemRows(
+    transaction: Transaction,
+    items: readonly Item[],
+    storedItems: ReadonlyMap<string, Item>,
+    onProgress?: ProgressListener,
+): Promise<{ previous: Item | undefined; next: Item }[]> {
+    const changes = await mapInBatches(items, BATCH_SIZE, (next) => ({ previous: storedItems.get(next.id), next }));
+    // A sync that changes nothing must not make a backup due.
+    if (changes.length > 0) {
+        await replaceItemRows(transaction, changes, onProgress);
+        await logItemChanges(transaction, items, storedItems);
+    }
+    return changes;
 }
 
 /**
@@ -77,8 +96,7 @@ export async function writeItems(
 ): Promise<ReplacedVersions> {
     const ids = items.map((item) => item.id);
     const previousItems = storedItems ?? (await readItemsById(transaction, ids));
-    const changes = await mapInBatches(items, BATCH_SIZE, (next) => ({ previous: previousItems.get(next.id), next }));
-    await replaceItemRows(transaction, changes, onProgress);
+    const changes = await writeItemRows(transaction, items, previousItems, onProgress);
 
     const replacements = changes.filter((change): change is Replacement => change.previous !== undefined);
     const versions = await classifyVersions([...replacements, ...(await takeDeletedCopies(transaction, replacements))]);

@@ -19,7 +19,7 @@ export interface Channel {
     sendMessage(message: Message): Promise<void>;
     /** Rejects when the next message has another type, an `abort` included. Calls must not overlap. */
     receiveMessage<Type extends Message["type"]>(type: Type): Promise<MessageOfType<Type>>;
-    /** Keeps the peer's silence timeout from firing while this device reads or commits. */
+    /** Keeps the peer's idle timeout from firing while this device reads or commits. */
     startKeepAlive(): void;
     /**
      * Sends `message` if the connection allows, and closes after the peer does: closing a TCP socket with unread data

@@ -6,7 +6,7 @@ import { SyncError } from "./sync-error";
 const FIRST_FRAME_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 30_000;
 
-/** A connection seen as whole frames. It closes itself when the peer is silent. */
+/** A connection seen as whole frames. It closes itself at an idle timeout. */
 export interface FrameStream {
     /** Returns the next frame body. Throws `SyncError` after the last one. Calls must not overlap. */
     readBody(): Promise<Uint8Array>;

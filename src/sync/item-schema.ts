@@ -1,8 +1,18 @@
 import { z } from "zod";
 
 import { decodeCipher } from "@/models/cipher-layout";
-import { getTextValidationError, formatTimestamp, ITEM_ID_PATTERN, MAX_TIMESTAMP, type Item } from "@/models/item";
-import { getTagsValidationError, parseTags } from "@/models/tags";
+import {
+    formatTimestamp,
+    getTextValidationError,
+    getTitleValidationError,
+    ITEM_ID_PATTERN,
+    MAX_REVISION_COUNT,
+    MAX_TIMESTAMP,
+    REVISION_PATTERN,
+    type Item,
+    type TagChange,
+} from "@/models/item";
+import { getTagsValidationError, normalizeTagKey, parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 
 const MIN_TIMESTAMP = Date.parse("0000-01-01T00:00:00.000Z");
@@ -27,17 +37,35 @@ function areValidTags(tags: string[]): boolean {
     return getTagsValidationError(tags) === null && tags.every((tag, index) => tag === parsedTags[index]);
 }
 
-function hasValidContent({ text, tags, locked, cipher, updatedAt, deletedAt, doneAt }: Item): boolean {
-    if (locked !== (cipher !== null)) {
+function areValidTagChanges(tagChanges: TagChange[]): boolean {
+    const keys = tagChanges.map((change) => normalizeTagKey(change.name));
+    const isInKeyOrder = keys.every((key, index) => key > (keys[index - 1] ?? ""));
+    return isInKeyOrder && tagChanges.every((change) => areValidTags([change.name]));
+}
+
+function isValidTombstone(item: Item): boolean {
+    const hasContent = item.title !== "" || item.text !== "" || item.cipher !== null || item.tags.length > 0;
+    const hasSmallChanges = item.tagChanges.length > 0 || item.doneAt !== null || item.doneChangedAt !== null;
+    return item.deletedAt === item.updatedAt && !hasContent && !hasSmallChanges;
+}
+
+function hasValidContent(item: Item): boolean {
+    if (item.deletedAt !== null) {
+        return isValidTombstone(item);
+    }
+    const { title, text, tags, locked, cipher } = item;
+    if (locked !== (cipher !== null) || !areValidTags(tags)) {
         return false;
     }
-    if (deletedAt !== null) {
-        return deletedAt === updatedAt && text === "" && tags.length === 0 && !locked && doneAt === null;
+    if (cipher === null) {
+        return title === "" && getTextValidationError(text) === null && normalizeText(text) === text;
     }
-    if (cipher !== null) {
-        return text === "" && isValidCipher(cipher) && areValidTags(tags);
-    }
-    return getTextValidationError(text) === null && normalizeText(text) === text && areValidTags(tags);
+    return (
+        text === "" &&
+        isValidCipher(cipher) &&
+        getTitleValidationError(title) === null &&
+        normalizeText(title) === title
+    );
 }
 
 const TIMESTAMP_SCHEMA = z.string().refine(isValidTimestamp);
@@ -58,7 +86,9 @@ export const ITEM_SCHEMA: z.ZodType<Item> = z
         deletedAt: z.string().nullable(),
         doneAt: TIMESTAMP_SCHEMA.nullable(),
         doneChangedAt: TIMESTAMP_SCHEMA.nullable(),
-        revisions: z.array(z.string()),
-        tagChanges: z.array(z.object({ name: z.string(), isPresent: z.boolean(), changedAt: TIMESTAMP_SCHEMA })),
+        revisions: z.array(z.string().regex(REVISION_PATTERN)).min(1).max(MAX_REVISION_COUNT),
+        tagChanges: z
+            .array(z.object({ name: z.string(), isPresent: z.boolean(), changedAt: TIMESTAMP_SCHEMA }))
+            .refine(areValidTagChanges),
     })
     .refine(hasValidContent);

@@ -1,5 +1,6 @@
 import { processInBatches, type ProgressListener } from "@/models/batches";
 import type { Item } from "@/models/item";
+import { markDeletionsSynced } from "@/storage/history";
 import { readItemsById } from "@/storage/item-queries";
 import type { Store } from "@/storage/store";
 
@@ -10,6 +11,8 @@ import { SyncError } from "./sync-error";
 /** Frames stay small, because a phone decodes each one in JavaScript without a JIT. */
 const MAX_VALUES_PER_FRAME = 250;
 const TARGET_CHARACTERS_PER_FRAME = 64_000;
+/** The typical length of one entry of `tagChanges` in JSON. */
+const TAG_CHANGE_LENGTH = 80;
 
 interface ListValues {
     manifest: ManifestEntry;
@@ -47,7 +50,7 @@ export function sendList<Type extends "manifest" | "request">(
 }
 
 function countCharacters(item: Item): number {
-    return (item.cipher ?? item.text).length + item.tags.join().length;
+    return (item.cipher ?? item.text).length + item.tags.join().length + item.tagChanges.length * TAG_CHANGE_LENGTH;
 }
 
 /** Sends the stored items and tombstones with these `ids`, reading one batch at a time. */
@@ -66,6 +69,10 @@ export function sendItems(
         // Tombstones are never purged, so a missing id was not in this device's manifest.
         if (items.length < batchIds.length) {
             throw new SyncError("invalid-data");
+        }
+        // The session has marked the deletions before it. This one may have been made since.
+        if (items.some((item) => item.deletedAt !== null)) {
+            await store.write(markDeletionsSynced);
         }
         await processInBatches(items, TARGET_CHARACTERS_PER_FRAME, sendFrame, countCharacters);
     }

@@ -1,51 +1,39 @@
 import type { ProgressListener } from "@/models/batches";
-import { compareItemVersions, type ItemVersion } from "@/models/item-version";
 import type { Store } from "@/storage/store";
-import { scanItemVersions } from "@/storage/sync-queries";
+import { readItemHashes } from "@/storage/sync-queries";
 
 import type { Channel } from "./channel";
 import { receiveList, sendList } from "./lists";
 import type { ManifestEntry } from "./messages";
 
+/** An id whose hash differs is in both lists, because each device merges both versions. */
 export interface ManifestDifference {
-    /** Absent or older on this device. */
+    /** Absent or different on this device. */
     incomingIds: string[];
-    /** Absent or older on the peer. */
+    /** Absent or different on the peer. */
     outgoingIds: string[];
 }
 
-/** Sends the id and version of every item and tombstone. */
+/** Sends the id and hash of every item and tombstone. */
 export async function sendManifest(channel: Channel, store: Store, onProgress: ProgressListener): Promise<void> {
-    const entries: ManifestEntry[] = [];
-    await store.read((reader) =>
-        scanItemVersions(reader, (id, { updatedAt, isDeleted, keyCreatedAt, contentHash }) =>
-            entries.push([id, updatedAt, isDeleted, keyCreatedAt, contentHash]),
-        ),
-    );
-    await sendList(channel, "manifest", entries, onProgress);
+    await sendList(channel, "manifest", [...(await store.read(readItemHashes))], onProgress);
 }
 
-/** Receives the peer's manifest and compares it with this device's versions. */
+/** Receives the peer's manifest and compares it with this device's hashes. */
 export async function compareManifest(
     channel: Channel,
     store: Store,
     onProgress: ProgressListener,
 ): Promise<ManifestDifference> {
-    const outgoingVersions = new Map<string, ItemVersion>();
-    await store.read((reader) => scanItemVersions(reader, (id, version) => outgoingVersions.set(id, version)));
-
+    const outgoingHashes = await store.read(readItemHashes);
     const incomingIds: string[] = [];
-    function compareEntry([id, updatedAt, isDeleted, keyCreatedAt, contentHash]: ManifestEntry): void {
-        const peerVersion = { updatedAt, isDeleted, keyCreatedAt, contentHash };
-        const ownVersion = outgoingVersions.get(id);
-        const order = ownVersion === undefined ? 1 : compareItemVersions(peerVersion, ownVersion);
-        if (order >= 0) {
-            outgoingVersions.delete(id);
-        }
-        if (order > 0) {
+    function compareEntry([id, hash]: ManifestEntry): void {
+        if (outgoingHashes.get(id) === hash) {
+            outgoingHashes.delete(id);
+        } else {
             incomingIds.push(id);
         }
     }
     await receiveList(channel, "manifest", compareEntry, onProgress);
-    return { incomingIds, outgoingIds: [...outgoingVersions.keys()] };
+    return { incomingIds, outgoingIds: [...outgoingHashes.keys()] };
 }

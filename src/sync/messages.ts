@@ -3,12 +3,12 @@ import { z } from "zod";
 import { ITEM_ID_SCHEMA, ITEM_SCHEMA } from "./item-schema";
 import { SyncError } from "./sync-error";
 
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 
 const COUNT_SCHEMA = z.int().nonnegative();
 
-/** An id and the fields of its `ItemVersion`. They only select what travels: a merge compares the items themselves. */
-const MANIFEST_ENTRY_SCHEMA = z.tuple([ITEM_ID_SCHEMA, z.string(), z.boolean(), z.number(), z.string()]);
+/** An id and its `computeItemHash`. The hash only selects what travels: a merge compares the items themselves. */
+const MANIFEST_ENTRY_SCHEMA = z.tuple([ITEM_ID_SCHEMA, z.string()]);
 
 const MESSAGE_SCHEMA = z.discriminatedUnion("type", [
     // `hello` and `abort` keep this form in every protocol version.
@@ -27,7 +27,11 @@ const MESSAGE_SCHEMA = z.discriminatedUnion("type", [
             deletedCount: COUNT_SCHEMA,
             replacedCount: COUNT_SCHEMA,
             lockedCount: COUNT_SCHEMA,
+            unlockedCount: COUNT_SCHEMA,
+            conflictCount: COUNT_SCHEMA,
+            duplicateCount: COUNT_SCHEMA,
         }),
+        digest: z.string(),
     }),
 ]);
 

@@ -1,28 +1,34 @@
-/** What a merge did to one device. */
-export interface MergeCounts {
+/** What a sync did to one device. */
+export interface SyncCounts {
     /** Notes that were absent or deleted on the device. */
     addedCount: number;
     updatedCount: number;
     /** Live notes that the merge did not touch. */
     unchangedCount: number;
     deletedCount: number;
-    /** Updated notes whose former text is now in Recently deleted. */
+    /** Updated notes whose former version is now under Earlier versions. */
     replacedCount: number;
     /** Updated notes that became locked. */
     lockedCount: number;
-}
-
-export interface MergeResult extends MergeCounts {
-    /** Locked notes that an unlocked version replaced. */
-    unlockedItemIds: string[];
+    /** Updated notes whose lock was removed. */
+    unlockedCount: number;
+    /** Notes whose former version is now a conflict. */
+    conflictCount: number;
+    /** Pairs of twins that became one note. */
+    duplicateCount: number;
 }
 
 /** The result on this device, with what is known of the other one. */
-export interface SyncSummary extends MergeResult {
+export interface SyncSummary extends SyncCounts {
+    unlockedItemIds: string[];
     /** Items and tombstones that this device sent. */
     sentCount: number;
+    /** Whether both devices held the same items when the session ended. */
+    isInSync: boolean;
     /** Null when the other device did not confirm its merge. Another sync completes it. */
-    peerCounts: MergeCounts | null;
+    peerCounts: SyncCounts | null;
+    /** The other device's `readStoreDigest` after its merge. Null with `peerCounts`. */
+    peerDigest: string | null;
 }
 
 export interface SyncProgress {
@@ -44,8 +50,8 @@ export const FAILURE_MESSAGES = {
     "version-differs": "The two devices have different versions of Tagleaf. Update the app on both, then try again.",
     "cannot-listen": "This device could not open a connection on its Wi-Fi. Reconnect to Wi-Fi and try again.",
     "cannot-connect":
-        "Could not reach the other device. Check that it still shows the code. The usual causes are a guest " +
-        "network, a VPN, or the Local Network permission being off on an iPhone.",
+        "Could not reach the other device. Its code may have expired or been used: check that it still shows one. " +
+        "Other causes are a guest network, a VPN, or the Local Network permission being off on an iPhone.",
     "connection-lost": "The connection was lost. Nothing changed on this device. Show a new code and try again.",
     "invalid-data": "Some data arrived damaged. Nothing changed on this device. Show a new code and try again.",
     "storage-failed": "Nothing changed on this device.",
