@@ -11,7 +11,7 @@ import { readItemsById, scanItems } from "@/storage/item-queries";
 import type { Page } from "@/storage/item-rows";
 import { readSearchPage, searchItems } from "@/storage/search";
 import { renameTag } from "@/storage/tag-actions";
-import { suggestTags } from "@/storage/tag-queries";
+import { suggestTags } from "@/storage/tag-suggestions";
 
 import type { Command } from "./command";
 

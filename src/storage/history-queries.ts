@@ -3,12 +3,10 @@ import { RETENTION_MS, type Conflict, type HistoryEntry, type HistoryKind } from
 import { buildTombstone } from "@/models/item";
 import type { SqlValue } from "@/services/database";
 
+import { IN_JSON_LIST } from "./bulk-sql";
 import { readItemsById } from "./item-queries";
 import { BATCH_SIZE, buildPage, convertItemRow, ITEM_COLUMNS, PAGE_SIZE, type ItemRow, type Page } from "./item-rows";
 import { queryCount, type Reader } from "./transaction";
-
-/** Follows a column, and takes a JSON array as its parameter. */
-export const IN_LIST = "IN (SELECT value FROM json_each(?))";
 
 /** Takes the time of the oldest version that has expired as its parameter. */
 export const EXPIRED_CONDITION = "kind <> 'conflict' AND replaced_at <= ?";
@@ -45,7 +43,7 @@ async function readDeletedEntriesBy(reader: Reader, column: string, values: read
     const entries: DeletedEntry[] = [];
     await processInBatches(values, BATCH_SIZE, async (batch) => {
         // The unary plus keeps the planner from scanning every deleted entry through the index on kind.
-        const clauses = `WHERE ${column} ${IN_LIST} AND +kind = 'deleted' ORDER BY entry_id`;
+        const clauses = `WHERE ${column} ${IN_JSON_LIST} AND +kind = 'deleted' ORDER BY entry_id`;
         entries.push(...(await readEntries(reader, clauses, [JSON.stringify(batch)])));
     });
     return entries;
@@ -114,9 +112,11 @@ export async function listConflictIds(reader: Reader): Promise<number[]> {
 
 /** Reads the conflicts with these `entryIds`, oldest first. */
 export async function readConflicts(reader: Reader, entryIds: readonly number[]): Promise<Conflict[]> {
-    const entries = await readEntries(reader, `WHERE entry_id ${IN_LIST} AND +kind = 'conflict' ORDER BY entry_id`, [
-        JSON.stringify(entryIds),
-    ]);
+    const entries = await readEntries(
+        reader,
+        `WHERE entry_id ${IN_JSON_LIST} AND +kind = 'conflict' ORDER BY entry_id`,
+        [JSON.stringify(entryIds)],
+    );
     const itemIds = entries.map((entry) => entry.item.id);
     const currentItems = await readItemsById(reader, itemIds);
     // Only a repair can lose the stored version. The conflict then stands against its own tombstone.

@@ -3,9 +3,9 @@ import { MAX_EARLIER_VERSION_COUNT, RETENTION_MS, type HistoryEntry, type Histor
 import type { Item } from "@/models/item";
 import type { SqlValue } from "@/services/database";
 
-import { insertRows } from "./bulk-sql";
+import { IN_JSON_LIST, insertRows } from "./bulk-sql";
 import { scheduleErasure } from "./erasure";
-import { EXPIRED_CONDITION, IN_LIST } from "./history-queries";
+import { EXPIRED_CONDITION } from "./history-queries";
 import { buildItemRow } from "./item-rows";
 import { queryCount, type Transaction } from "./transaction";
 
@@ -26,7 +26,7 @@ function trimEarlierVersions(transaction: Transaction, items: readonly Item[]): 
         `DELETE FROM item_history WHERE entry_id IN (
              SELECT entry_id FROM (
                  SELECT entry_id, row_number() OVER (PARTITION BY id ORDER BY entry_id DESC) AS position
-                 FROM item_history WHERE id ${IN_LIST} AND kind = 'earlier'
+                 FROM item_history WHERE id ${IN_JSON_LIST} AND kind = 'earlier'
              ) WHERE position > ${MAX_EARLIER_VERSION_COUNT}
          )`,
         [JSON.stringify(items.map((item) => item.id))],
@@ -64,7 +64,7 @@ export async function readNewestDeletedEntryIds(transaction: Transaction, entryC
 /** Removes entries whose content is stored elsewhere, and therefore needs no erasure. */
 export async function removeHistoryEntries(transaction: Transaction, entryIds: readonly number[]): Promise<void> {
     if (entryIds.length > 0) {
-        await transaction.run(`DELETE FROM item_history WHERE entry_id ${IN_LIST}`, [JSON.stringify(entryIds)]);
+        await transaction.run(`DELETE FROM item_history WHERE entry_id ${IN_JSON_LIST}`, [JSON.stringify(entryIds)]);
     }
 }
 
@@ -83,7 +83,7 @@ export function markDeletionsSynced(transaction: Transaction): Promise<void> {
 
 /** Erases the unlocked versions of the items in `itemIds`, except their conflicts. */
 export function eraseUnlockedVersions(transaction: Transaction, itemIds: readonly string[]): Promise<void> {
-    const condition = `id ${IN_LIST} AND cipher IS NULL AND kind <> 'conflict'`;
+    const condition = `id ${IN_JSON_LIST} AND cipher IS NULL AND kind <> 'conflict'`;
     return eraseEntriesWhere(transaction, condition, [JSON.stringify(itemIds)]);
 }
 

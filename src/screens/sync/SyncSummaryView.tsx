@@ -15,9 +15,9 @@ import { useItemActions } from "@/actions/use-item-actions";
 import { useStoreQuery } from "@/hooks/use-store-query";
 import { useStackNavigation } from "@/routing/routes";
 import { readLiveItems } from "@/storage/item-queries";
-import type { MergeCounts, SyncSummary } from "@/sync/sync-state";
+import type { SyncCounts, SyncSummary } from "@/sync/sync-state";
 
-function listCounts(counts: MergeCounts): Count[] {
+function listCounts(counts: SyncCounts): Count[] {
     return [
         { label: "Added", count: counts.addedCount, isAlwaysShown: true },
         { label: "Updated", count: counts.updatedCount, isAlwaysShown: true },
