@@ -74,6 +74,8 @@ export function createLockSession(): LockSession {
                 const cipher = replacements.get(formerCipher);
                 if (cipher !== undefined) {
                     revealedCiphers.set(cipher, { text, key });
+                    // An action that began before the change still holds the former cipher, and must use the new key.
+                    revealedCiphers.set(formerCipher, { text, key });
                 }
             }
             setState({ epoch, deviceKey: key, revealedCiphers });
