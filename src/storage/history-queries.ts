@@ -131,7 +131,7 @@ export async function countConflicts(reader: Reader): Promise<ConflictCounts> {
     const [counts] = await reader.query<ConflictCounts>(
         `WITH conflicts AS (
              SELECT history.id, history.cipher IS NOT NULL AS was_locked, items.id IS NOT NULL AS is_live,
-                    coalesce(tombstones.locked, items.cipher IS NOT NULL) AS is_locked
+                    coalesce(tombstones.is_locked, items.cipher IS NOT NULL) AS is_locked
              FROM item_history AS history
              LEFT JOIN items ON items.id = history.id
              LEFT JOIN tombstones ON tombstones.id = history.id
