@@ -12,14 +12,10 @@ import { MenuProvider } from "@/components/menu/MenuProvider";
 import { FONT_ASSETS } from "@/components/ui/font-assets";
 import { ProgressOverlay } from "@/components/ui/ProgressOverlay";
 import { ToastAnnouncer } from "@/components/ui/ToastAnnouncer";
-import { CurrentListProvider } from "@/context/current-list-context";
-import { LockProvider } from "@/context/lock-context";
-import { ProgressProvider, useProgressState } from "@/context/progress-context";
+import { CoreProviders } from "@/context/CoreProviders";
+import { useProgressState } from "@/context/progress-context";
 import { CoreServicesContext, ServicesContext, useServices } from "@/context/services-context";
-import { StoreProvider } from "@/context/store-context";
 import { ThemeProvider, useTheme } from "@/context/theme-context";
-import { ToastProvider } from "@/context/toast-context";
-import { TodayProvider } from "@/context/today-context";
 import { useOpenStore } from "@/hooks/use-open-store";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { FailureScreen } from "@/screens/failure/FailureScreen";
@@ -54,22 +50,11 @@ function AppContent(): ReactNode {
     }
     return (
         <ErrorBoundary FallbackComponent={RenderFailure}>
-            <TodayProvider>
-                <ToastProvider>
-                    <StoreProvider store={opening.store}>
-                        <LockProvider>
-                            <ProgressProvider>
-                                <CurrentListProvider>
-                                    <RootNavigator />
-                                </CurrentListProvider>
-
-                                <LongTaskOverlay />
-                                <ToastAnnouncer />
-                            </ProgressProvider>
-                        </LockProvider>
-                    </StoreProvider>
-                </ToastProvider>
-            </TodayProvider>
+            <CoreProviders store={opening.store}>
+                <RootNavigator />
+                <LongTaskOverlay />
+                <ToastAnnouncer />
+            </CoreProviders>
         </ErrorBoundary>
     );
 }
