@@ -6,6 +6,7 @@ import { build } from "esbuild";
 
 import { EMPTY_EXPORT_ELEMENT } from "../../src/export/desktop-page";
 import { buildFontCss } from "./fonts";
+import { buildIconCss } from "./icons";
 import { reactCompilerPlugin } from "./react-compiler";
 import { buildTokenCss } from "./tokens";
 
@@ -41,7 +42,7 @@ interface PageOptions {
 async function buildHtml({ entryPath, connectSource, trailingHtml }: PageOptions): Promise<string> {
     // esbuild escapes "</script" but not "<!--", which also changes where an HTML parser ends the element.
     const script = (await bundleFile(entryPath)).replaceAll("<!--", "\\x3C!--");
-    const style = buildFontCss() + buildTokenCss() + (await bundleFile("desktop/styles/index.css"));
+    const style = buildFontCss() + buildTokenCss() + buildIconCss() + (await bundleFile("desktop/styles/index.css"));
     const icon = readFileSync(join(PROJECT_DIRECTORY, "assets/icon.svg"), "base64");
     const policy = [
         "default-src 'none'",

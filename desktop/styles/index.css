@@ -1,5 +1,4 @@
 @import "./base.css";
-@import "./icons.css";
 @import "./controls.css";
 @import "./start.css";
 @import "./sidebar.css";

@@ -1,31 +1,59 @@
-import type { ComponentProps, ReactNode } from "react";
+import type { ComponentProps, MouseEvent, ReactNode } from "react";
 
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "../../icons";
+import { formatShortcut, type ShortcutName } from "../../shortcuts";
+import { Icon } from "./Icon";
 
-interface ButtonProps extends ComponentProps<"button"> {
-    variant?: "primary" | "secondary" | "plain";
+interface PressableProps extends ComponentProps<"button"> {
+    /** Set on a control whose click moves nothing, so that quick clicks all count. */
+    isRepeatable?: boolean;
+}
+
+/** A button that ignores the second click of a double click, which would act on whatever moved under the pointer. */
+export function Pressable({ isRepeatable = false, onClick, ...props }: PressableProps): ReactNode {
+    function handleClick(event: MouseEvent<HTMLButtonElement>): void {
+        if (event.detail > 1 && !isRepeatable) {
+            event.preventDefault();
+        } else {
+            onClick?.(event);
+        }
+    }
+    return <button type="button" onClick={handleClick} {...props} />;
+}
+
+function buildTooltip(label: ReactNode, shortcut: ShortcutName | undefined): string {
+    return shortcut === undefined ? `${label}` : `${label} (${formatShortcut(shortcut)})`;
+}
+
+interface ButtonProps extends PressableProps {
+    variant?: "primary" | "secondary" | "plain" | "danger";
     icon?: IconName;
+    /** Named in the tooltip. The caller binds it. */
+    shortcut?: ShortcutName;
 }
 
 /** A button with a text label. */
-export function Button({ variant = "secondary", icon, children, ...props }: ButtonProps): ReactNode {
+export function Button({ variant = "secondary", icon, shortcut, children, ...props }: ButtonProps): ReactNode {
     return (
-        <button type="button" className={`button ${variant}`} {...props}>
+        <Pressable className={`button ${variant}`} title={shortcut && buildTooltip(children, shortcut)} {...props}>
             {icon && <Icon name={icon} />}
-            {children}
-        </button>
+            <span>{children}</span>
+        </Pressable>
     );
 }
 
-/** A button that shows only a glyph. `label` is its accessible name and its tooltip. */
-export function IconButton({
-    icon,
-    label,
-    ...props
-}: ComponentProps<"button"> & { icon: IconName; label: string }): ReactNode {
+interface IconButtonProps extends PressableProps {
+    icon: IconName;
+    /** The accessible name and the tooltip. */
+    label: string;
+    shortcut?: ShortcutName;
+}
+
+/** A button that shows only a glyph. */
+export function IconButton({ icon, label, shortcut, ...props }: IconButtonProps): ReactNode {
     return (
-        <button type="button" className="icon-button" aria-label={label} title={label} {...props}>
+        <Pressable className="icon-button" aria-label={label} title={buildTooltip(label, shortcut)} {...props}>
             <Icon name={icon} />
-        </button>
+        </Pressable>
     );
 }

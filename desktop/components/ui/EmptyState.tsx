@@ -1,23 +1,37 @@
 import type { ReactNode } from "react";
 
-import { IconTile, type IconName } from "./Icon";
+import { describeError } from "@/models/user-error";
+
+import type { IconName } from "../../icons";
+import { Button } from "./Button";
+import { IconTile, type Tone } from "./Icon";
 
 interface EmptyStateProps {
     icon: IconName;
+    tone?: Tone;
     title: string;
-    message: string;
+    message: ReactNode;
     /** The actions that help. */
     children?: ReactNode;
 }
 
 /** A centered icon, title and sentence. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactNode {
     return (
-        <div className="empty-state">
-            <IconTile name={icon} isLarge />
+        <div className="empty-state" role={tone === "error" ? "alert" : undefined}>
+            <IconTile name={icon} tone={tone} isLarge />
             <h2>{title}</h2>
             <p>{message}</p>
             {children}
         </div>
+    );
+}
+
+/** Says that a read failed, and offers to repeat it. */
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+    return (
+        <EmptyState icon="alert" tone="error" title="Could not load your notes" message={describeError(error)}>
+            <Button onClick={() => onRetry()}>Try again</Button>
+        </EmptyState>
     );
 }

@@ -1,40 +1,37 @@
 import type { ReactNode } from "react";
 
-import type { ItemKind } from "@/models/item-summary";
+import type { ItemTile, TileTone } from "@/models/item-tile";
 
-/** Each name has a rule in styles/icons.css. */
-export type IconName =
-    | ItemKind
-    | "alert"
-    | "back"
-    | "calendar"
-    | "check"
-    | "chevron"
-    | "clear"
-    | "copy"
-    | "due"
-    | "file"
-    | "menu"
-    | "moon"
-    | "notes"
-    | "search"
-    | "shield"
-    | "sort"
-    | "sun"
-    | "tags"
-    | "timeline"
-    | "unlocked";
+import type { IconName } from "../../icons";
 
-/** A decorative Ionicons glyph in the current text color. */
+/** A color with a soft counterpart. Each has a rule in styles/base.css. */
+export type Tone = TileTone | "error" | "neutral";
+
+/** A decorative glyph in the current text color. */
 export function Icon({ name }: { name: IconName }): ReactNode {
     return <span className="icon" data-icon={name} aria-hidden />;
 }
 
+interface IconTileProps {
+    name: IconName;
+    tone?: Tone;
+    isLarge?: boolean;
+}
+
 /** A glyph on a tinted square. */
-export function IconTile({ name, isLarge = false }: { name: IconName; isLarge?: boolean }): ReactNode {
+export function IconTile({ name, tone = "accent", isLarge = false }: IconTileProps): ReactNode {
     return (
-        <span className={isLarge ? "icon-tile large" : "icon-tile"} data-tone={name}>
+        <span className={isLarge ? "icon-tile large" : "icon-tile"} data-tone={tone}>
             <Icon name={name} />
+        </span>
+    );
+}
+
+/** The square that stands for a note: its site's initial, or the icon of its kind. */
+export function NoteTile({ tile: { kind, tone, initial } }: { tile: ItemTile }): ReactNode {
+    return (
+        <span className="icon-tile" data-tone={tone} aria-hidden>
+            {initial ?? <Icon name={kind} />}
         </span>
     );
 }

@@ -1,0 +1,78 @@
+import { useId, useLayoutEffect, useRef, type ComponentProps, type ReactNode, type SyntheticEvent } from "react";
+
+import type { IconName } from "../../icons";
+import { IconButton } from "./Button";
+import { IconTile, type Tone } from "./Icon";
+
+interface ModalProps extends ComponentProps<"dialog"> {
+    /** Called for Escape. The modal stays open until it is unmounted. */
+    onDismiss?: () => void;
+}
+
+/** A modal that is open while it is mounted. It focuses its `data-autofocus` control, and gives the focus back. */
+export function Modal({ onDismiss, onKeyDown, ...props }: ModalProps): ReactNode {
+    const dialogRef = useRef<HTMLDialogElement>(null);
+
+    useLayoutEffect(() => {
+        const dialog = dialogRef.current;
+        dialog?.showModal();
+        dialog?.querySelector<HTMLElement>("[data-autofocus]")?.focus();
+        return () => dialog?.close();
+    }, []);
+
+    return (
+        <dialog
+            ref={dialogRef}
+            {...props}
+            onCancel={(event) => event.preventDefault()}
+            // A browser lets a page refuse only one `cancel` event in a row, so the key itself is handled.
+            onKeyDown={(event) => {
+                onKeyDown?.(event);
+                if (event.key === "Escape" && !event.defaultPrevented && !event.nativeEvent.isComposing) {
+                    event.preventDefault();
+                    onDismiss?.();
+                }
+            }}
+        />
+    );
+}
+
+interface DialogProps {
+    title: string;
+    icon?: IconName;
+    tone?: Tone;
+    message?: ReactNode;
+    isWide?: boolean;
+    /** Without it, the dialog has no Close button and ignores Escape. */
+    onDismiss?: () => void;
+    /** Called for Enter in a field, and for a button of type `submit`. */
+    onSubmit?: () => void;
+    actions?: ReactNode;
+    children?: ReactNode;
+}
+
+/** A titled modal form. */
+export function Dialog(props: DialogProps): ReactNode {
+    const { title, icon, tone, message, isWide = false, onDismiss, onSubmit, actions, children } = props;
+    const titleId = useId();
+
+    function handleSubmit(event: SyntheticEvent): void {
+        event.preventDefault();
+        onSubmit?.();
+    }
+
+    return (
+        <Modal className={isWide ? "dialog wide" : "dialog"} aria-labelledby={titleId} onDismiss={onDismiss}>
+            <form onSubmit={handleSubmit}>
+                <div className="dialog-header">
+                    {icon && <IconTile name={icon} tone={tone} />}
+                    <h2 id={titleId}>{title}</h2>
+                    {onDismiss && <IconButton icon="close" label="Close" onClick={onDismiss} />}
+                </div>
+                {message && <p className="dialog-message">{message}</p>}
+                {children}
+                {actions && <div className="dialog-actions">{actions}</div>}
+            </form>
+        </Modal>
+    );
+}

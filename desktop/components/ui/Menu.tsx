@@ -1,0 +1,79 @@
+import type { KeyboardEvent, ReactNode } from "react";
+
+import { useOpenDialog } from "../../context/dialog-context";
+import type { IconName } from "../../icons";
+import { formatShortcut, type ShortcutName } from "../../shortcuts";
+import { Pressable } from "./Button";
+import { Modal } from "./Dialog";
+import { Icon } from "./Icon";
+import { moveFocusByArrow } from "./move-focus";
+
+/** The least distance, in px, between a menu and the window's edge. */
+const EDGE_MARGIN = 8;
+
+export interface MenuAction {
+    label: string;
+    icon: IconName;
+    shortcut?: ShortcutName;
+    isDestructive?: boolean;
+    onSelect(): unknown;
+}
+
+interface MenuProps {
+    label: string;
+    anchor: DOMRect;
+    actions: MenuAction[];
+    onClose: (action: MenuAction | null) => void;
+}
+
+function Menu({ label, anchor, actions, onClose }: MenuProps): ReactNode {
+    function positionMenu(menu: HTMLElement | null): void {
+        // The menu has a size only once its dialog is open, which happens after refs are attached.
+        queueMicrotask(() => {
+            if (menu !== null) {
+                const left = Math.min(anchor.right - menu.offsetWidth, innerWidth - menu.offsetWidth - EDGE_MARGIN);
+                const top = Math.min(anchor.bottom, innerHeight - menu.offsetHeight - EDGE_MARGIN);
+                menu.style.translate = `${Math.max(left, EDGE_MARGIN)}px ${Math.max(top, EDGE_MARGIN)}px`;
+            }
+        });
+    }
+
+    function handleKeyDown(event: KeyboardEvent<HTMLElement>): void {
+        moveFocusByArrow(event, "[role=menuitem]");
+    }
+
+    return (
+        <Modal className="menu-layer" aria-label={label} onDismiss={() => onClose(null)} onClick={() => onClose(null)}>
+            <div ref={positionMenu} className="menu" role="menu" aria-label={label} onKeyDown={handleKeyDown}>
+                {actions.map((action) => (
+                    <Pressable
+                        key={action.label}
+                        role="menuitem"
+                        data-destructive={action.isDestructive}
+                        onClick={() => onClose(action)}
+                    >
+                        <Icon name={action.icon} />
+                        <span className="name">{action.label}</span>
+                        {action.shortcut && <kbd aria-hidden>{formatShortcut(action.shortcut)}</kbd>}
+                    </Pressable>
+                ))}
+            </div>
+        </Modal>
+    );
+}
+
+/** Shows a menu under `anchorElement`. Entries of `actions` that are false are left out. */
+type OpenMenu = (label: string, anchorElement: Element | null, actions: (MenuAction | false)[]) => Promise<void>;
+
+/** Returns the function that opens a menu. The chosen action runs once the focus is back where it was. */
+export function useOpenMenu(): OpenMenu {
+    const openDialog = useOpenDialog();
+    return async (label, anchorElement, actions) => {
+        const anchor = (anchorElement ?? document.body).getBoundingClientRect();
+        const availableActions = actions.filter((action) => action !== false);
+        const action = await openDialog<MenuAction>((close) => (
+            <Menu label={label} anchor={anchor} actions={availableActions} onClose={close} />
+        ));
+        action?.onSelect();
+    };
+}
