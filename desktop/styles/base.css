@@ -4,6 +4,9 @@
     --family-mono: "IBM Plex Mono", ui-monospace, monospace;
     --radius: 0.75rem;
     --bar-height: 4.25rem;
+    --shadow: 0 0.75rem 2.5rem #0000002e;
+    --sidebar-width: 15.5rem;
+    --list-width: clamp(21rem, 31vw, 30rem);
     --hairline: 1px solid var(--color-border);
     --hover-color: color-mix(in srgb, var(--color-border) 45%, transparent);
 }
@@ -34,7 +37,9 @@ strong {
 }
 
 button,
-input {
+input,
+select,
+textarea {
     padding: 0;
     border: 0;
     background: none;
@@ -72,6 +77,28 @@ kbd {
 :focus-visible {
     outline: 2px solid var(--color-accent);
     outline-offset: 2px;
+}
+
+.icon {
+    flex: none;
+    width: var(--icon-size, 1.125rem);
+    height: var(--icon-size, 1.125rem);
+    background: currentColor;
+    mask-size: contain;
+    forced-color-adjust: preserve-parent-color;
+}
+
+.hint {
+    color: var(--color-muted);
+    font: var(--font-meta);
+}
+
+[data-class="digit"] {
+    color: var(--color-accent);
+}
+
+[data-class="symbol"] {
+    color: var(--color-due);
 }
 
 .name {
@@ -123,5 +150,6 @@ kbd {
 @media (prefers-reduced-motion: reduce) {
     * {
         animation: none !important;
+        transition: none !important;
     }
 }

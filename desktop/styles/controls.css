@@ -4,8 +4,9 @@
     align-items: center;
     justify-content: center;
     gap: 0.5rem;
+    max-width: 100%;
     min-height: 2.5rem;
-    padding: 0 1rem;
+    padding: 0.25rem 1rem;
     border-radius: 0.625rem;
     color: var(--color-accent);
     font-weight: 600;
@@ -16,6 +17,10 @@
     }
     &.secondary {
         background: var(--color-accent-soft);
+    }
+    &.danger {
+        background: var(--color-error);
+        color: var(--color-background);
     }
     &.plain {
         --icon-size: 0.875rem;
@@ -30,9 +35,10 @@
     &.secondary:hover {
         box-shadow: inset 0 0 0 1px var(--color-accent);
     }
+    &:disabled,
     &[aria-disabled="true"] {
-        opacity: 0.6;
-        cursor: progress;
+        opacity: 0.55;
+        cursor: default;
     }
 }
 
@@ -122,7 +128,14 @@
         border-color: var(--color-error);
         outline-color: var(--color-error-soft);
     }
-    input {
+    .icon-button {
+        --icon-size: 1.125rem;
+        width: 1.75rem;
+        height: 1.75rem;
+        margin-right: -0.375rem;
+    }
+    input,
+    select {
         flex: 1;
         width: 100%;
         height: 100%;
@@ -136,8 +149,9 @@
 }
 
 .icon-tile {
-    background: var(--color-accent-soft);
-    color: var(--color-accent);
+    background: var(--tone-soft);
+    color: var(--tone);
+    font-weight: 600;
 
     &.large {
         --icon-size: 2rem;
@@ -146,19 +160,10 @@
         margin-bottom: 0.5rem;
         border-radius: 1.25rem;
     }
-    &[data-tone$="locked"] {
-        background: var(--color-lock-soft);
-        color: var(--color-lock);
-    }
-    &[data-tone="alert"] {
-        background: var(--color-error-soft);
-        color: var(--color-error);
-    }
 }
 
 .empty-state,
-.drop-zone,
-.unlock-form {
+.drop-zone {
     display: flex;
     flex-direction: column;
     align-items: center;

@@ -7,12 +7,6 @@
     input {
         font: var(--font-body);
     }
-    .field .icon-button {
-        --icon-size: 1.125rem;
-        width: 1.75rem;
-        height: 1.75rem;
-        margin-right: -0.375rem;
-    }
 }
 
 .suggestions {
@@ -47,30 +41,20 @@
     }
 }
 
-.segments {
-    display: flex;
-    margin: 0.125rem 1rem 0.25rem;
-    padding: 0.1875rem;
-    border-radius: 0.625rem;
-    background: var(--color-card);
+.list-header .segments {
+    margin: 0.125rem 1rem 0.375rem;
+}
 
-    button {
-        flex: 1;
-        min-height: 1.875rem;
-        border-radius: 0.4375rem;
-        color: var(--color-secondary);
-        text-align: center;
+.list-notices {
+    display: grid;
+    gap: 0.5rem;
+    padding: 0.125rem 1rem 0.375rem;
+
+    &:empty {
+        display: none;
     }
-    button:hover {
-        background: var(--hover-color);
-    }
-    button[aria-pressed="true"] {
-        background: var(--color-accent);
-        color: var(--color-on-accent);
-        font-weight: 600;
-    }
-    .count {
-        margin-left: 0.125rem;
-        color: inherit;
+    .notice {
+        padding: 0.375rem 0.375rem 0.375rem 0.75rem;
+        font: var(--font-meta);
     }
 }

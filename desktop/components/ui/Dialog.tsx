@@ -9,14 +9,15 @@ interface ModalProps extends ComponentProps<"dialog"> {
     onDismiss?: () => void;
 }
 
-/** A modal that is open while it is mounted. It focuses its `data-autofocus` control, and gives the focus back. */
+/** A modal that is open while it is mounted. It focuses its `data-autofocus` control or first input, and gives the focus back. */
 export function Modal({ onDismiss, onKeyDown, ...props }: ModalProps): ReactNode {
     const dialogRef = useRef<HTMLDialogElement>(null);
 
     useLayoutEffect(() => {
         const dialog = dialogRef.current;
         dialog?.showModal();
-        dialog?.querySelector<HTMLElement>("[data-autofocus]")?.focus();
+        const control = dialog?.querySelector("[data-autofocus]") ?? dialog?.querySelector("input");
+        (control as HTMLElement | null)?.focus();
         return () => dialog?.close();
     }, []);
 

@@ -4,8 +4,8 @@ import type { ItemTile, TileTone } from "@/models/item-tile";
 
 import type { IconName } from "../../icons";
 
-/** A color with a soft counterpart. Each has a rule in styles/base.css. */
-export type Tone = TileTone | "error" | "neutral";
+/** A color with a soft counterpart. */
+export type Tone = TileTone | "error";
 
 /** A decorative glyph in the current text color. */
 export function Icon({ name }: { name: IconName }): ReactNode {
