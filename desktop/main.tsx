@@ -2,4 +2,4 @@ import { createRoot } from "react-dom/client";
 
 import { LoadingScreen } from "./components/start/LoadingScreen";
 
-createRoot(document.getElementById("root") as HTMLElement).render(<LoadingScreen fileName="your notes" />);
+createRoot(document.getElementById("root") as HTMLElement).render(<LoadingScreen />);

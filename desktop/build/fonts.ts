@@ -1,17 +1,19 @@
 import { readFileSync } from "node:fs";
 
-import { FONT_FAMILIES } from "../../src/styles/typography";
-
 const FONT_FACES = [
-    { family: "Inter", weight: 400, path: `inter/400Regular/${FONT_FAMILIES.regular}` },
-    { family: "Inter", weight: 600, path: `inter/600SemiBold/${FONT_FAMILIES.semibold}` },
-    { family: "IBM Plex Mono", weight: 400, path: "ibm-plex-mono/400Regular/IBMPlexMono_400Regular" },
+    { family: "Inter", weight: 400, path: "../../assets/fonts/Inter-Regular.ttf" },
+    { family: "Inter", weight: 600, path: "../../assets/fonts/Inter-SemiBold.ttf" },
+    {
+        family: "IBM Plex Mono",
+        weight: 400,
+        path: "@expo-google-fonts/ibm-plex-mono/400Regular/IBMPlexMono_400Regular.ttf",
+    },
 ];
 
 /** Returns the `@font-face` rules of the page, with the phone's fonts inside them. */
 export function buildFontCss(): string {
     return FONT_FACES.map(({ family, weight, path }) => {
-        const base64 = readFileSync(require.resolve(`@expo-google-fonts/${path}.ttf`), "base64");
+        const base64 = readFileSync(require.resolve(path), "base64");
         return `@font-face{font-family:"${family}";font-weight:${weight};src:url(data:font/ttf;base64,${base64})}`;
     }).join("");
 }

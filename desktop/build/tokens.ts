@@ -12,7 +12,10 @@ function buildRule(selector: string, declarations: Record<string, string>): stri
 function buildToneRules(): string[] {
     const tones = Object.keys(PALETTES.light).filter((name) => `${name}-soft` in PALETTES.light);
     return tones.map((tone) =>
-        buildRule(`[data-tone=${tone}]`, { "--tone": `var(--color-${tone})`, "--tone-soft": `var(--color-${tone}-soft)` }),
+        buildRule(`[data-tone=${tone}]`, {
+            "--tone": `var(--color-${tone})`,
+            "--tone-soft": `var(--color-${tone}-soft)`,
+        }),
     );
 }
 

@@ -18,7 +18,14 @@ interface PromptDialogProps {
 }
 
 /** The frame of every lock prompt, with the countdown while input is blocked. */
-export function PromptDialog({ form, submitLabel, onCancel, onForgot, children, ...texts }: PromptDialogProps): ReactNode {
+export function PromptDialog({
+    form,
+    submitLabel,
+    onCancel,
+    onForgot,
+    children,
+    ...texts
+}: PromptDialogProps): ReactNode {
     const actions = (
         <>
             {onForgot && (

@@ -104,7 +104,11 @@ export function NoteBody({ text, isLocked, ...handlers }: NoteBodyProps): ReactN
             {progress.totalCount > 0 && (
                 <div className="checklist-progress">
                     {formatChecklistProgress(progress)}
-                    <ProgressBar label="Checklist" completedCount={progress.doneCount} totalCount={progress.totalCount} />
+                    <ProgressBar
+                        label="Checklist"
+                        completedCount={progress.doneCount}
+                        totalCount={progress.totalCount}
+                    />
                 </div>
             )}
             {blocks.map((block, index) => (

@@ -1,30 +1,17 @@
 import type { ReactNode } from "react";
 
-import { BrandBar } from "../ui/BrandBar";
+import { SkeletonRows } from "../ui/Loading";
 
-function SkeletonRows({ rowCount }: { rowCount: number }): ReactNode {
-    return (
-        <div className="skeleton-rows">
-            {Array.from({ length: rowCount }, (_, index) => (
-                <div key={index} />
-            ))}
-        </div>
-    );
-}
-
-/** The outline of the workspace, shown while a file is read. */
-export function LoadingScreen({ fileName }: { fileName: string }): ReactNode {
+/** The outline of the workspace, shown until the store is open. */
+export function LoadingScreen(): ReactNode {
     return (
         <div className="workspace loading">
             <div className="sidebar">
-                <BrandBar />
                 <SkeletonRows rowCount={3} />
             </div>
             <main>
                 <div className="list-pane">
-                    <h1 className="loading-title" aria-live="polite">
-                        Opening {fileName}…
-                    </h1>
+                    <h1 className="visually-hidden">Opening your notes</h1>
                     <SkeletonRows rowCount={7} />
                 </div>
             </main>
