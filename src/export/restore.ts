@@ -1,6 +1,6 @@
 import { processInBatches, type ProgressListener } from "@/models/batches";
 import { isSameContent, type Item } from "@/models/item";
-import { findDisposition } from "@/models/item-merge";
+import { findDisposition } from "@/models/history";
 import { readItemsById } from "@/storage/item-queries";
 import { BATCH_SIZE } from "@/storage/item-rows";
 import { mergeIncomingItems } from "@/storage/merge-items";

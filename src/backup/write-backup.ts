@@ -1,0 +1,93 @@
+import { writeExportText } from "@/export/export-file";
+import type { OutputFile } from "@/services/file-system";
+import type { BackupRecord } from "@/storage/backup-settings";
+import { readChangeCounters, recordCopy } from "@/storage/change-log";
+import { readSetting, writeSetting } from "@/storage/settings";
+import type { Store } from "@/storage/store";
+
+import { formatBackupName, listSeriesFiles, SERIES_ID_LENGTH, type BackupFile } from "./backup-names";
+import { selectObsoleteFiles } from "./retention";
+import { writeVerifiedFile, type BackupTarget } from "./verified-write";
+
+const SECOND_MS = 1000;
+
+async function ensureSeriesId(store: Store): Promise<string> {
+    const storedId = await store.read((reader) => readSetting(reader, "backupSeriesId"));
+    if (storedId !== null) {
+        return storedId;
+    }
+    const seriesId = store.crypto.createUuid().slice(-SERIES_ID_LENGTH);
+    await store.write((transaction) => writeSetting(transaction, "backupSeriesId", seriesId));
+    return seriesId;
+}
+
+/** A second backup within one second takes the next free second, so that no copy is overwritten. */
+function findFreeName(now: number, seriesId: string, epoch: number, usedNames: readonly string[]): string {
+    let time = now;
+    while (usedNames.includes(formatBackupName(time, seriesId, epoch))) {
+        time += SECOND_MS;
+    }
+    return formatBackupName(time, seriesId, epoch);
+}
+
+async function deleteFiles({ directory, location }: BackupTarget, files: readonly BackupFile[]): Promise<void> {
+    for (const { name } of files) {
+        await directory.deleteFile(location, name);
+    }
+}
+
+/** Writes the export as `fileName`, and returns the item count. */
+async function writeCopy(store: Store, target: BackupTarget, fileName: string): Promise<number> {
+    let itemCount = 0;
+    const output: OutputFile = {
+        name: fileName,
+        mimeType: "text/plain",
+        async writeContent(appendText) {
+            itemCount = await writeExportText(store, appendText, { yieldControl: target.yieldControl });
+        },
+    };
+    await writeVerifiedFile(target, output, store.crypto);
+    return itemCount;
+}
+
+/**
+ * Writes a verified copy of every item to `target`, then deletes the copies that it makes obsolete. The backup is
+ * recorded last, so one that is interrupted at any step is repeated.
+ */
+export async function writeBackup(store: Store, target: BackupTarget): Promise<BackupRecord> {
+    const { directory, location } = target;
+    const names = await directory.listFileNames(location);
+    const seriesId = await ensureSeriesId(store);
+    const seriesFiles = listSeriesFiles(names, seriesId);
+    const leftoverFiles = seriesFiles.filter((file) => file.isTemporary);
+    const earlierFiles = seriesFiles.filter((file) => !file.isTemporary);
+    await deleteFiles(target, leftoverFiles);
+
+    // The counters are read first: a change that is made while the file is written may be missing from it.
+    const counters = await store.read(readChangeCounters);
+    const fileName = findFreeName(store.clock.getNow(), seriesId, counters.epoch, names);
+    const itemCount = await writeCopy(store, target, fileName);
+
+    const [newFile] = listSeriesFiles([fileName], seriesId) as [BackupFile];
+    const obsoleteFiles = selectObsoleteFiles(newFile, earlierFiles);
+    await deleteFiles(target, obsoleteFiles);
+
+    return store.write(async (transaction) => {
+        const copyCount = 1 + earlierFiles.length - obsoleteFiles.length;
+        const record = { ...counters, location, fileName, writtenAt: transaction.now, itemCount, copyCount };
+        await writeSetting(transaction, "lastBackup", record);
+        await recordCopy(transaction, "backup", counters.changeNumber);
+        return record;
+    });
+}
+
+/** Returns whether `target` holds a backup of the store as it is now. Throws when the directory cannot be used. */
+export async function isBackupCurrent(store: Store, { directory, location }: BackupTarget): Promise<boolean> {
+    const lastBackup = await store.read((reader) => readSetting(reader, "lastBackup"));
+    const { changeNumber } = await store.read(readChangeCounters);
+    if (lastBackup?.changeNumber !== changeNumber) {
+        return false;
+    }
+    const names = await directory.listFileNames(location);
+    return names.includes(lastBackup.fileName);
+}
