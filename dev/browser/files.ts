@@ -1,43 +1,10 @@
 import { Asset } from "expo-asset";
 
-import type { FileSystem, OutputFile, PickedFile } from "@/services/file-system";
+import type { FileSystem } from "@/services/file-system";
+import type { ShareSheet } from "@/services/share-sheet";
 
-/** Adapts a browser's `File`. */
-export function wrapBrowserFile(file: File): PickedFile {
-    return {
-        name: file.name,
-        byteCount: file.size,
-        readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-        readRange: async (offset, byteCount) =>
-            new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
-        dispose: async () => undefined,
-    };
-}
-
-/** Opens the browser's file chooser. */
-function pickFile(): Promise<PickedFile | null> {
-    return new Promise((resolve) => {
-        const input = document.createElement("input");
-        input.type = "file";
-        input.oncancel = () => resolve(null);
-        input.onchange = () => {
-            const file = input.files?.[0];
-            resolve(file === undefined ? null : wrapBrowserFile(file));
-        };
-        input.click();
-    });
-}
-
-/** Stands in for both the share sheet and the phone's file storage. */
-export async function downloadFile(file: OutputFile): Promise<void> {
-    const chunks: string[] = [];
-    await file.writeContent((text) => chunks.push(text));
-    const link = document.createElement("a");
-    link.href = URL.createObjectURL(new Blob(chunks, { type: file.mimeType }));
-    link.download = file.name;
-    link.click();
-    URL.revokeObjectURL(link.href);
-}
+import { downloadFile, pickFile } from "../../desktop/services/web-files";
+import { createMemoryBackupDirectory, type DirectoryFault, type MemoryBackupDirectory } from "../memory-backup-directory";
 
 export const browserFileSystem: FileSystem = {
     pickFile,
@@ -47,3 +14,23 @@ export const browserFileSystem: FileSystem = {
         return response.text();
     },
 };
+
+/** Downloads a shared file. The parameter `sheet` makes the sheet end as `canceled` or, like Android's, `handedOver`. */
+export function createBrowserShareSheet(parameters: URLSearchParams): ShareSheet {
+    const outcome = parameters.get("sheet");
+    return {
+        shareText: async (text) => alert(`A phone shares:\n\n${text}`),
+        async shareFile(file) {
+            if (outcome === "canceled") {
+                return outcome;
+            }
+            await downloadFile(file);
+            return outcome === "handedOver" ? outcome : "saved";
+        },
+    };
+}
+
+/** Returns a directory that lasts as long as the page. The parameter `backup` names its `DirectoryFault`. */
+export function createBrowserBackupDirectory(parameters: URLSearchParams): MemoryBackupDirectory {
+    return createMemoryBackupDirectory(parameters.get("backup") as DirectoryFault | null);
+}

@@ -1,4 +1,5 @@
 import type { BackupLocation } from "@/services/backup-directory";
+import type { ExportOutcome } from "@/services/file-system";
 import type { BackupRecord, BackupSettings } from "@/storage/backup-settings";
 import { readChangeCounters, readPendingChanges, recordCopy, type PendingChanges } from "@/storage/change-log";
 import { countItems } from "@/storage/item-queries";
@@ -22,9 +23,6 @@ export interface BackupStatus extends PendingChanges {
     hasExposingCopies: boolean;
     reminderPostponedAt: number | null;
 }
-
-/** `saved` is confirmed by the system. `handedOver` means that another app got the file and reported nothing. */
-export type ExportOutcome = "saved" | "handedOver" | "canceled";
 
 /** Reads the status. */
 export async function readBackupStatus(reader: Reader): Promise<BackupStatus> {

@@ -1,14 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { useBackupAlert } from "@/hooks/use-backup";
 import { useRunAction } from "@/hooks/use-run-action";
+import { useStackNavigation } from "@/routing/routes";
 
 import { Notice } from "./ui/Notice";
 
 /** Says that automatic backup has failed, or that changes have long had no copy. Renders nothing otherwise. */
 export function BackupNotice(): ReactNode {
-    const navigation = useNavigation();
+    const navigation = useStackNavigation();
     const runAction = useRunAction();
     const { alert, postpone } = useBackupAlert();
     const openBackup = (): void => navigation.navigate("Backup");

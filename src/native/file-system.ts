@@ -15,25 +15,21 @@ import {
 /** Android's code, then iOS's. */
 const PICKER_CANCELLED_CODES = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
 
-function getErrorCode(error: unknown): string {
-    return error instanceof Error && "code" in error ? String(error.code) : "";
-}
-
 /** Returns a private copy of the picked file, so that disposing of it never touches the user's original. */
 async function pickFile(): Promise<PickedFile | null> {
-    // The iOS picker always returns a copy. Copying it again would leave the first copy behind.
-    const result = await getDocumentAsync({ copyToCacheDirectory: Platform.OS === "android" });
+    // With copyToCacheDirectory, Android copies on the main thread, and iOS leaves its own first copy behind.
+    const result = await getDocumentAsync({ copyToCacheDirectory: false });
     const asset = result.assets?.[0];
     if (asset === undefined) {
         return null;
     }
-    const directory = createTemporaryDirectory();
-    const file = new File(asset.uri);
-    await file.move(directory);
-    return openTemporaryFile(directory, file, asset.name);
+    const source = new File(asset.uri);
+    // The iOS picker returns a copy, and Android's the original.
+    return copyToTemporaryFile(asset.name, (copy) => (Platform.OS === "ios" ? source.move(copy) : source.copy(copy)));
 }
 
-async function pickDirectory(): Promise<Directory | null> {
+/** Asks for a directory. Returns null when the user cancels. */
+export async function pickDirectory(): Promise<Directory | null> {
     try {
         return await Directory.pickDirectoryAsync();
     } catch (error) {
@@ -68,16 +64,12 @@ async function saveFile(output: OutputFile): Promise<boolean> {
         return false;
     }
     // The content is complete before it is copied, so a failed export leaves no partial backup.
-    const directory = createTemporaryDirectory();
-    try {
-        const file = await writeOutputFile(directory, output);
+    await withWrittenFile(output, async (file) => {
         for (let copyNumber = 2; !(await copyIfAbsent(file, destination)); copyNumber++) {
             file.rename(output.name.replace(/(\.[^.]+)?$/, `-${copyNumber}$1`));
         }
-        return true;
-    } finally {
-        deleteTemporaryDirectory(directory);
-    }
+    });
+    return true;
 }
 
 /** In a release build, `downloadAsync` only locates the asset inside the app. */

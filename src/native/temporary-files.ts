@@ -45,21 +45,41 @@ export async function writeOutputFile(directory: Directory, output: OutputFile):
     return file;
 }
 
-/** Returns `file` for reading under `name`. Disposing of it deletes its temporary `directory`. */
-export function openTemporaryFile(directory: Directory, file: File, name: string): PickedFile {
+/** Writes `output` to a temporary file, which exists until `onFile` has settled. */
+export async function withWrittenFile(output: OutputFile, onFile: (file: File) => Promise<void>): Promise<void> {
+    const directory = createTemporaryDirectory();
+    try {
+        await onFile(await writeOutputFile(directory, output));
+    } finally {
+        deleteTemporaryDirectory(directory);
+    }
+}
+
+async function readRange(file: File, offset: number, byteCount: number): Promise<Uint8Array> {
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+        handle.offset = offset;
+        return handle.readBytes(byteCount);
+    } finally {
+        handle.close();
+    }
+}
+
+/** Lets `createCopy` create a temporary file, and returns that for reading under `name`. */
+export async function copyToTemporaryFile(name: string, createCopy: (copy: File) => Promise<void>): Promise<PickedFile> {
+    const directory = createTemporaryDirectory();
+    const file = new File(directory, "copy");
+    try {
+        await createCopy(file);
+    } catch (error) {
+        deleteTemporaryDirectory(directory);
+        throw error;
+    }
     return {
         name,
         byteCount: file.size,
         readBytes: () => file.bytes(),
-        async readRange(offset, byteCount) {
-            const handle = file.open(FileMode.ReadOnly);
-            try {
-                handle.offset = offset;
-                return handle.readBytes(byteCount);
-            } finally {
-                handle.close();
-            }
-        },
+        readRange: (offset, byteCount) => readRange(file, offset, byteCount),
         dispose: async () => deleteTemporaryDirectory(directory),
     };
 }

@@ -45,3 +45,10 @@ export class DirectoryAccessError extends UserError {
         super("backup-directory-denied", "Tagleaf is no longer allowed to use the backup folder.");
     }
 }
+
+/** The drive of the backup directory has no room for another copy. */
+export class DirectoryFullError extends UserError {
+    constructor() {
+        super("backup-directory-full", "There is no room for another copy. Free some space.");
+    }
+}

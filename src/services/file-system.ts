@@ -21,6 +21,9 @@ export interface OutputFile {
     writeContent(appendText: (text: string) => void): Promise<void>;
 }
 
+/** `saved` is confirmed by the system. `handedOver` means that another app got the file and reported nothing. */
+export type ExportOutcome = "saved" | "handedOver" | "canceled";
+
 export interface FileSystem {
     /** Returns null when the user cancels. */
     pickFile(): Promise<PickedFile | null>;
