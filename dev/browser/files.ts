@@ -4,7 +4,11 @@ import type { FileSystem } from "@/services/file-system";
 import type { ShareSheet } from "@/services/share-sheet";
 
 import { downloadFile, pickFile } from "../../desktop/services/web-files";
-import { createMemoryBackupDirectory, type DirectoryFault, type MemoryBackupDirectory } from "../memory-backup-directory";
+import {
+    createMemoryBackupDirectory,
+    type DirectoryFault,
+    type MemoryBackupDirectory,
+} from "../memory-backup-directory";
 
 export const browserFileSystem: FileSystem = {
     pickFile,

@@ -35,7 +35,11 @@ export interface BackupAlert {
     message: string;
 }
 
-export const REMEDY_LABELS = { backUpNow: "Back up now", retry: "Try again", chooseDirectory: "Choose folder" } as const;
+export const REMEDY_LABELS = {
+    backUpNow: "Back up now",
+    retry: "Try again",
+    chooseDirectory: "Choose folder",
+} as const;
 
 function capitalize(text: string): string {
     return text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,6 +1,7 @@
 import { decodeCipher } from "@/models/cipher-layout";
 import { validateContent, type ItemContent } from "@/models/item";
-import { migrateTags, parseTags } from "@/models/tags";
+import { upgradeTags } from "@/models/tag-upgrade";
+import { parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 import { UserError } from "@/models/user-error";
 
@@ -67,7 +68,7 @@ function parseBody({ headerLineNumber, bodyLines, metadataLine }: EntryBlock, fo
 /** Version 1.0.0 accepted tags that the current rules split or drop, so the notes that it wrote are migrated. */
 function parseHeader({ header, metadataLine }: EntryBlock, formatVersion: number): string[] {
     const isFromFirstRelease = formatVersion === 1 && metadataLine !== null && header.startsWith("# ");
-    return isFromFirstRelease ? migrateTags(header.slice("# ".length).split(" ")) : parseTags(header);
+    return isFromFirstRelease ? upgradeTags(header.slice("# ".length).split(" ")) : parseTags(header);
 }
 
 /** Parses and validates one note. Throws `UnreadableFileError` with a line number. */

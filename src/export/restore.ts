@@ -1,10 +1,10 @@
 import { processInBatches, type ProgressListener } from "@/models/batches";
-import { isSameContent, type Item } from "@/models/item";
+import type { Item } from "@/models/item";
 import { findDisposition } from "@/models/history";
+import { readDeletedEntriesOfItems } from "@/storage/history-queries";
 import { readItemsById } from "@/storage/item-queries";
 import { BATCH_SIZE } from "@/storage/item-rows";
 import { mergeIncomingItems } from "@/storage/merge-items";
-import { readDeletedEntriesOfItems, removeRestoredEntries, type DeletedEntry } from "@/storage/recently-deleted";
 import type { Reader, Transaction } from "@/storage/transaction";
 
 import type { ExportEntry } from "./export-entry";
@@ -29,8 +29,6 @@ export interface RestorePlan {
     unknownEntries: ExportEntry[];
     /** The new versions of the updated and restored items. */
     changedItems: Item[];
-    /** The Recently deleted entries whose content becomes live again. */
-    restoredEntryIds: number[];
     counts: RestoreCounts;
 }
 
@@ -40,12 +38,12 @@ function addChangedItem(plan: RestorePlan, stored: Item, item: Item): void {
     plan.counts.unlockedCount += Number(stored.locked && !item.locked);
 }
 
-/** Returns the latest Recently deleted entry of each tombstone in `storedItems`, by item id. */
-async function readDeletedCopies(reader: Reader, storedItems: Map<string, Item>): Promise<Map<string, DeletedEntry>> {
+/** Returns the latest Recently deleted copy of each tombstone in `storedItems`, by item id. */
+async function readDeletedCopies(reader: Reader, storedItems: Map<string, Item>): Promise<Map<string, Item>> {
     const deletedIds = [...storedItems.values()].filter((item) => item.deletedAt !== null).map((item) => item.id);
     const entries = await readDeletedEntriesOfItems(reader, deletedIds);
     // Entries arrive oldest first, so the map keeps the last deletion of each item.
-    return new Map(entries.filter((entry) => entry.reason === "deleted").map((entry) => [entry.item.id, entry]));
+    return new Map(entries.map(({ item }) => [item.id, item]));
 }
 
 async function planBatch(
@@ -68,13 +66,9 @@ async function planBatch(
                 addChangedItem(plan, stored, restore.item);
             }
         } else {
-            const copy = deletedCopies.get(stored.id);
-            const item = restoreOverTombstone(entry, stored, copy?.item, options);
+            const item = restoreOverTombstone(entry, stored, deletedCopies.get(stored.id), options);
             plan.counts.restoredCount += 1;
             addChangedItem(plan, stored, item);
-            if (copy !== undefined && isSameContent(copy.item, item)) {
-                plan.restoredEntryIds.push(copy.entryId);
-            }
         }
     }
 }
@@ -94,7 +88,7 @@ export async function planRestore(
         conflictCount: 0,
         unlockedCount: 0,
     };
-    const plan: RestorePlan = { unknownEntries: [], changedItems: [], restoredEntryIds: [], counts };
+    const plan: RestorePlan = { unknownEntries: [], changedItems: [], counts };
     await processInBatches(entries, BATCH_SIZE, async (batch, startIndex) => {
         await planBatch(reader, batch, options, plan);
         onProgress?.(startIndex + batch.length, entries.length);
@@ -108,7 +102,6 @@ export async function writeRestore(
     plan: RestorePlan,
     onProgress?: ProgressListener,
 ): Promise<void> {
-    await removeRestoredEntries(transaction, plan.restoredEntryIds);
     // A file lists the newest item first, and items with equal times keep the order in which they are written.
     await mergeIncomingItems(transaction, [...plan.changedItems].reverse(), onProgress);
 }

@@ -56,7 +56,9 @@ export function useExport(): Exporter {
                 ).finally(endExporting),
         };
         // A bookmarks file holds only the links, so it is no copy of the notes.
-        const outcome = await (format === "bookmarks" ? deliverFile(file) : trackExport(store, () => deliverFile(file)));
+        const outcome = await (format === "bookmarks"
+            ? deliverFile(file)
+            : trackExport(store, () => deliverFile(file)));
         if (outcome !== "canceled") {
             showToast({ message: OUTCOME_MESSAGES[outcome] });
         }

@@ -51,6 +51,8 @@ export const nativeBackupDirectory: BackupDirectory = {
 export const nativeDirectoryPicker: DirectoryPicker = {
     async pickLocation() {
         const directory = await pickDirectory();
-        return directory === null ? null : NativeDirectory.createLocationAsync(directory.uri).catch(throwDirectoryError);
+        return directory === null
+            ? null
+            : NativeDirectory.createLocationAsync(directory.uri).catch(throwDirectoryError);
     },
 };

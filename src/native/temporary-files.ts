@@ -66,7 +66,10 @@ async function readRange(file: File, offset: number, byteCount: number): Promise
 }
 
 /** Lets `createCopy` create a temporary file, and returns that for reading under `name`. */
-export async function copyToTemporaryFile(name: string, createCopy: (copy: File) => Promise<void>): Promise<PickedFile> {
+export async function copyToTemporaryFile(
+    name: string,
+    createCopy: (copy: File) => Promise<void>,
+): Promise<PickedFile> {
     const directory = createTemporaryDirectory();
     const file = new File(directory, "copy");
     try {
