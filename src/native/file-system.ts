@@ -5,12 +5,8 @@ import { Platform } from "react-native";
 
 import type { FileSystem, OutputFile, PickedFile } from "@/services/file-system";
 
-import {
-    createTemporaryDirectory,
-    deleteTemporaryDirectory,
-    openTemporaryFile,
-    writeOutputFile,
-} from "./temporary-files";
+import { getErrorCode } from "./error-code";
+import { copyToTemporaryFile, withWrittenFile } from "./temporary-files";
 
 /** Android's code, then iOS's. */
 const PICKER_CANCELLED_CODES = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
