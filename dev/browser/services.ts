@@ -9,7 +9,7 @@ import { webCrypto } from "../../desktop/services/web-crypto";
 import { createTabScanner } from "./code-scanner";
 import { openBrowserDatabase } from "./database";
 import { browserDatePicker } from "./date-picker";
-import { browserFileSystem, downloadFile } from "./files";
+import { browserFileSystem, createBrowserBackupDirectory, createBrowserShareSheet } from "./files";
 import { createTabNetwork } from "./network";
 import { seedDatabase } from "./seed";
 import { createScriptedRecognizer } from "./speech-recognizer";
@@ -40,6 +40,7 @@ export function createBrowserServices(parameters: URLSearchParams): Services {
     const seed = parameters.get("seed");
     const storeName = `tagleaf-${parameters.get("device") ?? "a"}-${seed ?? "own"}`;
     const copyText = (text: string): Promise<void> => navigator.clipboard.writeText(text);
+    const backupDirectory = createBrowserBackupDirectory(parameters);
     let sharedText = parameters.get("share");
 
     return {
@@ -57,6 +58,8 @@ export function createBrowserServices(parameters: URLSearchParams): Services {
         crypto: webCrypto,
         datePicker: browserDatePicker,
         region: intlRegion,
+        backupDirectory,
+        directoryPicker: backupDirectory,
         fileSystem: browserFileSystem,
         haptics: { playSuccess: doNothing, playSelection: doNothing },
         network: createTabNetwork({ isWifiOn: parameters.get("wifi") !== "off" }),
@@ -74,7 +77,7 @@ export function createBrowserServices(parameters: URLSearchParams): Services {
                 return doNothing;
             },
         },
-        shareSheet: { shareText: async (text) => alert(`A phone shares:\n\n${text}`), shareFile: downloadFile },
+        shareSheet: createBrowserShareSheet(parameters),
         speechRecognizer: createScriptedRecognizer(parameters.get("voice") ?? "Recipe."),
         system: browserSystem,
     };

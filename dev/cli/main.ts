@@ -4,7 +4,7 @@ import { describeError, UserError } from "@/models/user-error";
 
 import { openNodeStore } from "../node/store";
 import { BACKUP_COMMANDS } from "./backup-commands";
-import type { Command } from "./command";
+import { OPTIONS, type Command } from "./command";
 import { ITEM_COMMANDS } from "./item-commands";
 import { LOCK_COMMANDS } from "./lock-commands";
 import { SYNC_COMMANDS } from "./sync-commands";
@@ -23,7 +23,7 @@ function requireValue(value: string | undefined, name: string): string {
 async function runCommandLine(): Promise<void> {
     const { values, positionals } = parseArgs({
         allowPositionals: true,
-        options: { database: { type: "string" }, tags: { type: "string" }, password: { type: "string" } },
+        options: OPTIONS,
     });
     const [commandName = "", ...commandArguments] = positionals;
     const command = COMMANDS.get(commandName);
@@ -39,6 +39,7 @@ async function runCommandLine(): Promise<void> {
             store,
             getArgument: (index, name) => requireValue(commandArguments[index], `argument ${name}`),
             getOption: (name) => requireValue(values[name], `--${name}`),
+            findOption: (name) => values[name],
         });
         if (result !== undefined) {
             console.log(JSON.stringify(result));

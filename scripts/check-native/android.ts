@@ -128,8 +128,9 @@ export async function checkAndroidProject(context: TestContext, directory: strin
         assert.equal(application.$["android:enableOnBackInvokedCallback"], "false");
     });
 
-    await context.test("Android: the privacy module is autolinked", () => {
+    await context.test("Android: the local modules are autolinked", () => {
         const classNames = expoProjects.flatMap(({ modules }) => modules.map(({ classifier }) => classifier));
         assert.ok(classNames.includes("expo.modules.privacy.PrivacyModule"));
+        assert.ok(classNames.includes("expo.modules.backupdirectory.BackupDirectoryModule"));
     });
 }

@@ -118,6 +118,7 @@ export async function checkIosProject(context: TestContext, directory: string): 
         const { modules } = readAutolinking<ExpoModules>("resolve", "apple");
         const localModules = modules.filter(({ pods }) => pods.some(({ podName }) => podName.startsWith("Tagleaf")));
         assert.deepEqual(localModules.flatMap((entry) => entry.modules.map((module) => module.class)).sort(), [
+            "BackupDirectoryModule",
             "PlainInputModule",
             "PrivacyModule",
         ]);

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 
 import type { Store } from "@/storage/store";
 
+import { BackupProvider } from "./backup-context";
 import { CurrentListProvider } from "./current-list-context";
 import { LockProvider } from "./lock-context";
 import { ProgressProvider } from "./progress-context";
@@ -17,7 +18,9 @@ export function CoreProviders({ store, children }: PropsWithChildren<{ store: St
                 <StoreProvider store={store}>
                     <LockProvider>
                         <ProgressProvider>
-                            <CurrentListProvider>{children}</CurrentListProvider>
+                            <BackupProvider>
+                                <CurrentListProvider>{children}</CurrentListProvider>
+                            </BackupProvider>
                         </ProgressProvider>
                     </LockProvider>
                 </StoreProvider>

@@ -7,6 +7,7 @@ import type { Services } from "@/services/services";
 
 import { Privacy } from "../../modules/privacy";
 import { nativeAppLifecycle } from "./app-lifecycle";
+import { nativeBackupDirectory, nativeDirectoryPicker } from "./backup-directory";
 import { nativeCodeScanner } from "./code-scanner";
 import { createCrypto } from "./crypto";
 import { openNativeDatabase } from "./database";
@@ -38,6 +39,8 @@ export function createNativeServices(): Services {
         codeScanner: nativeCodeScanner,
         crypto: createCrypto(QuickCrypto, randomUUID),
         datePicker: nativeDatePicker,
+        backupDirectory: nativeBackupDirectory,
+        directoryPicker: nativeDirectoryPicker,
         fileSystem: nativeFileSystem,
         haptics: nativeHaptics,
         network: createNativeNetwork(),

@@ -1,4 +1,5 @@
 import type { AppLifecycle } from "./app-lifecycle";
+import type { BackupDirectory, DirectoryPicker } from "./backup-directory";
 import type { Clipboard } from "./clipboard";
 import type { Clock } from "./clock";
 import type { CodeScanner } from "./code-scanner";
@@ -19,6 +20,7 @@ import type { System } from "./system";
 export interface CoreServices {
     openDatabase(): Promise<Database>;
     appLifecycle: AppLifecycle;
+    backupDirectory: BackupDirectory;
     clipboard: Clipboard;
     clock: Clock;
     crypto: Crypto;
@@ -32,6 +34,7 @@ export interface CoreServices {
 export interface Services extends CoreServices {
     codeScanner: CodeScanner;
     datePicker: DatePicker;
+    directoryPicker: DirectoryPicker;
     haptics: Haptics;
     screenProtection: ScreenProtection;
     shareInbox: ShareInbox;

@@ -3,9 +3,11 @@ import { Platform, View } from "react-native";
 import { nativeAppLifecycle } from "@/native/app-lifecycle";
 import { openStore } from "@/storage/store";
 
+import { createMemoryBackupDirectory } from "../../dev/memory-backup-directory";
 import { openNodeDatabase } from "../../dev/node/database";
 import { nodeCrypto } from "../../dev/node/store";
 import { createFakeNetwork } from "./fake-network";
+import { createMemoryFile } from "./memory-file";
 import { readOutputFile } from "./read-output";
 import { createTestClock } from "./store";
 
@@ -32,6 +34,8 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         },
         sharedTexts: [],
         sharedFiles: [],
+        shareOutcome: "saved",
+        backupDirectory: createMemoryBackupDirectory(),
         savedFiles: [],
         pickedFile: null,
         disposedFileCount: 0,
@@ -54,6 +58,8 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         crypto: nodeCrypto,
         network,
         appLifecycle: nativeAppLifecycle,
+        backupDirectory: device.backupDirectory,
+        directoryPicker: device.backupDirectory,
         region: { getSettings: () => device.region },
         clipboard: {
             copyText: async (text) => void (device.clipboard = { text, isSecret: false }),
@@ -69,9 +75,8 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         },
         fileSystem: {
             async pickFile() {
-                const bytes = device.pickedFile === null ? null : new Uint8Array(Buffer.from(device.pickedFile));
                 const dispose = async () => void (device.disposedFileCount += 1);
-                return bytes && { name: "picked-file", byteCount: bytes.length, readBytes: async () => bytes, dispose };
+                return device.pickedFile === null ? null : { ...createMemoryFile(device.pickedFile), dispose };
             },
             saveFile: async (file) => device.savedFiles.push(await recordFile(file)) > 0,
             readDesktopPage: jest.fn(),
@@ -93,7 +98,10 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         },
         shareSheet: {
             shareText: async (text) => void device.sharedTexts.push(text),
-            shareFile: async (file) => void device.sharedFiles.push(await recordFile(file)),
+            async shareFile(file) {
+                device.sharedFiles.push(await recordFile(file));
+                return device.shareOutcome;
+            },
         },
         speechRecognizer: {
             getAvailability: async () => device.speech.availability,
