@@ -3,12 +3,14 @@ import { text as readStream } from "node:stream/consumers";
 import { getLocalMonth } from "@/models/due";
 import type { Item } from "@/models/item";
 import { parsePartialQuery } from "@/models/search-query";
-import { parseTags } from "@/models/tags";
+import { parseTags, requireSingleTag } from "@/models/tags";
 import { UserError } from "@/models/user-error";
 import { listDueItems, type DueCursor } from "@/storage/due-queries";
+import { listConflictIds, readConflicts } from "@/storage/history-queries";
 import { createItem, deleteItems, editItem, requireItem } from "@/storage/item-actions";
 import { readItemsById, scanItems } from "@/storage/item-queries";
 import type { Page } from "@/storage/item-rows";
+import { setItemDone, setItemTag } from "@/storage/item-tag-actions";
 import { readSearchPage, searchItems } from "@/storage/search";
 import { renameTag } from "@/storage/tag-actions";
 import { suggestTags } from "@/storage/tag-suggestions";
@@ -31,13 +33,25 @@ export const ITEM_COMMANDS: Record<string, Command> = {
         const tags = parseTags(getOption("tags"));
         return createItem(store, { text: await readStream(process.stdin), tags, cipher: null });
     },
-    async edit({ store, getArgument }) {
+    async edit({ store, getArgument, findOption }) {
         const item = await store.read((reader) => requireItem(reader, getArgument(0, "ID")));
         if (item.locked) {
             throw new UserError("item-locked", "This note is locked. Edit it in the app.");
         }
-        return editItem(store, item.id, { text: await readStream(process.stdin) });
+        const tagsOption = findOption("tags");
+        const tags = tagsOption === undefined ? item.tags : parseTags(tagsOption);
+        return editItem(store, item.id, { text: await readStream(process.stdin), tags });
     },
+    "add-tag": async ({ store, getArgument }) =>
+        (await setItemTag(store, getArgument(1, "ID"), requireSingleTag(getArgument(0, "TAG")), true)).item,
+    "remove-tag": async ({ store, getArgument }) =>
+        (await setItemTag(store, getArgument(1, "ID"), requireSingleTag(getArgument(0, "TAG")), false)).item,
+    done: async ({ store, getArgument }) => (await setItemDone(store, getArgument(0, "ID"), true)).item,
+    conflicts: ({ store }) =>
+        store.read(async (reader) => {
+            const conflicts = await readConflicts(reader, await listConflictIds(reader));
+            return conflicts.map((conflict) => conflict.item);
+        }),
     async delete({ store, getArgument }) {
         const { id } = await store.read((reader) => requireItem(reader, getArgument(0, "ID")));
         await deleteItems(store, [id]);

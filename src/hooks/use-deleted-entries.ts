@@ -1,4 +1,4 @@
-import { countDeletedEntries, listDeletedEntries, type DeletedEntry } from "@/storage/recently-deleted";
+import { countDeletedEntries, listDeletedEntries, type DeletedEntry } from "@/storage/history-queries";
 
 import { usePagedQuery, useStoreQuery, type PagedResult } from "./use-store-query";
 

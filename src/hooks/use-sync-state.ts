@@ -12,6 +12,8 @@ import { describeSync, type SyncVerdict } from "@/sync/sync-text";
 
 import { useStoreQuery } from "./use-store-query";
 
+const MAX_LISTED_ITEM_COUNT = 20;
+
 /**
  * Runs one sync session while `isActive`: as the receiver, or as the sender once `scannedCode` is set.
  * Returns null before the session reports anything.
@@ -49,8 +51,8 @@ export function useSyncVerdict(summary: SyncSummary): SyncVerdict {
     return describeSync(summary, digest === undefined ? summary.isInSync : digest === summary.peerDigest);
 }
 
-/** Reads the items whose lock a sync removed, each until it is locked again. */
+/** Reads the first items whose lock a sync removed, each until it is locked again. */
 export function useUnlockedItems({ unlockedItemIds }: SyncSummary): Item[] {
     const { data = [] } = useStoreQuery(["items", unlockedItemIds], (reader) => readLiveItems(reader, unlockedItemIds));
-    return data.filter((item) => !item.locked);
+    return data.filter((item) => !item.locked).slice(0, MAX_LISTED_ITEM_COUNT);
 }

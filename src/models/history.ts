@@ -10,6 +10,11 @@ export const RETENTION_DAY_COUNT = 30;
 export const RETENTION_MS = RETENTION_DAY_COUNT * DAY_MS;
 export const MAX_EARLIER_VERSION_COUNT = 20;
 
+export const RECENTLY_DELETED_EXPLANATION = `Deleted notes stay on this device for ${RETENTION_DAY_COUNT} days.`;
+export const EARLIER_VERSIONS_EXPLANATION =
+    `The last ${MAX_EARLIER_VERSION_COUNT} versions that an edit, a sync or an import replaced ` +
+    `stay on this device for ${RETENTION_DAY_COUNT} days.`;
+
 /** Recently deleted, Earlier versions, or the conflicts. */
 export type HistoryKind = "deleted" | "earlier" | "conflict";
 
@@ -25,6 +30,15 @@ export interface HistoryEntry {
 export interface Conflict extends HistoryEntry {
     /** The stored version, which is a tombstone when the item is deleted. */
     currentItem: Item;
+}
+
+export interface ConflictCounts {
+    /** The items that have a conflict. */
+    itemCount: number;
+    /** Those whose conflict holds the plaintext of a note that is now locked. */
+    unlockedCopyCount: number;
+    /** Those whose conflict is locked, while the version in use is not. */
+    lostLockCount: number;
 }
 
 /** Where a replaced version goes. A `dropped` one holds nothing of its own, and an `erased` one must leave the disk. */

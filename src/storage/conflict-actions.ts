@@ -6,7 +6,7 @@ import { UserError } from "@/models/user-error";
 
 import { scheduleErasure } from "./erasure";
 import { insertHistoryEntries, removeHistoryEntries } from "./history";
-import { listConflictIds, readConflicts } from "./history-queries";
+import { readConflicts } from "./history-queries";
 import { prepareContent } from "./item-actions";
 import { BATCH_SIZE } from "./item-rows";
 import type { Store } from "./store";
@@ -81,13 +81,19 @@ export function resolveConflict(
     });
 }
 
-/** "Keep all in use": ends every conflict and changes no item. */
-export function dismissConflicts(store: Store, onProgress?: ProgressListener): Promise<void> {
+/** Ends the conflicts in `entryIds` and changes no item: "Keep all in use". */
+export function dismissConflicts(
+    store: Store,
+    entryIds: readonly number[],
+    onProgress?: ProgressListener,
+): Promise<void> {
     return store.write(async (transaction) => {
-        const entryIds = await listConflictIds(transaction);
         await processInBatches(entryIds, BATCH_SIZE, async (batch, startIndex) => {
             const conflicts = await readConflicts(transaction, batch);
-            await removeHistoryEntries(transaction, batch);
+            await removeHistoryEntries(
+                transaction,
+                conflicts.map((conflict) => conflict.entryId),
+            );
             const pairs = conflicts.map(({ item, currentItem }) => ({ version: item, result: currentItem }));
             await storeUnchosenVersions(transaction, pairs);
             onProgress?.(startIndex + batch.length, entryIds.length);

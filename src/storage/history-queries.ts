@@ -1,5 +1,11 @@
 import { processInBatches } from "@/models/batches";
-import { RETENTION_MS, type Conflict, type HistoryEntry, type HistoryKind } from "@/models/history";
+import {
+    RETENTION_MS,
+    type Conflict,
+    type ConflictCounts,
+    type HistoryEntry,
+    type HistoryKind,
+} from "@/models/history";
 import { buildTombstone } from "@/models/item";
 import type { SqlValue } from "@/services/database";
 
@@ -19,15 +25,6 @@ type EntryRow = ItemRow & { entry_id: number; replaced_at: number; is_unsynced: 
 export interface DeletedEntry extends HistoryEntry {
     /** True when this device deleted the item and no sync has begun since. */
     isUnsynced: boolean;
-}
-
-export interface ConflictCounts {
-    /** The items that have a conflict. */
-    itemCount: number;
-    /** Those whose conflict holds the plaintext of a note that is now locked. */
-    unlockedCopyCount: number;
-    /** Those whose conflict is locked, while the version in use is not. */
-    lostLockCount: number;
 }
 
 function convertEntryRow(row: EntryRow): DeletedEntry {

@@ -117,6 +117,6 @@ test("a note that the sync unlocked can be locked again from the summary", async
     await app.enterPassword(PASSWORD);
 
     await app.expectText("Note locked");
-    await app.expectText("Both phones are in sync");
+    await app.expectText("Both devices are in sync");
     expect(await listItems(device.store)).toMatchObject([{ locked: true }]);
 });

@@ -27,8 +27,8 @@ function Countdown({ expiresAt }: { expiresAt: number }): ReactNode {
 export function PairingCodeView({ pairing }: { pairing: { code: string; expiresAt: number } | null }): ReactNode {
     return (
         <SyncStep
-            title="Scan with your other phone"
-            message="Open Sync there and choose Send. Both phones end up with the same notes."
+            title="Scan with your other device"
+            message="Open Sync there and choose Send. Both devices end up with the same notes."
             renderSquare={(size) =>
                 pairing && (
                     <View accessible role="img" aria-label="Sync code">

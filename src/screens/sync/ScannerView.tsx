@@ -79,7 +79,7 @@ export function ScannerView({ isPaused, onCode, onRestart }: ScannerViewProps): 
             <EmptyState
                 icon="camera-outline"
                 title="Camera access is off"
-                message="Tagleaf uses the camera only to scan the code on your other phone. Allow it in Settings, or choose Receive here and scan from there."
+                message="Tagleaf uses the camera only to scan the code on your other device. Allow it in Settings, or choose Receive here and scan from there."
             >
                 <Button label="Open Settings" onPress={() => runAction(() => system.openSettings())} />
                 <TextButton label="Try again" disabled={isFetching} onPress={() => void refetch()} />
@@ -92,7 +92,7 @@ export function ScannerView({ isPaused, onCode, onRestart }: ScannerViewProps): 
                 icon="camera-outline"
                 tone="error"
                 title="The camera did not start"
-                message="Close other apps that use it, or choose Receive here and scan from the other phone."
+                message="Close other apps that use it, or choose Receive here and scan from the other device."
             >
                 <Button label="Try again" onPress={onRestart} />
             </EmptyState>
@@ -101,7 +101,7 @@ export function ScannerView({ isPaused, onCode, onRestart }: ScannerViewProps): 
     return (
         <SyncStep
             title="Scan the code"
-            message="On your other phone, open Sync and choose Receive. Then point this camera at its code."
+            message="Open Sync on your other device. On a phone, choose Receive. Then point this camera at its code."
             renderSquare={() =>
                 readiness === "ready" &&
                 !isPaused && (

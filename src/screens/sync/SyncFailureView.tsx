@@ -4,16 +4,17 @@ import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { IconName } from "@/components/ui/Icon";
 import type { SyncFailureReason } from "@/sync/sync-state";
+import { getFailureTitle } from "@/sync/sync-text";
 
-const HEADINGS: Partial<Record<SyncFailureReason, { icon: IconName; title: string }>> = {
-    "no-wifi": { icon: "wifi-outline", title: "Not on Wi-Fi" },
-    "invalid-code": { icon: "qr-code-outline", title: "That code did not work" },
-    "foreign-address": { icon: "qr-code-outline", title: "That code did not work" },
-    expired: { icon: "time-outline", title: "Code expired" },
-    "clocks-differ": { icon: "time-outline", title: "The clocks differ" },
-    "version-differs": { icon: "arrow-up-circle-outline", title: "Update Tagleaf" },
-    "cannot-connect": { icon: "wifi-outline", title: "Could not connect" },
-    "connection-lost": { icon: "wifi-outline", title: "Connection lost" },
+const ICONS: Partial<Record<SyncFailureReason, IconName>> = {
+    "no-wifi": "wifi-outline",
+    "invalid-code": "qr-code-outline",
+    "foreign-address": "qr-code-outline",
+    expired: "time-outline",
+    "clocks-differ": "time-outline",
+    "version-differs": "arrow-up-circle-outline",
+    "cannot-connect": "wifi-outline",
+    "connection-lost": "wifi-outline",
 };
 
 interface SyncFailureViewProps {
@@ -28,9 +29,13 @@ export function SyncFailureView({
     restartLabel,
     onRestart,
 }: SyncFailureViewProps): ReactNode {
-    const { icon, title } = HEADINGS[reason] ?? { icon: "warning-outline", title: "Sync did not finish" };
     return (
-        <EmptyState icon={icon} tone="due" title={title} message={message}>
+        <EmptyState
+            icon={ICONS[reason] ?? "warning-outline"}
+            tone="due"
+            title={getFailureTitle(reason)}
+            message={message}
+        >
             <Button label={reason === "no-wifi" ? "Try again" : restartLabel} onPress={onRestart} />
         </EmptyState>
     );

@@ -17,7 +17,7 @@ const ROLE_OPTIONS = [
     { value: "receive", label: "Receive" },
 ] as const;
 
-/** Syncs with another phone: one shows a code, the other scans it. */
+/** Syncs with another device: one shows a code, the other scans it. */
 export function SyncScreen(): ReactNode {
     const { system } = useServices();
     const [role, setRole] = useState<SyncRole | null>(null);
@@ -29,8 +29,8 @@ export function SyncScreen(): ReactNode {
             {role === null ? (
                 <EmptyState
                     icon="sync-outline"
-                    title="Sync two phones"
-                    message="Open this screen on both, on the same Wi-Fi. One shows a code and the other scans it. Both end up with the same notes."
+                    title="Sync two devices"
+                    message="Open Sync on both phones, or on a phone and a computer, on the same Wi-Fi. One shows a code and the other scans it. Both end up with the same notes."
                 >
                     <Button label="Receive" icon="qr-code-outline" onPress={() => setRole("receive")} />
                     <Button label="Send" icon="scan-outline" variant="secondary" onPress={() => setRole("send")} />
@@ -51,7 +51,7 @@ export function SyncScreen(): ReactNode {
             <View className="flex-row items-center justify-center gap-2 px-4 py-4">
                 <Icon name="shield-checkmark-outline" color="success" size={16} />
                 <Text variant="meta" color="muted" maxFontSizeMultiplier={1.3} className="shrink">
-                    Encrypted, phone to phone, over Wi-Fi
+                    Encrypted, device to device, over Wi-Fi
                 </Text>
             </View>
         </Screen>

@@ -1,9 +1,11 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 
 import { ProgressOverlay } from "@/components/ui/ProgressOverlay";
 import type { Progress } from "@/context/progress-context";
 import { useSyncState } from "@/hooks/use-sync-state";
-import type { SyncProgress, SyncState } from "@/sync/sync-state";
+import type { SyncState } from "@/sync/sync-state";
+import { PHASE_LABELS } from "@/sync/sync-text";
 
 import { PairingCodeView } from "./PairingCodeView";
 import { ScannerView } from "./ScannerView";
@@ -11,14 +13,6 @@ import { SyncFailureView } from "./SyncFailureView";
 import { SyncSummaryView } from "./SyncSummaryView";
 
 export type SyncRole = "send" | "receive";
-
-const PHASE_LABELS: Record<SyncProgress["phase"], string> = {
-    comparing: "Comparing notes…",
-    sending: "Sending notes…",
-    receiving: "Receiving notes…",
-    saving: "Saving…",
-    confirming: "Waiting for the other phone…",
-};
 
 interface SyncSessionProps {
     role: SyncRole;
@@ -39,12 +33,12 @@ function getProgress(state: SyncState | null): Progress | null {
 /** One attempt to sync, from the code or the scanner to the summary or the failure. */
 export function SyncSession({ role, onRestart, onCancel }: SyncSessionProps): ReactNode {
     const [scannedCode, setScannedCode] = useState<string | null>(null);
-    const state = useSyncState(role === "receive", scannedCode);
+    const state = useSyncState(role === "receive", scannedCode, useIsFocused());
     const isSaving = state?.status === "transferring" && state.progress.phase === "saving";
 
     function renderContent(): ReactNode {
         if (state?.status === "done") {
-            return <SyncSummaryView summary={state.summary} />;
+            return <SyncSummaryView summary={state.summary} onRestart={onRestart} />;
         }
         if (state?.status === "failed") {
             return (

@@ -18,7 +18,7 @@ export const SYNC_SCENES = {
     "sync-summary": [
         {},
         (page) => syncWithSecondTab(page, SAMPLE),
-        (page) => waitForText(page, "Both phones are in sync"),
+        (page) => waitForText(page, "Both devices are in sync"),
     ],
     "sync-clocks-differ": [
         {},
