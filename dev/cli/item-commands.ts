@@ -35,12 +35,16 @@ export const ITEM_COMMANDS: Record<string, Command> = {
     },
     async edit({ store, getArgument, findOption }) {
         const item = await store.read((reader) => requireItem(reader, getArgument(0, "ID")));
+        const tagsOption = findOption("tags");
+        const tags = tagsOption === undefined ? item.tags : parseTags(tagsOption);
+        const text = await readStream(process.stdin);
+        if (tagsOption !== undefined && text === "") {
+            return editItem(store, item.id, { tags });
+        }
         if (item.locked) {
             throw new UserError("item-locked", "This note is locked. Edit it in the app.");
         }
-        const tagsOption = findOption("tags");
-        const tags = tagsOption === undefined ? item.tags : parseTags(tagsOption);
-        return editItem(store, item.id, { text: await readStream(process.stdin), tags });
+        return editItem(store, item.id, { text, tags });
     },
     "add-tag": async ({ store, getArgument }) =>
         (await setItemTag(store, getArgument(1, "ID"), requireSingleTag(getArgument(0, "TAG")), true)).item,

@@ -58,7 +58,8 @@ export function createItem(store: Store, content: ItemContent): Promise<Item> {
     });
 }
 
-async function writeEdit(
+/** `editItem` inside a transaction that has read the live item `previous`. */
+export async function writeEdit(
     transaction: Transaction,
     previous: Item,
     changes: Partial<ItemContent>,

@@ -3,6 +3,7 @@ import { findDisposition, isKeyChange, type Disposition } from "@/models/history
 import type { Item } from "@/models/item";
 
 import { logItemChanges } from "./change-log";
+import { eraseDraftsOfItems } from "./drafts";
 import { scheduleErasure } from "./erasure";
 import { eraseUnlockedVersions, insertHistoryEntries, removeHistoryEntries } from "./history";
 import { readDeletedEntriesOfItems } from "./history-queries";
@@ -61,6 +62,7 @@ async function eraseExposedVersions(transaction: Transaction, replacements: read
         .map(({ next }) => next.id);
     if (lockedIds.length > 0) {
         await eraseUnlockedVersions(transaction, lockedIds);
+        await eraseDraftsOfItems(transaction, lockedIds);
     }
     if (lockedIds.length > 0 || replacements.some(({ previous, next }) => isKeyChange(previous, next))) {
         await scheduleErasure(transaction);
