@@ -9,6 +9,9 @@ import { DetailScreen } from "@/screens/detail/DetailScreen";
 import { EditorScreen } from "@/screens/editor/EditorScreen";
 import { HelpScreen } from "@/screens/help/HelpScreen";
 
+import { ConflictsScreen } from "@/screens/conflicts/ConflictsScreen";
+import { EarlierVersionsScreen } from "@/screens/history/EarlierVersionsScreen";
+import { HistoryEntryScreen } from "@/screens/history/HistoryEntryScreen";
 import { RecentlyDeletedScreen } from "@/screens/recently-deleted/RecentlyDeletedScreen";
 import { SyncScreen } from "@/screens/sync/SyncScreen";
 import { LockPromptRouter } from "@/screens/unlock/LockPromptRouter";
@@ -33,6 +36,9 @@ export function RootNavigator(): ReactNode {
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 <Stack.Screen name="Detail" component={DetailScreen} />
                 <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+                <Stack.Screen name="EarlierVersions" component={EarlierVersionsScreen} />
+                <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
+                <Stack.Screen name="Conflicts" component={ConflictsScreen} />
                 <Stack.Screen name="Sync" component={SyncScreen} />
                 <Stack.Screen name="Backup" component={BackupScreen} />
                 <Stack.Screen name="Help" component={HelpScreen} />

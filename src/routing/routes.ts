@@ -20,6 +20,10 @@ export type StackRoutes = {
     /** Shows the open lock prompt. Only `LockPromptRouter` navigates to it. */
     Unlock: undefined;
     RecentlyDeleted: undefined;
+    EarlierVersions: { itemId: string };
+    HistoryEntry: { kind: "deleted" | "earlier"; entryId: number };
+    /** `entryId` is the conflict to show first. */
+    Conflicts: { entryId: number } | undefined;
     Sync: undefined;
     Backup: undefined;
     Help: undefined;
