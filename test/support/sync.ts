@@ -1,6 +1,6 @@
+import { listConflictIds, listDeletedEntries, listEarlierVersions, readConflicts } from "@/storage/history-queries";
 import { readItemsById } from "@/storage/item-queries";
-import { listDeletedEntries } from "@/storage/recently-deleted";
-import { scanItemVersions } from "@/storage/sync-queries";
+import { readItemHashes } from "@/storage/sync-queries";
 import { startReceiving } from "@/sync/receiver";
 import { startSending } from "@/sync/sender";
 
@@ -41,8 +41,7 @@ export async function syncStores(senderStore, receiverStore, network = createFak
 /** Returns every item and tombstone, ordered by id. */
 export function readAllItems(store) {
     return store.read(async (reader) => {
-        const ids = [];
-        await scanItemVersions(reader, (id) => ids.push(id));
+        const ids = [...(await readItemHashes(reader)).keys()];
         const items = await readItemsById(reader, ids);
         return ids.sort().map((id) => items.get(id));
     });
@@ -58,4 +57,14 @@ export async function readAllDeletedEntries(store) {
         cursor = page.nextCursor;
     } while (cursor !== null);
     return entries;
+}
+
+/** Returns every conflict, oldest first. */
+export function readAllConflicts(store) {
+    return store.read(async (reader) => readConflicts(reader, await listConflictIds(reader)));
+}
+
+/** Returns the earlier versions of an item, the newest first. */
+export function readEarlierVersions(store, itemId) {
+    return store.read((reader) => listEarlierVersions(reader, itemId));
 }
