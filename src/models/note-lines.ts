@@ -57,8 +57,9 @@ const PROGRAM_NAMES = new Set(
     ).split(" "),
 );
 
-/** A longer line is prose or data, and is not tested against the command and path patterns. */
-const MAX_CODE_LENGTH = 3000;
+/** A longer line is always text, which a screen can lay out in chunks. */
+export const MAX_BLOCK_LENGTH = 3000;
+
 const MAX_LABEL_WORD_COUNT = 3;
 const MIN_SENTENCE_WORD_COUNT = 4;
 const PROMPT = "$ ";
@@ -95,9 +96,6 @@ function isCommand(line: string): boolean {
 
 function parseCode(line: string): CodeLine | null {
     const value = line.trim();
-    if (value.length > MAX_CODE_LENGTH) {
-        return null;
-    }
     if (value.startsWith(PROMPT) && !/^\$ \d/.test(value)) {
         return { kind: "command", value: value.slice(PROMPT.length) };
     }
@@ -131,7 +129,11 @@ function parseField(line: string): FieldLine | null {
 
 /** Classifies one line, given without its line end. */
 export function parseLine(line: string): NoteLine {
-    return parseCheckbox(line) ?? parseCode(line) ?? parseField(line) ?? { kind: "text", text: line };
+    const textLine: TextLine = { kind: "text", text: line };
+    if (line === "" || line.length > MAX_BLOCK_LENGTH) {
+        return textLine;
+    }
+    return parseCheckbox(line) ?? parseCode(line) ?? parseField(line) ?? textLine;
 }
 
 /** Returns the value of the first field of `text` that has `role`, or null. */

@@ -9,6 +9,7 @@ export const FONT_FAMILIES = {
 
 /** Font sizes and line heights, in points. */
 export const TYPE_SCALE = {
+    display: { fontSize: 38, lineHeight: 48 },
     title: { fontSize: 22, lineHeight: 28 },
     header: { fontSize: 19, lineHeight: 24 },
     body: { fontSize: 16, lineHeight: 22 },

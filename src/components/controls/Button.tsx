@@ -18,6 +18,8 @@ interface ButtonProps {
     variant?: keyof typeof VARIANTS;
     /** For a button inside a card. */
     isCompact?: boolean;
+    /** Leaves `label` to screen readers. */
+    isIconOnly?: boolean;
     disabled?: boolean;
     className?: string;
     onPress(): void;
@@ -29,6 +31,7 @@ export function Button({
     icon,
     variant = "primary",
     isCompact = false,
+    isIconOnly = false,
     disabled,
     className = "",
     onPress,
@@ -42,9 +45,11 @@ export function Button({
             className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-lg px-3 ${isCompact ? "py-2" : "py-3.25"} ${backgroundClass} ${className}`}
         >
             {icon && <Icon name={icon} color={color} />}
-            <Text variant={isCompact ? "smallStrong" : "bodyStrong"} color={color} className="shrink text-center">
-                {label}
-            </Text>
+            {!isIconOnly && (
+                <Text variant={isCompact ? "smallStrong" : "bodyStrong"} color={color} className="shrink text-center">
+                    {label}
+                </Text>
+            )}
         </Touchable>
     );
 }

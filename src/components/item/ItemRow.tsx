@@ -4,10 +4,11 @@ import { View } from "react-native";
 import type { RowActions } from "@/actions/use-row-actions";
 import { useDateFormatter } from "@/context/today-context";
 import type { Item } from "@/models/item";
+import { buildRowContent, describeRow, getRowTitle, type RowOptions } from "@/models/row-content";
 
+import { IconButton } from "../controls/IconButton";
 import { Touchable } from "../controls/Touchable";
 import { ItemPreview } from "./ItemPreview";
-import { buildRowContent, describeRow, type RowOptions } from "@/models/row-content";
 import { SwipeToCopy } from "./SwipeToCopy";
 
 const ACCESSIBILITY_ACTIONS = [
@@ -15,10 +16,18 @@ const ACCESSIBILITY_ACTIONS = [
     { name: "longpress", label: "More actions" },
 ];
 
+const QUICK_ACTIONS = {
+    open: { verb: "Open", icon: "open-outline", command: "openItemLink" },
+    copy: { verb: "Copy", icon: "copy-outline", command: "copyFromRow" },
+} as const;
+
 interface ItemRowProps extends RowOptions {
     item: Item;
     actions: RowActions;
+    /** A control that replaces Open or Copy. */
     trailing?: ReactNode;
+    /** Controls under the content, inside the card. */
+    footer?: ReactNode;
 }
 
 /** An item in a list. A tap opens it, a swipe copies it, and a long press shows its menu. */
@@ -26,30 +35,48 @@ export function ItemRow({
     item,
     actions,
     trailing,
+    footer,
     caption,
     highlightedTerms,
     hidesDueMonth,
 }: ItemRowProps): ReactNode {
     const dates = useDateFormatter();
     const content = buildRowContent(item, { caption, highlightedTerms, hidesDueMonth });
+    const quickAction = trailing || content.quickAction === null ? null : QUICK_ACTIONS[content.quickAction];
     return (
         <View className="px-4 pb-2">
-            <SwipeToCopy onCopy={() => actions.copyItem(item)}>
-                <View className="flex-row items-center rounded-lg bg-card">
-                    <Touchable
-                        testID="item-row"
-                        aria-label={describeRow(content, dates)}
-                        accessibilityActions={ACCESSIBILITY_ACTIONS}
-                        onAccessibilityAction={({ nativeEvent }) =>
-                            nativeEvent.actionName === "copy" ? actions.copyItem(item) : actions.showItemMenu(item)
-                        }
-                        onPress={() => actions.openItem(item)}
-                        onLongPress={() => actions.showItemMenu(item)}
-                        className="flex-1 flex-row px-3.5 py-3"
-                    >
-                        <ItemPreview content={content} />
-                    </Touchable>
-                    {trailing ? <View className="pr-1.5">{trailing}</View> : null}
+            <SwipeToCopy onCopy={() => actions.copyFromRow(item)}>
+                <View className="rounded-lg bg-card">
+                    <View className="flex-row items-center">
+                        <Touchable
+                            testID="item-row"
+                            aria-label={describeRow(content, dates)}
+                            accessibilityActions={ACCESSIBILITY_ACTIONS}
+                            onAccessibilityAction={({ nativeEvent }) =>
+                                nativeEvent.actionName === "copy"
+                                    ? actions.copyFromRow(item)
+                                    : actions.showItemMenu(item)
+                            }
+                            onPress={() => actions.openItem(item)}
+                            onLongPress={() => actions.showItemMenu(item)}
+                            className="flex-1 flex-row px-3 py-2.75"
+                        >
+                            <ItemPreview content={content} hasCornerButton={quickAction !== null} />
+                        </Touchable>
+                        {quickAction && (
+                            <View className="absolute top-0 right-0">
+                                <IconButton
+                                    icon={quickAction.icon}
+                                    label={`${quickAction.verb} “${getRowTitle(content)}”`}
+                                    color="muted"
+                                    size={20}
+                                    onPress={() => actions[quickAction.command](item)}
+                                />
+                            </View>
+                        )}
+                        {trailing ? <View className="pr-1.5">{trailing}</View> : null}
+                    </View>
+                    {footer}
                 </View>
             </SwipeToCopy>
         </View>

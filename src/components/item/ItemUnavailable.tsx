@@ -10,7 +10,7 @@ import { Screen } from "../ui/Screen";
 import { Skeleton } from "../ui/Skeleton";
 
 /** The screen in place of one whose item is loading, unreadable or deleted. */
-export function ItemUnavailable({ title, query }: { title: string; query: UseQueryResult }): ReactNode {
+export function ItemUnavailable({ title, query }: { title?: string; query: UseQueryResult }): ReactNode {
     const navigation = useStackNavigation();
     return (
         <Screen title={title}>

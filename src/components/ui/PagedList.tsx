@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import type { PagedResult } from "@/hooks/use-store-query";
 
 import { ErrorState } from "./ErrorState";
+import { RowShift } from "./RowShift";
 import { Skeleton } from "./Skeleton";
 
 interface PagedListProps<Row> extends FlashListProps<Row> {
@@ -31,6 +32,7 @@ export function PagedList<Row>({
     source,
     emptyState,
     scrollResetKey = "",
+    renderItem,
     ...listProps
 }: PagedListProps<Row>): ReactNode {
     const listRef = useRef<FlashListRef<Row>>(null);
@@ -61,6 +63,11 @@ export function PagedList<Row>({
             // Most results are replaced by the next keystroke, so rows off the screen wait for a scroll.
             drawDistance={scrolledKey === scrollResetKey ? SCROLLING_DRAW_DISTANCE : 0}
             onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(scrollResetKey)}
+            renderItem={(info) => (
+                <RowShift rowKey={listProps.keyExtractor?.(info.item, info.index) ?? info.item} index={info.index}>
+                    {renderItem?.(info)}
+                </RowShift>
+            )}
             {...listProps}
         />
     );

@@ -19,6 +19,7 @@ export const TEXT_STYLES = StyleSheet.create({
     smallStrong: buildTextStyle("small", "semibold"),
     code: buildTextStyle("small", "mono"),
     codeLarge: buildTextStyle("body", "mono"),
+    codeDisplay: buildTextStyle("display", "mono"),
     meta: buildTextStyle("meta", "regular"),
     metaMedium: buildTextStyle("meta", "medium"),
     metaStrong: buildTextStyle("meta", "semibold"),
@@ -30,7 +31,8 @@ export const TEXT_STYLES = StyleSheet.create({
     input: { ...buildTextStyle("body", "regular"), lineHeight: undefined },
 });
 
-const COLOR_CLASSES = {
+/** The class of each text color, for text nested in a `Text`. */
+export const TEXT_COLOR_CLASSES = {
     foreground: "text-foreground",
     secondary: "text-secondary",
     muted: "text-muted",
@@ -45,7 +47,7 @@ const COLOR_CLASSES = {
     rose: "text-rose",
 };
 
-export type TextColor = keyof typeof COLOR_CLASSES;
+export type TextColor = keyof typeof TEXT_COLOR_CLASSES;
 
 interface TextProps extends NativeTextProps {
     variant?: keyof typeof TEXT_STYLES;
@@ -63,7 +65,7 @@ export function Text({
     return (
         <NativeText
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className={`${COLOR_CLASSES[color]} ${className}`}
+            className={`${TEXT_COLOR_CLASSES[color]} ${className}`}
             style={[TEXT_STYLES[variant], style]}
             {...props}
         />
