@@ -7,6 +7,7 @@ import { useDateFormatter } from "@/context/today-context";
 import { getVisibleText } from "@/lock/lock-session";
 import { toggleCheckbox } from "@/models/checklist";
 import { buildBlockCopy, buildRowCopy, buildTextCopy, type CopyRequest } from "@/models/copy-request";
+import { INBOX_TAG } from "@/models/draft";
 import { findDueMonth } from "@/models/due";
 import { RETENTION_DAY_COUNT } from "@/models/history";
 import type { Item } from "@/models/item";
@@ -20,9 +21,6 @@ import { postponeItem, setItemDone, setItemTag, undoItemChange, type ItemChange 
 import { useLockPrompts } from "./use-lock-prompts";
 import { useRunAction } from "./use-run-action";
 import { useToggleLock } from "./use-toggle-lock";
-
-/** Replaces `pinned` when that is a note's only tag. */
-const UNPINNED_TAG = "inbox";
 
 /** What each platform supplies to the commands. */
 export interface ItemCommandOptions {
@@ -106,7 +104,7 @@ export function useItemCommands({ confirm, onSuccess }: ItemCommandOptions): Ite
     }
 
     async function setPinned(id: string, isPinned: boolean): Promise<void> {
-        offerUndo(isPinned ? "Pinned" : "Unpinned", await setItemTag(store, id, PINNED_TAG, isPinned, UNPINNED_TAG));
+        offerUndo(isPinned ? "Pinned" : "Unpinned", await setItemTag(store, id, PINNED_TAG, isPinned, INBOX_TAG));
     }
 
     async function markRead(id: string): Promise<void> {

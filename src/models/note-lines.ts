@@ -122,8 +122,11 @@ function parseField(line: string): FieldLine | null {
     }
     const label = spacedLabel.trim();
     const role = FIELD_ROLES.get(label.toLowerCase()) ?? null;
-    // A passphrase of several words reads like a sentence.
-    const isProse = role !== "password" && (splitWords(label).length > MAX_LABEL_WORD_COUNT || isSentence(value));
+    // A passphrase or the name of a network can read like a sentence.
+    const isProse =
+        role !== "password" &&
+        role !== "network" &&
+        (splitWords(label).length > MAX_LABEL_WORD_COUNT || isSentence(value));
     return isProse ? null : { kind: "field", label, value, role };
 }
 

@@ -48,7 +48,7 @@ export function PresentationScreen({ itemId, title, buildPresentation }: Present
         return <ItemUnavailable title={title} query={query} />;
     }
     const text = getVisibleText(lockState, item);
-    const presentation =
+    const presentation: Presentation | null =
         text === null
             ? { content: <MaskedText message="This note is locked." onUnlock={() => actions.revealItem(item)} /> }
             : buildPresentation(text, item.locked);

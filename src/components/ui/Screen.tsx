@@ -13,6 +13,8 @@ import { ToastView } from "./ToastView";
 interface ScreenProps extends HeaderProps {
     /** A bar of actions under the content. */
     footer?: ReactNode;
+    /** Controls under the content that bring their own padding and borders. */
+    accessory?: ReactNode;
     /** A control over the content's bottom corner, above any toast. */
     floatingAction?: ReactNode;
 }
@@ -28,6 +30,7 @@ export function Screen({
     leading,
     trailing,
     footer,
+    accessory,
     floatingAction,
     children,
 }: PropsWithChildren<ScreenProps>): ReactNode {
@@ -59,6 +62,7 @@ export function Screen({
                     <ToastView />
                 </View>
             </View>
+            {accessory}
             {footer ? (
                 <View className="flex-row flex-wrap gap-2 border-t border-border px-4 py-3">{footer}</View>
             ) : null}
