@@ -1,6 +1,6 @@
 import { buildItem } from "@/models/item";
 import { buildRowContent, describeRow } from "@/models/row-content";
-import { parseSearchQuery } from "@/models/search-query";
+import { parseSearchTerms } from "@/models/search-query";
 
 const DATES = { formatShortMonth: (month) => month };
 
@@ -44,7 +44,7 @@ test("a locked row is read by its title", () => {
 });
 
 test("a match in a locked note's title is highlighted", () => {
-    const row = buildRow({ title: "Grafana", cipher: "cipher" }, { highlightedTerms: parseSearchQuery("graf").terms });
+    const row = buildRow({ title: "Grafana", cipher: "cipher" }, { highlightedTerms: parseSearchTerms("graf") });
     expect(row.firstLine[0]).toEqual({ text: "Graf", isMatch: true });
 });
 

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from "@/screens/detail/text-chunks";
+import { splitIntoChunks } from "@/models/text-chunks";
 
 test("the chunks of a long text hold all of its lines", () => {
     const text = Array.from({ length: 5000 }, (_, index) => (index % 7 === 0 ? "" : `line ${index}`)).join("\n");

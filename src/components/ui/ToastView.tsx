@@ -22,7 +22,7 @@ export function ToastView(): ReactNode {
     }
     const action = getToastAction(toast);
     return (
-        <Animated.View entering={ENTERING_ANIMATION}>
+        <Animated.View testID="toast" entering={ENTERING_ANIMATION}>
             <View className="min-h-12 flex-row items-center gap-3 rounded-lg bg-foreground px-4">
                 <Text variant="small" color="background" className="flex-1 py-3">
                     {toast.message}
