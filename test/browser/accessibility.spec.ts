@@ -1,7 +1,10 @@
-import { expect, test } from "@playwright/test";
+import { expect } from "@playwright/test";
 import axe from "axe-core";
 
+import { enlargeText, narrowViewport } from "./large-text";
+import { listLayoutFaults } from "./layout-faults";
 import { SCENES, showScene } from "./scenes";
+import { test } from "./strict-test";
 
 const MIN_TARGET_SIZE = 44;
 
@@ -30,13 +33,19 @@ function listSmallTargets(page) {
     );
 }
 
+// One page load serves every check of a scene.
 for (const name of Object.keys(SCENES)) {
-    test(`${name} is accessible in both themes`, async ({ page }) => {
+    test(`${name} is accessible in both themes, and holds at 200% text on 320 pt`, async ({ page }) => {
         await showScene(page, name);
         const problems = [...(await listSmallTargets(page)), ...(await listViolations(page))];
         await page.emulateMedia({ colorScheme: "dark" });
         await expect(page.locator("html")).toHaveCSS("color-scheme", "dark");
+        problems.push(...(await listViolations(page)));
+        await narrowViewport(page);
+        problems.push(...(await page.evaluate(listLayoutFaults)));
+        await enlargeText(page);
+        problems.push(...(await page.evaluate(listLayoutFaults)).map((fault) => `at 200%, ${fault}`));
 
-        expect([...problems, ...(await listViolations(page))]).toEqual([]);
+        expect(problems).toEqual([]);
     });
 }
