@@ -1,0 +1,58 @@
+import { formatCount } from "./text";
+
+/** Data other than notes that a repair could not read in full. */
+export type LostPart = "deletions" | "history" | "settings";
+
+/** The outcome of the latest repair. It is stored for as long as the damaged file is kept. */
+export interface RepairReport {
+    /** The notes in the new database. */
+    itemCount: number;
+    /** The notes known to be unreadable. */
+    lostItemCount: number;
+    /** Whether further notes may be missing, because their index was damaged too. */
+    hasUncountedLoss: boolean;
+    lostParts: LostPart[];
+    /** Whether the user has been shown this report. */
+    isShown: boolean;
+}
+
+/** The wording of the offer to repair, shared by the phone and the desktop. */
+export const REPAIR_OFFER = {
+    title: "Your notes need repair",
+    message:
+        "Part of the file that holds your notes is damaged, so Tagleaf has stopped saving to it. " +
+        "Repair copies every readable note into a new file and keeps the damaged one.",
+};
+
+/** Why the damaged file should not stay forever. */
+export const DAMAGED_FILE_WARNING =
+    "It holds your notes as they were before the repair, including the text of any note that you lock or delete later.";
+
+const LOST_PART_MESSAGES: Record<LostPart, string> = {
+    deletions: "Some notes that you deleted may come back when you sync.",
+    history: "Recently deleted, earlier versions or conflicts may be incomplete.",
+    settings: "Your project, backup folder or lock password may need setting again. Locked notes open as before.",
+};
+
+/** Returns whether a backup may hold notes that the repaired database lacks. */
+export function hasLostItems(report: RepairReport): boolean {
+    return report.lostItemCount > 0 || report.hasUncountedLoss;
+}
+
+function describeLoss({ lostItemCount, hasUncountedLoss }: RepairReport): string {
+    if (lostItemCount === 0) {
+        return "Some notes may be missing";
+    }
+    return `${hasUncountedLoss ? "At least " : ""}${formatCount(lostItemCount, "note")} could not be read`;
+}
+
+/** Returns what the user reads about `report`. `details` has one sentence per other kind of lost data. */
+export function describeRepair(report: RepairReport): { title: string; message: string; details: string[] } {
+    const details = report.lostParts.map((part) => LOST_PART_MESSAGES[part]);
+    const itemCount = formatCount(report.itemCount, "note");
+    if (!hasLostItems(report)) {
+        return { title: "No note was lost", message: `${itemCount} copied into a new file.`, details };
+    }
+    const message = `${itemCount} copied into a new file. A backup or your other device can bring back the rest.`;
+    return { title: describeLoss(report), message, details };
+}
