@@ -4,6 +4,8 @@ import { Asset } from "expo-asset";
 
 import type { Database, SqlValue } from "@/services/database";
 
+import { readOriginFile, writeOriginFile } from "./database-files";
+
 // Metro cannot bundle the package's main entry. This build defines a global initializer instead.
 import "../../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js";
 
@@ -12,6 +14,8 @@ type Sqlite = Awaited<ReturnType<typeof initializeSqlite>>;
 async function loadSqlite(): Promise<Sqlite> {
     const response = await fetch(Asset.fromModule(wasmAsset).uri);
     const { sqlite3InitModule } = globalThis as unknown as { sqlite3InitModule(options: object): Promise<Sqlite> };
+    // The module warns that it cannot install its own OPFS driver, which the snapshot below does not use.
+    Object.assign(globalThis, { sqlite3ApiConfig: { warn: () => undefined } });
     return sqlite3InitModule({ wasmBinary: await response.arrayBuffer() });
 }
 
@@ -19,14 +23,16 @@ async function loadSqlite(): Promise<Sqlite> {
 export async function openBrowserDatabase(fileName: string): Promise<Database> {
     const { oo1, capi, wasm } = await loadSqlite();
     const connection = new oo1.DB(":memory:");
-    const file = await (await navigator.storage.getDirectory()).getFileHandle(fileName, { create: true });
-    const snapshot = new Uint8Array(await (await file.getFile()).arrayBuffer());
+    const snapshot = await readOriginFile(fileName);
     if (snapshot.length > 0) {
         const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
         const pointer = wasm.allocFromTypedArray(snapshot);
         connection.checkRc(
             capi.sqlite3_deserialize(connection, "main", pointer, snapshot.length, snapshot.length, flags),
         );
+    } else {
+        // The page size of a phone's database.
+        connection.exec("PRAGMA page_size = 4096");
     }
     let savedChangeCount = 0;
 
@@ -36,9 +42,7 @@ export async function openBrowserDatabase(fileName: string): Promise<Database> {
             connection.changes(true) !== savedChangeCount
         ) {
             savedChangeCount = connection.changes(true);
-            const stream = await file.createWritable();
-            await stream.write(capi.sqlite3_js_db_export(connection) as Uint8Array<ArrayBuffer>);
-            await stream.close();
+            await writeOriginFile(fileName, capi.sqlite3_js_db_export(connection) as Uint8Array<ArrayBuffer>);
         }
     }
 

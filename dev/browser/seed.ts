@@ -1,27 +1,70 @@
 import type { Database } from "@/services/database";
-import { countItems } from "@/storage/item-queries";
-import { openStore, type Store } from "@/storage/store";
+import type { CoreServices } from "@/services/services";
+import { openStore, type StoreServices } from "@/storage/store";
 import { writeItems } from "@/storage/write-items";
 
 import { writeSampleItems } from "../sample-items";
+import { writeSchema1Database } from "../schema-1-database";
 import { generateItems } from "../seeded-items";
+import { openBrowserDatabase } from "./database";
+import { createBrowserDatabaseFiles, readOriginFile, writeOriginFile } from "./database-files";
 
 const LARGE_ITEM_COUNT = 50_000;
+const PAGE_SIZE = 4096;
 
-/** Fills `database` with the `sample` or `large` notes, unless it already has notes. Leaves it open. */
-export async function seedDatabase(
-    database: Database,
-    seed: string,
-    services: Pick<Store, "clock" | "crypto">,
-): Promise<void> {
-    const store = await openStore({ ...database, close: async () => undefined }, services);
-    if ((await store.read(countItems)) === 0) {
-        if (seed === "large") {
-            const items = generateItems({ itemCount: LARGE_ITEM_COUNT, seed: 1, now: services.clock.getNow() });
-            await store.write((transaction) => writeItems(transaction, items));
-        } else {
-            await writeSampleItems(store);
-        }
+/** The page that each value of the `damage` parameter zeroes. */
+const DAMAGED_PAGE_QUERIES: Record<string, string> = {
+    header: "SELECT 1 AS pageNumber",
+    index: "SELECT rootpage AS pageNumber FROM sqlite_schema WHERE name = 'item_tags'",
+    notes: "SELECT pageno AS pageNumber FROM dbstat WHERE name = 'items' AND pagetype = 'leaf' ORDER BY path DESC",
+};
+
+async function seedDatabase(database: Database, seed: string, services: StoreServices): Promise<void> {
+    const generateLargeItems = () => generateItems({ itemCount: LARGE_ITEM_COUNT, seed: 1, now: services.clock.getNow() });
+    if (seed === "large-1.0.0") {
+        await writeSchema1Database(database, services, generateLargeItems());
+        await database.close();
+        return;
+    }
+    const store = await openStore(database, services);
+    if (seed === "large") {
+        await store.write((transaction) => writeItems(transaction, generateLargeItems()));
+    } else {
+        await writeSampleItems(store);
     }
     await store.close();
+}
+
+async function zeroPage(fileName: string, pageQuery: string): Promise<void> {
+    const database = await openBrowserDatabase(fileName);
+    const [{ pageNumber } = { pageNumber: 1 }] = await database.query<{ pageNumber: number }>(pageQuery);
+    await database.close();
+    const bytes = await readOriginFile(fileName);
+    await writeOriginFile(fileName, bytes.fill(0, (pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE));
+}
+
+/**
+ * Returns the database services for the snapshot `fileName`. When it is first opened, it is filled as the `seed`
+ * parameter says, and then damaged as the `damage` parameter says.
+ */
+export function createDatabaseServices(
+    fileName: string,
+    parameters: URLSearchParams,
+    services: StoreServices,
+): Pick<CoreServices, "openDatabase" | "databaseFiles"> {
+    const databaseFiles = createBrowserDatabaseFiles(fileName);
+    const seed = parameters.get("seed");
+    const pageQuery = DAMAGED_PAGE_QUERIES[parameters.get("damage") ?? ""];
+
+    async function openDatabase(): Promise<Database> {
+        const isNew = (await databaseFiles.listFiles()).every((file) => file.byteCount === 0);
+        if (isNew && seed !== null) {
+            await seedDatabase(await openBrowserDatabase(fileName), seed, services);
+            if (pageQuery !== undefined) {
+                await zeroPage(fileName, pageQuery);
+            }
+        }
+        return openBrowserDatabase(fileName);
+    }
+    return { openDatabase, databaseFiles };
 }

@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider, type QueryKey } from "@tanstack/react
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { describeError } from "@/models/user-error";
-import { eraseExpiredEntries, hasExpiredEntries } from "@/storage/recently-deleted";
+import { eraseExpiredEntries, hasExpiredEntries } from "@/storage/history";
 import { isAffected, type Resources } from "@/storage/resources";
 import type { Store } from "@/storage/store";
 
@@ -40,7 +40,7 @@ function refreshAffectedQueries(queryClient: QueryClient, writtenResources: Reso
 }
 
 async function removeExpiredEntries(store: Store): Promise<void> {
-    if (await store.read((reader) => hasExpiredEntries(reader, store.clock.getNow()))) {
+    if (!store.isDamaged() && await store.read((reader) => hasExpiredEntries(reader, store.clock.getNow()))) {
         await store.write(eraseExpiredEntries);
     }
 }
@@ -55,6 +55,8 @@ export function StoreProvider({ store, children }: PropsWithChildren<{ store: St
             store.subscribe((event) => {
                 if (event.type === "committed") {
                     refreshAffectedQueries(queryClient, event.writtenResources);
+                } else if (event.type === "connection-replaced") {
+                    void queryClient.invalidateQueries();
                 } else if (event.type === "erasure-failed") {
                     showToast({
                         message: `Removed text is not erased from storage yet. ${describeError(event.error)}`,

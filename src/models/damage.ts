@@ -1,8 +1,21 @@
-/** SQLite's messages for SQLITE_NOTADB, SQLITE_CORRUPT and FTS5's own checks. Not every driver gives the code. */
-const CORRUPTION_PATTERN =
-    /file is not a database|disk image is malformed|malformed database schema|vtable constructor failed|fts5: (?:corrupt|missing row)|invalid fts5 file format/i;
+/** SQLite's messages for SQLITE_NOTADB and SQLITE_CORRUPT, then FTS5's own. Not every driver gives the code. */
+const CORRUPTION_MESSAGES = [
+    "file is not a database",
+    "disk image is malformed",
+    "malformed database schema",
+    "vtable constructor failed",
+    "fts5: corrupt",
+    "fts5: missing row",
+    "invalid fts5 file format",
+];
+
+/** Damage that the app has found itself, or that an earlier error has shown. */
+export class DatabaseDamagedError extends Error {}
 
 /** Returns whether `error` comes from a damaged database file. */
 export function isCorruptionError(error: unknown): boolean {
-    return error instanceof Error && CORRUPTION_PATTERN.test(error.message);
+    if (error instanceof DatabaseDamagedError) {
+        return true;
+    }
+    return error instanceof Error && CORRUPTION_MESSAGES.some((message) => error.message.includes(message));
 }

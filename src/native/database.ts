@@ -1,7 +1,9 @@
+import { Directory, File, FileMode } from "expo-file-system";
 import { defaultDatabaseDirectory, openDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 
 import type { Database, SqlValue } from "@/services/database";
+import type { DatabaseFiles } from "@/services/database-files";
 
 import { Privacy } from "../../modules/privacy";
 
@@ -25,3 +27,32 @@ export async function openNativeDatabase(): Promise<Database> {
         close: () => connection.closeAsync(),
     };
 }
+
+function getDirectory(): Directory {
+    // expo-sqlite gives a plain path, and expo-file-system takes a URI.
+    return new Directory(`file://${encodeURI(defaultDatabaseDirectory)}`);
+}
+
+function getFile(suffix: string): File {
+    return new File(getDirectory(), DATABASE_NAME + suffix);
+}
+
+/** The files in the database's directory, which is excluded from the system's backups as a whole. */
+export const nativeDatabaseFiles: DatabaseFiles = {
+    async listFiles() {
+        const entries = getDirectory().list();
+        const files = entries.filter((entry) => entry instanceof File).filter(({ name }) => name.startsWith(DATABASE_NAME));
+        return files.map((file) => ({ suffix: file.name.slice(DATABASE_NAME.length), byteCount: file.size }));
+    },
+    async readRange(suffix, offset, byteCount) {
+        const handle = getFile(suffix).open(FileMode.ReadOnly);
+        try {
+            handle.offset = offset;
+            return handle.readBytes(byteCount);
+        } finally {
+            handle.close();
+        }
+    },
+    renameFile: async (suffix, newSuffix) => getFile(suffix).rename(DATABASE_NAME + newSuffix),
+    deleteFile: async (suffix) => getFile(suffix).delete(),
+};

@@ -1,4 +1,5 @@
 import { getKeyCreatedAt } from "@/models/cipher-layout";
+import { DatabaseDamagedError } from "@/models/damage";
 import { findDueMonth } from "@/models/due";
 import { buildTombstone, type Item, type TagChange } from "@/models/item";
 import { computeItemHash } from "@/models/item-merge";
@@ -56,6 +57,10 @@ export interface Page<Value, Cursor> {
 
 /** Converts a row to a live item. */
 export function convertItemRow(row: ItemRow): Item {
+    // SQLite does not notice when the last page of a long row is zeroed. No stored text has a NUL.
+    if ((row.cipher ?? row.text).endsWith("\0")) {
+        throw new DatabaseDamagedError(`the text of item ${row.id} ends in a NUL`);
+    }
     return {
         id: row.id,
         title: row.title,

@@ -1,4 +1,4 @@
-import type { SqlValue } from "@/services/database";
+import type { Database, SqlValue } from "@/services/database";
 
 /** The tables that a task read or wrote. `settings/NAME` stands for one row of `settings`. */
 export type Resources = Set<string>;
@@ -8,10 +8,12 @@ const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE(?:\s+OR\s+\w+)?|DELETE\s+FROM)\s
 const SINGLE_SETTING_PATTERN = /\bsettings (?:WHERE name = \?|\(name, value\) VALUES \(\?, \?\))$/;
 const SETTING_PREFIX = "settings/";
 
+type StatementListener = (resources: Resources, sql: string, parameters?: readonly SqlValue[]) => void;
+
 /** Finds the tables that SQL statements name, so that no caller has to declare what it reads or writes. */
 export interface ResourceTracker {
-    addReadResources(resources: Resources, sql: string, parameters?: readonly SqlValue[]): void;
-    addWrittenResources(resources: Resources, sql: string, parameters?: readonly SqlValue[]): void;
+    addReadResources: StatementListener;
+    addWrittenResources: StatementListener;
 }
 
 /** A row of `sqlite_schema`. */
@@ -57,6 +59,24 @@ export function createResourceTracker(schemaRows: readonly SchemaRow[]): Resourc
                 return;
             }
             tables.forEach((table) => addWrittenTable(resources, table));
+        },
+    };
+}
+
+/** Returns the `query` and `run` of `database`, which first let `addResources` add to `resources`. */
+export function observeStatements(
+    database: Database,
+    resources: Resources,
+    addResources: StatementListener,
+): Pick<Database, "query" | "run"> {
+    return {
+        query(sql, parameters) {
+            addResources(resources, sql, parameters);
+            return database.query(sql, parameters);
+        },
+        run(sql, parameters) {
+            addResources(resources, sql, parameters);
+            return database.run(sql, parameters);
         },
     };
 }

@@ -1,22 +1,22 @@
+import { DatabaseDamagedError, isCorruptionError } from "@/models/damage";
 import type { StorageProgressListener } from "@/models/storage-progress";
-import { isCorruptionError } from "@/models/damage";
-import { UserError } from "@/models/user-error";
 import type { Clock } from "@/services/clock";
 import type { Crypto } from "@/services/crypto";
-import type { Database, SqlValue } from "@/services/database";
+import type { Database } from "@/services/database";
 
 import { runPendingErasure } from "./erasure";
 import { createIdleTimer } from "./idle-timer";
 import { configureConnection, readSchemaVersion, SCHEMA_VERSION, upgradeSchema } from "./migrations";
-import { createResourceTracker, type Resources, type ResourceTracker, type SchemaRow } from "./resources";
+import { createResourceTracker, observeStatements, type Resources, type ResourceTracker, type SchemaRow } from "./resources";
 import { runInTransaction, type Reader, type Transaction } from "./transaction";
 
 export type StoreEvent =
     | { type: "committed"; writtenResources: Resources }
     /** Sent once per series of failures. */
     | { type: "erasure-failed"; error: unknown }
-    /** Sent at the first corruption error. Every later write is refused. */
-    | { type: "damaged" };
+    | { type: "damaged" }
+    /** Every result that was read before may have changed. */
+    | { type: "connection-replaced" };
 
 /**
  * The only path to the database. Tasks run one at a time on one connection, so a read never sees a partial write.
@@ -35,6 +35,10 @@ export interface Store {
     subscribeToIdle(listener: () => void): () => void;
     /** Erases removed text from disk, if a write asked for that. A failure is an event, not a rejection. */
     runPendingErasure(): Promise<void>;
+    /** True from the first corruption error until `replaceConnection` succeeds. Meanwhile every write is refused. */
+    isDamaged(): boolean;
+    /** Closes the connection and continues on the one that `open` returns, which has the same schema. */
+    replaceConnection(open: () => Promise<Database>): Promise<void>;
     /** Waits for queued tasks, runs a pending erasure, and closes the connection. Later calls do nothing more. */
     close(): Promise<void>;
 }
@@ -56,26 +60,10 @@ async function prepareDatabase(
     return createResourceTracker(await database.query<SchemaRow>("SELECT type, tbl_name, sql FROM sqlite_schema"));
 }
 
-/** Returns `query` and `run`, which report each statement to `onStatement` first. */
-function observeStatements(
-    database: Database,
-    onStatement: (sql: string, parameters?: readonly SqlValue[]) => void,
-): Pick<Database, "query" | "run"> {
-    return {
-        query(sql, parameters) {
-            onStatement(sql, parameters);
-            return database.query(sql, parameters);
-        },
-        run(sql, parameters) {
-            onStatement(sql, parameters);
-            return database.run(sql, parameters);
-        },
-    };
-}
-
-function createStore(database: Database, { clock, crypto }: StoreServices, tracker: ResourceTracker): Store {
+function createStore(firstDatabase: Database, { clock, crypto }: StoreServices, tracker: ResourceTracker): Store {
     const listeners = new Set<(event: StoreEvent) => void>();
     const idleTimer = createIdleTimer();
+    let database: Database | null = firstDatabase;
     let queueTail: Promise<unknown> = Promise.resolve();
     let closing: Promise<void> | undefined;
     let isDamaged = false;
@@ -98,34 +86,51 @@ function createStore(database: Database, { clock, crypto }: StoreServices, track
         return result;
     }
 
+    function requireDatabase(): Database {
+        if (database === null) {
+            throw new DatabaseDamagedError("the last repair did not finish");
+        }
+        return database;
+    }
+
     function read<Result>(task: (reader: Reader) => Promise<Result>, resources?: Resources): Promise<Result> {
-        const reader = observeStatements(database, (sql, parameters) => {
-            if (resources !== undefined) {
-                tracker.addReadResources(resources, sql, parameters);
+        function runTask(): Promise<Result> {
+            if (resources === undefined) {
+                return task(requireDatabase());
             }
-        });
-        return idleTimer.trackActivity(enqueueTask(() => task(reader)));
+            return task(observeStatements(requireDatabase(), resources, tracker.addReadResources));
+        }
+        return idleTimer.trackActivity(enqueueTask(runTask));
     }
 
     async function write<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result> {
         const writtenResources: Resources = new Set();
-        const statements = observeStatements(database, (sql, parameters) =>
-            tracker.addWrittenResources(writtenResources, sql, parameters),
-        );
-        async function runTask(): Promise<Result> {
+        function runTask(): Promise<Result> {
             if (isDamaged) {
-                throw new UserError("database-damaged", "Nothing can be saved until your notes are repaired.");
+                throw new DatabaseDamagedError("writes are refused after a corruption error");
             }
-            return runInTransaction(database, () => task({ ...statements, crypto, now: clock.getNow() }));
+            const statements = observeStatements(requireDatabase(), writtenResources, tracker.addWrittenResources);
+            return runInTransaction(requireDatabase(), () => task({ ...statements, crypto, now: clock.getNow() }));
         }
         const result = await idleTimer.trackActivity(enqueueTask(runTask));
         emitEvent({ type: "committed", writtenResources });
         return result;
     }
 
+    async function replaceConnection(open: () => Promise<Database>): Promise<void> {
+        await enqueueTask(async () => {
+            await database?.close();
+            database = null;
+            database = await open();
+            await configureConnection(database);
+            isDamaged = false;
+        });
+        emitEvent({ type: "connection-replaced" });
+    }
+
     async function eraseRemovedText(): Promise<void> {
         try {
-            await enqueueTask(async () => (isDamaged ? undefined : runPendingErasure(database)));
+            await enqueueTask(async () => (isDamaged ? undefined : runPendingErasure(requireDatabase())));
             hasErasureFailed = false;
         } catch (error) {
             if (!hasErasureFailed && !isCorruptionError(error)) {
@@ -137,7 +142,7 @@ function createStore(database: Database, { clock, crypto }: StoreServices, track
 
     async function close(): Promise<void> {
         await eraseRemovedText();
-        await enqueueTask(() => database.close());
+        await enqueueTask(async () => database?.close());
     }
 
     return {
@@ -150,6 +155,8 @@ function createStore(database: Database, { clock, crypto }: StoreServices, track
             return () => listeners.delete(listener);
         },
         subscribeToIdle: idleTimer.subscribe,
+        isDamaged: () => isDamaged,
+        replaceConnection,
         runPendingErasure: () => closing ?? eraseRemovedText(),
         close: () => (closing ??= close()),
     };

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Text } from "@/components/ui/Text";
+
+import { StartupFrame } from "./StartupFrame";
 
 interface FailureScreenProps {
     title: string;
@@ -11,16 +11,15 @@ interface FailureScreenProps {
     onRetry(): void;
 }
 
-/** Replaces the whole app when the database cannot be opened or a render fails. It needs no navigator or store. */
+/** Replaces the whole app when the database cannot be opened or a render fails. */
 export function FailureScreen(props: FailureScreenProps): ReactNode {
-    const insets = useSafeAreaInsets();
     return (
-        <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+        <StartupFrame>
             <ErrorState {...props}>
                 <Text variant="meta" color="muted" className="max-w-64 pt-3 text-center">
                     Your saved notes have not been changed. Do not uninstall Tagleaf: that would delete them.
                 </Text>
             </ErrorState>
-        </View>
+        </StartupFrame>
     );
 }

@@ -28,9 +28,12 @@ export function createView(bytes: Uint8Array): DataView {
 }
 
 /** Reads ranges that do not cross a chunk boundary, with one call to `readRange` per chunk. */
-function cacheChunks(readRange: RangeReader): RangeReader {
+function cacheChunks(readRange: RangeReader, fileSize: number): RangeReader {
     const chunks = new Map<number, Uint8Array>();
     return async (offset, byteCount) => {
+        if (offset >= fileSize) {
+            return new Uint8Array();
+        }
         const offsetInChunk = offset % CHUNK_SIZE;
         const chunkOffset = offset - offsetInChunk;
         const chunk = chunks.get(chunkOffset) ?? (await readRange(chunkOffset, CHUNK_SIZE));
@@ -83,7 +86,7 @@ export async function openPageFile(
     file: DatabaseFile,
     logFile: DatabaseFile | undefined,
 ): Promise<PageFile> {
-    const readFile = cacheChunks((offset, byteCount) => files.readRange(file.suffix, offset, byteCount));
+    const readFile = cacheChunks((offset, byteCount) => files.readRange(file.suffix, offset, byteCount), file.byteCount);
     const readLog: RangeReader = (offset, byteCount) => files.readRange(logFile?.suffix ?? "", offset, byteCount);
 
     const storedHeader = await readFile(0, FILE_HEADER_SIZE);

@@ -1,5 +1,5 @@
 import { isCorruptionError, DatabaseDamagedError } from "@/models/damage";
-import type { LostPart, RepairReport } from "@/models/repair-report";
+import { hasLostItems, type LostPart, type RepairReport } from "@/models/repair-report";
 import type { StorageProgressListener } from "@/models/storage-progress";
 import type { Database } from "@/services/database";
 import type { CoreServices } from "@/services/services";
@@ -7,7 +7,7 @@ import type { CoreServices } from "@/services/services";
 import { countItems } from "../item-queries";
 import { configureConnection, readSchemaVersion, runMigrations, SCHEMA_VERSION, upgradeSchema } from "../migrations";
 import type { SchemaTransaction } from "../schema/migration";
-import { writeSetting } from "../settings";
+import { readSetting, writeSetting } from "../settings";
 import { openStore, type Store } from "../store";
 import { runInTransaction } from "../transaction";
 import { copyTables } from "./copy-tables";
@@ -43,6 +43,17 @@ async function withConnection<Result>(
 /** A repair fills the new database in one transaction, so an interrupted one leaves it empty. */
 async function isRepairUnfinished(database: Database, { databaseFiles }: RepairServices): Promise<boolean> {
     return (await readSchemaVersion(database)) === 0 && (await hasDamagedFile(databaseFiles));
+}
+
+async function canResumeRepair(services: RepairServices): Promise<boolean> {
+    try {
+        return await withConnection(services, (database) => isRepairUnfinished(database, services));
+    } catch (error) {
+        if (isCorruptionError(error)) {
+            return false;
+        }
+        throw error;
+    }
 }
 
 function findSchemaVersion(source: DamagedDatabase): number {
@@ -88,7 +99,8 @@ async function fillDatabase(
         lostParts: lostParts.sort(),
         isShown: false,
     };
-    await writeSetting(transaction, "repairReport", report);
+    const backup = hasLostItems(report) ? await readSetting(transaction, "lastBackup") : null;
+    await writeSetting(transaction, "repairReport", { ...report, backup });
     return report;
 }
 
@@ -100,10 +112,7 @@ export async function repairDatabase(
     services: RepairServices,
     onProgress?: StorageProgressListener,
 ): Promise<RepairReport> {
-    const isResuming = await withConnection(services, (database) => isRepairUnfinished(database, services)).catch(
-        (error: unknown) => (isCorruptionError(error) ? false : Promise.reject(error)),
-    );
-    if (!isResuming) {
+    if (!(await canResumeRepair(services))) {
         await moveDatabaseAside(services.databaseFiles);
     }
     onProgress?.({ phase: "recovering", completedCount: 0, totalCount: 0 });
@@ -132,13 +141,21 @@ export async function openCheckedStore(services: RepairServices, onProgress?: St
     const database = await services.openDatabase();
     try {
         if (await isRepairUnfinished(database, services)) {
-            throw new DatabaseDamagedError();
+            throw new DatabaseDamagedError("the last repair did not finish");
         }
     } catch (error) {
         await database.close();
         throw error;
     }
     return openStore(database, services, onProgress);
+}
+
+/** Records that the user has seen the report. */
+export function markReportShown(store: Store): Promise<void> {
+    return store.write(async (transaction) => {
+        const report = await readSetting(transaction, "repairReport");
+        await writeSetting(transaction, "repairReport", report && { ...report, isShown: true });
+    });
 }
 
 /** Deletes the damaged files and the report about them. */

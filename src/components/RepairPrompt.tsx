@@ -1,0 +1,29 @@
+import { useEffect, useEffectEvent, type ReactNode } from "react";
+
+import { useRepair } from "@/hooks/use-repair";
+import { useRunAction } from "@/hooks/use-run-action";
+import { REPAIR_OFFER } from "@/models/repair-report";
+
+import { useShowMenu } from "./menu/menu-context";
+
+/** Offers Repair over whichever screen is open at the first corruption error. */
+export function RepairPrompt(): ReactNode {
+    const { isDamaged, repair } = useRepair();
+    const showMenu = useShowMenu();
+    const runAction = useRunAction();
+
+    const offerRepair = useEffectEvent(() =>
+        showMenu({
+            ...REPAIR_OFFER,
+            actions: [{ label: "Repair", icon: "construct-outline", onSelect: () => runAction(repair) }],
+            cancelLabel: "Not now",
+        }),
+    );
+    useEffect(() => {
+        if (isDamaged) {
+            offerRepair();
+        }
+    }, [isDamaged]);
+
+    return null;
+}
