@@ -36,6 +36,8 @@ export async function writeSchema1Database(
     await configureConnection(database);
     await runInTransaction(database, async () => {
         await runMigrations(transaction, 0, 1);
-        await processInBatches(items.map(buildSchema1Row), BATCH_SIZE, (rows) => insertRows(transaction, "items", rows));
+        await processInBatches(items.map(buildSchema1Row), BATCH_SIZE, (rows) =>
+            insertRows(transaction, "items", rows),
+        );
     });
 }

@@ -20,7 +20,8 @@ const DAMAGED_PAGE_QUERIES: Record<string, string> = {
 };
 
 async function seedDatabase(database: Database, seed: string, services: StoreServices): Promise<void> {
-    const generateLargeItems = () => generateItems({ itemCount: LARGE_ITEM_COUNT, seed: 1, now: services.clock.getNow() });
+    const generateLargeItems = () =>
+        generateItems({ itemCount: LARGE_ITEM_COUNT, seed: 1, now: services.clock.getNow() });
     if (seed === "large-1.0.0") {
         await writeSchema1Database(database, services, generateLargeItems());
         await database.close();

@@ -2,7 +2,8 @@ import { QueryClient, QueryClientProvider, type QueryKey } from "@tanstack/react
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { describeError } from "@/models/user-error";
-import { eraseExpiredEntries, hasExpiredEntries } from "@/storage/history";
+import { eraseExpiredEntries } from "@/storage/history";
+import { hasExpiredEntries } from "@/storage/history-queries";
 import { isAffected, type Resources } from "@/storage/resources";
 import type { Store } from "@/storage/store";
 
@@ -40,7 +41,7 @@ function refreshAffectedQueries(queryClient: QueryClient, writtenResources: Reso
 }
 
 async function removeExpiredEntries(store: Store): Promise<void> {
-    if (!store.isDamaged() && await store.read((reader) => hasExpiredEntries(reader, store.clock.getNow()))) {
+    if (!store.isDamaged() && (await store.read((reader) => hasExpiredEntries(reader, store.clock.getNow())))) {
         await store.write(eraseExpiredEntries);
     }
 }

@@ -28,10 +28,19 @@ export const REPAIR_OFFER = {
 export const DAMAGED_FILE_WARNING =
     "It holds your notes as they were before the repair, including the text of any note that you lock or delete later.";
 
-const LOST_PART_MESSAGES: Record<LostPart, string> = {
-    deletions: "Some notes that you deleted may come back when you sync.",
-    history: "Recently deleted, earlier versions or conflicts may be incomplete.",
-    settings: "Your project, backup folder or lock password may need setting again. Locked notes open as before.",
+/** One kind of lost data, and what follows from the loss. */
+export interface RepairDetail {
+    label: string;
+    description: string;
+}
+
+const LOST_PART_DETAILS: Record<LostPart, RepairDetail> = {
+    deletions: { label: "Deleted notes", description: "Some may come back when you sync." },
+    history: { label: "History", description: "Recently deleted, earlier versions or conflicts may be incomplete." },
+    settings: {
+        label: "Settings",
+        description: "You may have to set your project, backup folder or password again. Locked notes open as before.",
+    },
 };
 
 /** Returns whether a backup may hold notes that the repaired database lacks. */
@@ -46,9 +55,9 @@ function describeLoss({ lostItemCount, hasUncountedLoss }: RepairReport): string
     return `${hasUncountedLoss ? "At least " : ""}${formatCount(lostItemCount, "note")} could not be read`;
 }
 
-/** Returns what the user reads about `report`. `details` has one sentence per other kind of lost data. */
-export function describeRepair(report: RepairReport): { title: string; message: string; details: string[] } {
-    const details = report.lostParts.map((part) => LOST_PART_MESSAGES[part]);
+/** Returns what the user reads about `report`. */
+export function describeRepair(report: RepairReport): { title: string; message: string; details: RepairDetail[] } {
+    const details = report.lostParts.map((part) => LOST_PART_DETAILS[part]);
     const itemCount = formatCount(report.itemCount, "note");
     if (!hasLostItems(report)) {
         return { title: "No note was lost", message: `${itemCount} copied into a new file.`, details };

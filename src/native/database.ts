@@ -41,7 +41,9 @@ function getFile(suffix: string): File {
 export const nativeDatabaseFiles: DatabaseFiles = {
     async listFiles() {
         const entries = getDirectory().list();
-        const files = entries.filter((entry) => entry instanceof File).filter(({ name }) => name.startsWith(DATABASE_NAME));
+        const files = entries
+            .filter((entry) => entry instanceof File)
+            .filter(({ name }) => name.startsWith(DATABASE_NAME));
         return files.map((file) => ({ suffix: file.name.slice(DATABASE_NAME.length), byteCount: file.size }));
     },
     async readRange(suffix, offset, byteCount) {

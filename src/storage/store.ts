@@ -7,7 +7,13 @@ import type { Database } from "@/services/database";
 import { runPendingErasure } from "./erasure";
 import { createIdleTimer } from "./idle-timer";
 import { configureConnection, readSchemaVersion, SCHEMA_VERSION, upgradeSchema } from "./migrations";
-import { createResourceTracker, observeStatements, type Resources, type ResourceTracker, type SchemaRow } from "./resources";
+import {
+    createResourceTracker,
+    observeStatements,
+    type Resources,
+    type ResourceTracker,
+    type SchemaRow,
+} from "./resources";
 import { runInTransaction, type Reader, type Transaction } from "./transaction";
 
 export type StoreEvent =

@@ -86,7 +86,10 @@ export async function openPageFile(
     file: DatabaseFile,
     logFile: DatabaseFile | undefined,
 ): Promise<PageFile> {
-    const readFile = cacheChunks((offset, byteCount) => files.readRange(file.suffix, offset, byteCount), file.byteCount);
+    const readFile = cacheChunks(
+        (offset, byteCount) => files.readRange(file.suffix, offset, byteCount),
+        file.byteCount,
+    );
     const readLog: RangeReader = (offset, byteCount) => files.readRange(logFile?.suffix ?? "", offset, byteCount);
 
     const storedHeader = await readFile(0, FILE_HEADER_SIZE);

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/controls/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Notice } from "@/components/ui/Notice";
+import { Screen } from "@/components/ui/Screen";
+import { useRepair } from "@/hooks/use-repair";
+import { useSubmission } from "@/hooks/use-submission";
+import { REPAIR_OFFER } from "@/models/repair-report";
+
+import { RepairReportView } from "./RepairReportView";
+
+function RepairOffer(): ReactNode {
+    const { submit, isPending, error } = useSubmission(useRepair().repair);
+    return (
+        <EmptyState icon="construct-outline" tone="due" title={REPAIR_OFFER.title} message={REPAIR_OFFER.message}>
+            <Button label="Repair" icon="construct-outline" disabled={isPending} onPress={submit} />
+            {error !== null && <Notice icon="alert-circle-outline" tone="error" message={error} />}
+        </EmptyState>
+    );
+}
+
+/** Offers to repair a damaged database, and then reports what the repair could and could not read. */
+export function RepairScreen(): ReactNode {
+    const { isDamaged, report } = useRepair();
+    return (
+        <Screen title="Repair">{isDamaged ? <RepairOffer /> : report && <RepairReportView report={report} />}</Screen>
+    );
+}
