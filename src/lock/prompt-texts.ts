@@ -1,5 +1,6 @@
 import { formatCount } from "@/models/text";
 
+import { PASSWORD_INTERVAL_DAY_COUNT } from "./biometric-unlock";
 import type { OtherPasswordSummary } from "./other-passwords";
 import type { PasswordMode, PasswordRequest, UnlockPurpose } from "./prompt-controller";
 import type { Reencryption } from "./reencryption";
@@ -96,4 +97,18 @@ export function describeOtherCiphers({ itemCount, copyCount }: OtherPasswordSumm
         parts.push(formatCount(copyCount, "deleted or earlier version"));
     }
     return parts.join(" and ");
+}
+
+export const PASSWORD_DUE_MESSAGE = `Tagleaf asks for your password every ${PASSWORD_INTERVAL_DAY_COUNT} days, so that you do not forget it.`;
+
+/** Returns the user's message when the system did not release or store the key. `name` is the method's. */
+export function describeBiometricFailure(status: "locked-out" | "invalidated" | "failed", name: string): string {
+    switch (status) {
+        case "locked-out":
+            return `This device has paused unlocking with ${name} after too many tries.`;
+        case "invalidated":
+            return `The faces or fingerprints on this device changed, so unlocking with ${name} is off until you turn it on in Settings.`;
+        case "failed":
+            return `Unlocking with ${name} did not work.`;
+    }
 }

@@ -1,11 +1,15 @@
 import type { ReactNode } from "react";
 
 import { usePromptController } from "@/context/lock-context";
+import { useServices } from "@/context/services-context";
+import { useBiometricSetting } from "@/hooks/use-biometric-setting";
 import { useOtherPasswordSummary } from "@/hooks/use-other-passwords";
+import { useRunAction } from "@/hooks/use-run-action";
 import { useSetting } from "@/hooks/use-setting";
+import { PASSWORD_INTERVAL_DAY_COUNT } from "@/lock/biometric-unlock";
 import { describeOtherCiphers } from "@/lock/prompt-texts";
 
-import { Row } from "../controls/Row";
+import { Row, SwitchRow } from "../controls/Row";
 import { RowGroup } from "../ui/RowGroup";
 
 /** The Lock group of Settings. */
@@ -13,6 +17,9 @@ export function LockSettings(): ReactNode {
     const { openPrompt } = usePromptController();
     const verifier = useSetting("lockVerifier");
     const summary = useOtherPasswordSummary();
+    const runAction = useRunAction();
+    const { availability, isOn, changeSetting } = useBiometricSetting(useServices().biometrics);
+    const isEnrolled = availability?.status === "available";
 
     return (
         <RowGroup label="Lock">
@@ -22,6 +29,20 @@ export function LockSettings(): ReactNode {
                 value={verifier === null ? "Not set" : verifier && "Set"}
                 onPress={() => void openPrompt({ type: "password", mode: verifier === null ? "set" : "change" })}
             />
+            {availability !== null && availability.status !== "no-hardware" && (
+                <SwitchRow
+                    icon="finger-print-outline"
+                    label={`Unlock with ${isEnrolled ? availability.name : "biometrics"}`}
+                    description={
+                        isEnrolled
+                            ? `Asks for your password every ${PASSWORD_INTERVAL_DAY_COUNT} days`
+                            : "First add a face or fingerprint in this device’s settings"
+                    }
+                    isOn={isOn}
+                    disabled={!isEnrolled && !isOn}
+                    onChange={(shouldBeOn) => runAction(() => changeSetting(shouldBeOn))}
+                />
+            )}
             {summary.itemCount + summary.copyCount > 0 && (
                 <Row
                     icon="key-outline"

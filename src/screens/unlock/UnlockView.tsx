@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
-import { TextButton } from "@/components/controls/TextButton";
 import { useUnlockPrompt } from "@/hooks/use-unlock-prompt";
 import type { LockPrompt, UnlockRequest } from "@/lock/prompt-controller";
 
+import { CredentialView } from "./CredentialView";
 import { KeyOfferView } from "./KeyOfferView";
 import { PasswordEntryView } from "./PasswordEntryView";
 
@@ -15,17 +15,8 @@ export function UnlockView({ prompt }: { prompt: LockPrompt<UnlockRequest> }): R
     }
     if (step.type === "device-password") {
         return (
-            <PasswordEntryView key={step.type} message={step.message} onSubmit={step.submit} onCancel={prompt.cancel} />
+            <PasswordEntryView  message={step.message} onSubmit={step.submit} onCancel={prompt.cancel} />
         );
     }
-    return (
-        <PasswordEntryView
-            subject={prompt.request.title}
-            message={step.message}
-            onSubmit={step.submit}
-            onCancel={prompt.cancel}
-        >
-            <TextButton label="Forgot password?" onPress={step.onForgot} />
-        </PasswordEntryView>
-    );
+    return <CredentialView prompt={prompt} step={step} />;
 }
