@@ -48,7 +48,11 @@ export function useBiometricSetting(biometrics: Biometrics): BiometricSetting {
         }
     }
 
-    return { availability, isOn, changeSetting: (shouldBeOn) => (shouldBeOn ? turnOn() : disableBiometricUnlock(store)) };
+    return {
+        availability,
+        isOn,
+        changeSetting: (shouldBeOn) => (shouldBeOn ? turnOn() : disableBiometricUnlock(store)),
+    };
 }
 
 /**

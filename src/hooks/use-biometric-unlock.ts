@@ -58,7 +58,9 @@ export function useBiometricUnlock(
     }
 
     function runAttempt(): void {
-        attemptUnlock().then(setState, (error: unknown) => setState({ ...PASSWORD_ONLY, notice: describeError(error) }));
+        attemptUnlock().then(setState, (error: unknown) =>
+            setState({ ...PASSWORD_ONLY, notice: describeError(error) }),
+        );
     }
 
     const runFirstAttempt = useEffectEvent(runAttempt);

@@ -2,9 +2,9 @@ import { useRef, useState } from "react";
 
 import { describeError, UserError } from "@/models/user-error";
 
-export interface Submission {
+export interface Submission<Arguments extends unknown[] = []> {
     /** Has no effect while an earlier submission is pending, even within one render. */
-    submit(): void;
+    submit(...values: Arguments): void;
     clearError(): void;
     isPending: boolean;
     /** The user's message for the last failure. */
@@ -18,7 +18,9 @@ type Failure = Pick<Submission, "error" | "errorCode">;
 const NO_FAILURE: Failure = { error: null, errorCode: null };
 
 /** Runs a form's `action`, one at a time, and keeps its error for the form to show. */
-export function useSubmission(action: () => Promise<unknown>): Submission {
+export function useSubmission<Arguments extends unknown[]>(
+    action: (...values: Arguments) => Promise<unknown>,
+): Submission<Arguments> {
     const isPendingRef = useRef(false);
     const [isPending, setIsPending] = useState(false);
     const [failure, setFailure] = useState(NO_FAILURE);
@@ -32,13 +34,13 @@ export function useSubmission(action: () => Promise<unknown>): Submission {
         setFailure({ error: describeError(error), errorCode: error instanceof UserError ? error.code : null });
     }
 
-    function submit(): void {
+    function submit(...values: Arguments): void {
         if (isPendingRef.current) {
             return;
         }
         setPending(true);
         setFailure(NO_FAILURE);
-        action()
+        action(...values)
             .catch(recordFailure)
             .finally(() => setPending(false));
     }

@@ -1,11 +1,17 @@
 import { parseDueTag } from "@/models/due";
+import { findWebLinks, getLinkHost } from "@/models/links";
 import { parsePartialQuery, SUGGESTION_COUNT } from "@/models/search-query";
-import { isSameTag, removeDuplicateTags } from "@/models/tags";
+import { includesTag, removeDuplicateTags } from "@/models/tags";
 import { listTagsForHost } from "@/storage/link-queries";
 import { readSetting } from "@/storage/settings";
-import { listRecentTags, suggestTags } from "@/storage/tag-queries";
+import { listRecentTags } from "@/storage/tag-queries";
+import { listMentionedTags, listRelatedTags, suggestTags } from "@/storage/tag-suggestions";
+import type { Reader } from "@/storage/transaction";
 
 import { useStoreQuery } from "./use-store-query";
+
+/** Typing further into a long text then starts no query. */
+const MAX_SOURCE_TEXT_LENGTH = 2000;
 
 export interface Suggestion {
     name: string;
@@ -21,32 +27,48 @@ export function useSearchSuggestions(query: string): Suggestion[] {
             return [];
         }
         const project = await readSetting(reader, "activeProject");
-        const requiredTags = project === null ? completeTags : [...completeTags, project];
-        const tags = await suggestTags(reader, { prefix, requiredTags });
-        return requiredTags.length === 0 ? tags : tags.map(({ name }) => ({ name }));
+        const tags = await suggestTags(reader, { prefix, requiredTags: completeTags, project });
+        return completeTags.length === 0 && project === null ? tags : tags.map(({ name }) => ({ name }));
     });
     return data ?? [];
 }
 
-/** Suggests tags to add: those with the typed prefix, or else those used for `linkHost`, then recent ones. */
-export function useTagSuggestions(
-    typedText: string,
-    excludedTags: readonly string[] = [],
-    linkHost: string | null = null,
-): Suggestion[] {
+async function listCompletions(reader: Reader, prefix: string): Promise<Suggestion[]> {
+    const tags = await suggestTags(reader, { prefix, requiredTags: [] });
+    // Typing "d" should not fill the row with months.
+    return tags.filter((tag) => prefix.includes(":") || parseDueTag(tag.name) === null);
+}
+
+/** Lists the tags that `text` mentions, then those of its link's site. */
+async function listTextTags(reader: Reader, text: string): Promise<string[]> {
+    const [link] = findWebLinks(text);
+    const host = link === undefined ? null : getLinkHost(link);
+    const hostTags = host === null ? [] : await listTagsForHost(reader, host);
+    return [...(await listMentionedTags(reader, text)), ...hostTags];
+}
+
+/** Lists the tags that go with `chosenTags`, then recent ones. */
+async function listCompanionTags(reader: Reader, chosenTags: readonly string[]): Promise<string[]> {
+    return [...(await listRelatedTags(reader, chosenTags)), ...(await listRecentTags(reader))];
+}
+
+/**
+ * Suggests tags to add to `chosenTags`. While a tag is being typed, they are its completions. Otherwise they come from
+ * `itemText`, from `chosenTags`, and from recent items, in that order.
+ */
+export function useTagSuggestions(typedText: string, chosenTags: readonly string[] = [], itemText = ""): Suggestion[] {
     const { prefix } = parsePartialQuery(typedText);
-    const { data = [] } = useStoreQuery(
-        ["tag-suggestions", prefix, linkHost],
-        async (reader): Promise<Suggestion[]> => {
-            if (prefix !== "") {
-                const tags = await suggestTags(reader, { prefix, requiredTags: [] });
-                // Typing "d" should not fill the row with months.
-                return tags.filter((tag) => prefix.includes(":") || parseDueTag(tag.name) === null);
-            }
-            const hostTags = linkHost === null ? [] : await listTagsForHost(reader, linkHost);
-            const names = removeDuplicateTags([...hostTags, ...(await listRecentTags(reader))]);
-            return names.slice(0, SUGGESTION_COUNT).map((name) => ({ name }));
-        },
+    const sourceText = itemText.slice(0, MAX_SOURCE_TEXT_LENGTH);
+    const { data: completions = [] } = useStoreQuery(["tag-completions", prefix], async (reader) =>
+        prefix === "" ? [] : listCompletions(reader, prefix),
     );
-    return data.filter(({ name }) => !excludedTags.some((tag) => isSameTag(tag, name)));
+    const { data: textTags = [] } = useStoreQuery(["text-tags", sourceText], (reader) =>
+        listTextTags(reader, sourceText),
+    );
+    const { data: companionTags = [] } = useStoreQuery(["companion-tags", chosenTags], (reader) =>
+        listCompanionTags(reader, chosenTags),
+    );
+    const suggestions =
+        prefix === "" ? removeDuplicateTags([...textTags, ...companionTags]).map((name) => ({ name })) : completions;
+    return suggestions.filter(({ name }) => !includesTag(chosenTags, name)).slice(0, SUGGESTION_COUNT);
 }

@@ -1,6 +1,7 @@
 import { getTextValidationError, getTitleValidationError, type Item } from "./item";
 import { getTagsValidationError, parseTags } from "./tags";
 import { normalizeText } from "./text";
+import { combineVersions } from "./version-diff";
 
 /** Offered for a note that is saved with no tag. */
 export const INBOX_TAG = "inbox";
@@ -39,6 +40,11 @@ export function buildNewDraft(project: string | null): Draft {
 /** Returns the draft of `item`, whose `text` is given apart because a locked item does not hold it. */
 export function buildItemDraft(item: Item, text: string): Draft {
     return { ...buildNewDraft(null), title: item.title, text, tags: item.tags, isLocked: item.locked };
+}
+
+/** Returns the draft with the lines and tags of both sides of a conflict. It is locked if either side is. */
+export function buildCombinedDraft(current: Draft, other: Draft): Draft {
+    return { ...current, ...combineVersions(current, other), isLocked: current.isLocked || other.isLocked };
 }
 
 /** Returns the tags to save: the chips and the tag being typed, or `fallbackTag` when there are none. */

@@ -1,5 +1,6 @@
+import { updateEntryCiphers } from "./history";
+import { readLockedEntries } from "./history-queries";
 import { readLockedItems } from "./item-queries";
-import { readLockedEntries, updateEntryCiphers } from "./recently-deleted";
 import type { Reader, Transaction } from "./transaction";
 import { writeItems } from "./write-items";
 

@@ -8,19 +8,21 @@ import { TEXT_STYLES } from "../ui/Text";
 
 export interface PlainTextInputProps extends TextInputProps {
     "aria-label": string;
+    /** Lets the keyboard correct, capitalize and punctuate. */
+    isProse?: boolean;
     ref?: Ref<TextInput>;
 }
 
-/** A text input that stores exactly what is typed: no correction, capitalization or smart editing. */
-export function PlainTextInput({ className = "", ...props }: PlainTextInputProps): ReactNode {
+/** A text input that by default stores exactly what is typed: no correction, capitalization or smart editing. */
+export function PlainTextInput({ isProse = false, className = "", ...props }: PlainTextInputProps): ReactNode {
     const { colors, scheme } = useTheme();
     return (
         <TextInput
-            autoCapitalize="none"
+            autoCapitalize={isProse ? "sentences" : "none"}
             autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
-            smartInsertDelete={false}
+            autoCorrect={isProse}
+            spellCheck={isProse}
+            smartInsertDelete={isProse}
             keyboardAppearance={scheme}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.muted}

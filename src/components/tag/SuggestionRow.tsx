@@ -8,11 +8,17 @@ import { Chip } from "./Chip";
 
 interface SuggestionRowProps {
     suggestions: readonly Suggestion[];
+    isOutlined?: boolean;
     onSelect(name: string): void;
 }
 
 /** A row of suggested tags that scrolls past its parent's 16 pt padding. `children` come before the tags. */
-export function SuggestionRow({ suggestions, onSelect, children }: PropsWithChildren<SuggestionRowProps>): ReactNode {
+export function SuggestionRow({
+    suggestions,
+    isOutlined,
+    onSelect,
+    children,
+}: PropsWithChildren<SuggestionRowProps>): ReactNode {
     return (
         <View className="-mx-4">
             <ScrollView
@@ -28,6 +34,7 @@ export function SuggestionRow({ suggestions, onSelect, children }: PropsWithChil
                         name={name}
                         label={`Suggestion ${name}${itemCount === undefined ? "" : `, ${formatCount(itemCount, "note")}`}`}
                         itemCount={itemCount}
+                        isOutlined={isOutlined}
                         onPress={() => onSelect(name)}
                     />
                 ))}

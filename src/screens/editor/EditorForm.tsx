@@ -1,144 +1,153 @@
 import { useDeferredValue, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { Keyboard } from "react-native";
 
-import { Button } from "@/components/controls/Button";
+import { useItemActions } from "@/actions/use-item-actions";
+import { useScreenProtection } from "@/actions/use-screen-protection";
 import { TextButton } from "@/components/controls/TextButton";
-import { TextField } from "@/components/controls/TextField";
 import { MaskedText } from "@/components/item/MaskedText";
-import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
-import { useItemActions } from "@/actions/use-item-actions";
-import { useLockPrompts } from "@/hooks/use-lock-prompts";
+import { useDuplicateLink } from "@/hooks/use-duplicate-link";
+import { useEditor } from "@/hooks/use-editor";
+import type { EditorSource } from "@/hooks/use-editor-source";
+import { useProseTyping } from "@/hooks/use-prose-typing";
 import { useRunAction } from "@/hooks/use-run-action";
-import { useSubmission } from "@/hooks/use-submission";
+import { isSameDraft } from "@/models/draft";
 import type { Item } from "@/models/item";
-import { findWebLinks, getLinkHost } from "@/models/links";
-
+import { insertPassword, toggleChecklist } from "@/models/text-editing";
 import { useStackNavigation } from "@/routing/routes";
 
-import { getDraftValidationErrors, getDraftTags, isSameDraft, type Draft } from "./draft";
-import { DuplicateLinkNotice } from "./DuplicateLinkNotice";
-import { LockToggle } from "./LockToggle";
+import { EditorNotices } from "./EditorNotices";
+import { EditorToolbar } from "./EditorToolbar";
+import { GeneratorPanel } from "./GeneratorPanel";
+import { KeyboardSpacer } from "./KeyboardSpacer";
 import { TagsField } from "./TagsField";
+import { TagSuggestions } from "./TagSuggestions";
+import { TextArea } from "./TextArea";
+import { TitleField } from "./TitleField";
 import { useDiscardGuard } from "./use-discard-guard";
-import { useDraftMask } from "./use-draft-mask";
-import { useSaveDraft } from "./use-save-draft";
+import { useSavedItemToast } from "./use-saved-item-toast";
+import { useTextInput } from "./use-text-input";
 
 interface EditorFormProps {
     title: string;
-    /** Null for a new item. */
-    item: Item | null;
-    project: string | null;
-    /** What leaving without saving keeps. */
-    savedDraft: Draft;
-    sharedText: string | undefined;
+    source: EditorSource;
+    /** Whether the text came from another app, so that only the tags are missing. */
+    isShared: boolean;
 }
 
-/** The fields of an item, with Cancel and Save. */
-export function EditorForm({ title, item, project, savedDraft, sharedText }: EditorFormProps): ReactNode {
-    const [draft, setDraft] = useState({ ...savedDraft, text: sharedText ?? savedDraft.text });
-    const [hasTriedSaving, setHasTriedSaving] = useState(false);
+/** The text of an item over the whole screen, with its tags and a toolbar above the keyboard. */
+export function EditorForm({ title, source, isShared }: EditorFormProps): ReactNode {
+    const { item } = source;
     const navigation = useStackNavigation();
     const runAction = useRunAction();
     const actions = useItemActions();
-    const { ensurePassword } = useLockPrompts();
-    const { isMasked, requestAccess } = useDraftMask(item, draft.isLocked);
-    const allowClose = useDiscardGuard(!isSameDraft(draft, savedDraft));
-    const saveDraft = useSaveDraft(item, project);
-    const deferredText = useDeferredValue(draft.text);
-    // The text of a secret is not looked up in the database.
-    const links = findWebLinks(draft.isLocked || isMasked ? "" : deferredText);
-    const link = links[0] ?? null;
-    const problems = getDraftValidationErrors(draft, project);
+    const showSavedItemToast = useSavedItemToast(source);
+    const [isGenerating, setIsGenerating] = useState(false);
+    const [isProseSettingOn, changeProseSetting] = useProseTyping();
 
-    const saving = useSubmission(async () => {
-        setHasTriedSaving(true);
-        if (problems.text === null && problems.tags === null && (await requestAccess()) && (await saveDraft(draft))) {
-            allowClose();
-            navigation.goBack();
-        }
+    const editor = useEditor(source, async (savedItem) => {
+        await showSavedItemToast(savedItem);
+        navigation.goBack();
     });
+    const { draft, updateDraft, isSecret, isMasked } = editor;
+    useDiscardGuard(editor);
+    const { inputRef, inputProps, editText } = useTextInput(draft.text, (text) => updateDraft({ text }));
+    const deferredText = useDeferredValue(draft.text);
+    const publicText = isSecret ? draft.title : deferredText;
+    const duplicateId = useDuplicateLink(publicText, item?.id ?? null);
+    const isProse = isProseSettingOn && !isSecret;
+    useScreenProtection(isSecret);
 
-    function updateDraft(changes: Partial<Draft>): void {
-        setDraft((current) => ({ ...current, ...changes }));
+    function openGenerator(): void {
+        Keyboard.dismiss();
+        setIsGenerating(true);
     }
 
-    async function changeLock(isLocked: boolean): Promise<void> {
-        if ((!isLocked || (await ensurePassword())) && (await requestAccess())) {
-            updateDraft({ isLocked });
+    async function insertGeneratedPassword(password: string): Promise<void> {
+        if (await editor.changeLock(true)) {
+            setIsGenerating(false);
+            editText((text, selection) => insertPassword(text, selection, password));
         }
     }
 
     function openDuplicate(itemId: string): void {
         // A draft that is only the saved link holds nothing to lose.
-        if (item === null && isSameDraft({ ...draft, text: draft.text.trim() }, { ...savedDraft, text: link ?? "" })) {
-            allowClose();
+        const isOnlyLink = !/\s/.test(draft.text.trim()) && isSameDraft({ ...draft, text: "" }, source.savedDraft);
+        if (isOnlyLink) {
+            editor.closeDraft();
         }
         navigation.replace("Detail", { itemId });
     }
 
-    function closeAfterDelete(): void {
-        allowClose();
-        navigation.popTo("Tabs");
+    function deleteItem({ id }: Item): void {
+        actions.deleteItems([id], () => {
+            editor.closeDraft();
+            navigation.popTo("Tabs");
+        });
     }
 
-    // An empty field is an error only after Save, while an exceeded limit shows at once.
-    const textError = hasTriedSaving || draft.text.trim() !== "" ? problems.text : null;
-    const tagsError = hasTriedSaving || getDraftTags(draft, project).length > 0 ? problems.tags : null;
+    const controls = isGenerating ? (
+        <GeneratorPanel
+            onInsert={(password) => runAction(() => insertGeneratedPassword(password))}
+            onClose={() => setIsGenerating(false)}
+        />
+    ) : (
+        <>
+            <TagSuggestions value={draft} publicText={publicText} onChange={updateDraft} />
+            <TagsField
+                value={draft}
+                autoFocus={isShared}
+                onChange={updateDraft}
+                onChangeMonth={editor.changeDueMonth}
+            />
+            <EditorToolbar
+                isMasked={isMasked}
+                isLocked={draft.isLocked}
+                isProse={isProse}
+                canUseProse={!isSecret}
+                onToggleChecklist={() => editText(toggleChecklist)}
+                onOpenGenerator={openGenerator}
+                onChangeProse={changeProseSetting}
+                onChangeLock={(isLocked) => runAction(() => editor.changeLock(isLocked))}
+                onDelete={item === null || source.conflictId !== null ? null : () => deleteItem(item)}
+            />
+        </>
+    );
 
     return (
         <Screen
             title={title}
             leading={<TextButton label="Cancel" isInHeader onPress={() => navigation.goBack()} />}
-            trailing={
-                <TextButton label="Save" isInHeader isStrong disabled={saving.isPending} onPress={saving.submit} />
+            trailing={<TextButton label="Save" isInHeader isStrong disabled={editor.isSaving} onPress={editor.save} />}
+            accessory={
+                <>
+                    {controls}
+                    <KeyboardSpacer />
+                </>
             }
         >
-            {saving.error !== null && (
-                <View className="px-4 pb-3">
-                    <Notice icon="warning-outline" tone="error" message={`Not saved. ${saving.error}`} />
-                </View>
-            )}
-            <ScrollContent>
-                {isMasked ? (
+            {draft.isLocked && <TitleField editor={editor} />}
+            {isMasked ? (
+                <ScrollContent>
                     <MaskedText
                         message="Your draft is safe, and hidden until you unlock it."
-                        onUnlock={() => runAction(requestAccess)}
+                        onUnlock={() => runAction(editor.requestAccess)}
                     />
-                ) : (
-                    <TextField
-                        aria-label="Text"
-                        placeholder="A link, note, path, command or password"
-                        multiline
-                        textAlignVertical="top"
-                        autoFocus={item === null && sharedText === undefined}
-                        className="max-h-80 min-h-46"
-                        value={draft.text}
-                        error={textError}
-                        onChangeText={(text) => updateDraft({ text })}
-                    />
-                )}
-                <DuplicateLinkNotice links={links} item={item} onOpen={openDuplicate} />
-                <TagsField
-                    tags={draft.tags}
-                    typedTag={draft.typedTag}
-                    linkHost={link === null ? null : getLinkHost(link)}
-                    autoFocus={sharedText !== undefined}
-                    error={tagsError}
-                    onChange={updateDraft}
+                </ScrollContent>
+            ) : (
+                <TextArea
+                    inputRef={inputRef}
+                    inputProps={inputProps}
+                    isProse={isProse}
+                    autoFocus={item === null && !isShared}
+                    onFocus={() => setIsGenerating(false)}
                 />
-                <LockToggle isLocked={draft.isLocked} onChange={(isLocked) => runAction(() => changeLock(isLocked))} />
-                {item !== null && (
-                    <Button
-                        label="Delete"
-                        icon="trash-outline"
-                        variant="destructive"
-                        className="mt-3"
-                        onPress={() => actions.deleteItems([item.id], closeAfterDelete)}
-                    />
-                )}
-            </ScrollContent>
+            )}
+            <EditorNotices
+                editor={editor}
+                onOpenDuplicate={duplicateId === null ? null : () => openDuplicate(duplicateId)}
+            />
         </Screen>
     );
 }

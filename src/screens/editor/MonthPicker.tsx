@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,9 +6,8 @@ import { TextButton } from "@/components/controls/TextButton";
 import { Touchable } from "@/components/controls/Touchable";
 import { Dialog } from "@/components/ui/Dialog";
 import { Text } from "@/components/ui/Text";
-import { useToday } from "@/context/today-context";
-import { formatMonth } from "@/models/dates";
-import { getLocalMonth, getMonthStart, type Month } from "@/models/due";
+import { useDateFormatter } from "@/context/today-context";
+import type { Month } from "@/models/due";
 
 interface MonthPickerProps {
     month: Month | null;
@@ -20,9 +18,10 @@ interface MonthPickerProps {
 
 /** A dialog with the twelve months of a year. The system's date pickers have no month-only mode. */
 export function MonthPicker({ month: selectedMonth, onChange, onClose }: MonthPickerProps): ReactNode {
-    const currentMonth = getLocalMonth(useToday());
-    const [year, setYear] = useState(() => getMonthStart(selectedMonth ?? currentMonth).getFullYear());
-    const months = Array.from({ length: 12 }, (_, monthIndex) => getLocalMonth(new Date(year, monthIndex)));
+    const dates = useDateFormatter();
+    const { currentMonth } = dates;
+    const [year, setYear] = useState(() => parseInt(selectedMonth ?? currentMonth, 10));
+    const months = Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, "0")}`);
 
     return (
         <Dialog title="Remind me in" onClose={onClose}>
@@ -31,12 +30,19 @@ export function MonthPicker({ month: selectedMonth, onChange, onClose }: MonthPi
                     icon="chevron-back"
                     label="Previous year"
                     color="accent"
+                    isRepeatable
                     onPress={() => setYear(year - 1)}
                 />
                 <Text variant="bodyStrong" aria-live="polite">
                     {year}
                 </Text>
-                <IconButton icon="chevron-forward" label="Next year" color="accent" onPress={() => setYear(year + 1)} />
+                <IconButton
+                    icon="chevron-forward"
+                    label="Next year"
+                    color="accent"
+                    isRepeatable
+                    onPress={() => setYear(year + 1)}
+                />
             </View>
             <View className="flex-row flex-wrap gap-2">
                 {months.map((month) => {
@@ -46,17 +52,16 @@ export function MonthPicker({ month: selectedMonth, onChange, onClose }: MonthPi
                     return (
                         <Touchable
                             key={month}
-                            aria-label={`${formatMonth(month)}${isSelected ? ", selected" : ""}`}
+                            aria-label={`${dates.formatMonth(month)}${isSelected ? ", selected" : ""}`}
                             onPress={() => onChange(month)}
                             className={`w-[30%] grow items-center justify-center rounded-lg border py-3 ${borderClass} ${isSelected ? "bg-accent" : "bg-card"}`}
                         >
                             <Text
                                 variant="smallMedium"
-                                numberOfLines={1}
-                                adjustsFontSizeToFit
+                                className="text-center"
                                 color={isSelected ? "on-accent" : unselectedColor}
                             >
-                                {format(getMonthStart(month), "MMMM")}
+                                {dates.formatMonthName(month)}
                             </Text>
                         </Touchable>
                     );

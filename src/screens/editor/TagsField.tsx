@@ -1,51 +1,50 @@
-import { useState, type ReactNode } from "react";
-import { Keyboard, View } from "react-native";
+import { useRef, useState, type ReactNode } from "react";
+import { Keyboard, ScrollView, View } from "react-native";
 
-import { FieldFrame } from "@/components/controls/FieldFrame";
 import { IconButton } from "@/components/controls/IconButton";
 import { PlainTextInput } from "@/components/controls/PlainTextInput";
 import { Chip } from "@/components/tag/Chip";
-import { SuggestionRow } from "@/components/tag/SuggestionRow";
-import { SectionLabel } from "@/components/ui/SectionLabel";
-import { Text } from "@/components/ui/Text";
-import { useToday } from "@/context/today-context";
-import { useTagSuggestions } from "@/hooks/use-suggestions";
-import { findDueMonth, getLocalMonth, isInvalidDueTag, parseDueTag, replaceDueTag, type Month } from "@/models/due";
-import { parseTags, TAG_SEPARATOR_PATTERN } from "@/models/tags";
+import { Icon } from "@/components/ui/Icon";
+import { useServices } from "@/context/services-context";
+import { getDraftTags } from "@/models/draft";
+import { findDueMonth, parseDueTag, type Month } from "@/models/due";
+import { applyTagInput, type TagInput } from "@/models/tag-input";
 
-import type { Draft } from "./draft";
 import { MonthPicker } from "./MonthPicker";
 
-type TagsValue = Pick<Draft, "tags" | "typedTag">;
+/** A composing Android keyboard reports Backspace after the change that it made. It then belongs to that change. */
+const BACKSPACE_DELAY_MS = 300;
 
-interface TagsFieldProps extends TagsValue {
-    linkHost: string | null;
+interface TagsFieldProps {
+    value: TagInput;
     autoFocus: boolean;
-    error: string | null;
-    onChange(value: TagsValue): void;
+    onChange(value: TagInput): void;
+    onChangeMonth(month: Month | null): void;
 }
 
-/** Tag chips with an input, suggestions, and the calendar button that writes a due tag. */
-export function TagsField({ tags, typedTag, linkHost, autoFocus, error, onChange }: TagsFieldProps): ReactNode {
-    const [isFocused, setIsFocused] = useState(false);
+/** Tag chips with an input, and the calendar button that writes a due tag. */
+export function TagsField({ value, autoFocus, onChange, onChangeMonth }: TagsFieldProps): ReactNode {
+    const { tags, typedTag } = value;
+    const { clock } = useServices();
     const [isPickingMonth, setIsPickingMonth] = useState(false);
-    const suggestions = useTagSuggestions(typedTag, tags, linkHost);
-    const currentMonth = getLocalMonth(useToday());
-    const allTags = parseTags([...tags, typedTag].join(" "));
-    const invalidDueTag = allTags.find(isInvalidDueTag);
+    const scrollRef = useRef<ScrollView>(null);
+    const deletionTimeRef = useRef(-Infinity);
 
     function changeInput(input: string): void {
-        const words = input.split(TAG_SEPARATOR_PATTERN);
-        onChange({ typedTag: words.pop() ?? "", tags: parseTags([...tags, ...words].join(" ")) });
-    }
-
-    function changeMonth(month: Month | null): void {
-        setIsPickingMonth(false);
-        onChange({ tags: replaceDueTag(allTags, month), typedTag: "" });
+        if (input === "" && typedTag !== "") {
+            deletionTimeRef.current = clock.getNow();
+        }
+        onChange(applyTagInput(value, input));
     }
 
     function removeTag(removedTag: string | undefined): void {
         onChange({ tags: tags.filter((tag) => tag !== removedTag), typedTag });
+    }
+
+    function handleKey(key: string): void {
+        if (key === "Backspace" && typedTag === "" && clock.getNow() - deletionTimeRef.current > BACKSPACE_DELAY_MS) {
+            removeTag(tags.at(-1));
+        }
     }
 
     function openMonthPicker(): void {
@@ -53,55 +52,52 @@ export function TagsField({ tags, typedTag, linkHost, autoFocus, error, onChange
         setIsPickingMonth(true);
     }
 
+    function changeMonth(month: Month | null): void {
+        setIsPickingMonth(false);
+        onChangeMonth(month);
+    }
+
     return (
-        <View>
-            <SectionLabel label="Tags" />
-            <FieldFrame isFocused={isFocused} error={error}>
-                <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 pl-2">
-                    {tags.map((tag) => (
-                        <Chip
-                            key={tag}
-                            name={tag}
-                            label={`Remove tag ${tag}`}
-                            tone={parseDueTag(tag) === null ? "accent" : "due"}
-                            isRemovable
-                            onPress={() => removeTag(tag)}
-                        />
-                    ))}
-                    <PlainTextInput
-                        aria-label="Tags"
-                        placeholder={tags.length === 0 ? "Add a few tags" : ""}
-                        autoFocus={autoFocus}
-                        submitBehavior={typedTag === "" ? "blurAndSubmit" : "submit"}
-                        returnKeyType="done"
-                        className="min-h-11 w-16 grow p-1"
-                        value={typedTag}
-                        onChangeText={changeInput}
-                        onSubmitEditing={() => changeInput(`${typedTag} `)}
-                        onKeyPress={({ nativeEvent }) => {
-                            if (nativeEvent.key === "Backspace" && typedTag === "") {
-                                removeTag(tags.at(-1));
-                            }
-                        }}
-                        onFocus={() => setIsFocused(true)}
-                        onBlur={() => setIsFocused(false)}
-                    />
-                </View>
-                <IconButton icon="calendar-outline" label="Set a due month" color="accent" onPress={openMonthPicker} />
-            </FieldFrame>
-            <View className="pt-1">
-                {suggestions.length > 0 && (
-                    <SuggestionRow suggestions={suggestions} onSelect={(tag) => changeInput(`${tag} `)} />
-                )}
+        <View className="flex-row items-end border-t border-border pr-1.5 pl-4">
+            <View className="h-12 justify-center pr-2.5">
+                <Icon name="pricetag-outline" color="muted" size={20} />
             </View>
-            {invalidDueTag !== undefined && (
-                <Text variant="meta" color="due" className="px-0.5 py-1">
-                    {`“${invalidDueTag}” is not a month, so it is saved as an ordinary tag. A reminder looks like due:${currentMonth}.`}
-                </Text>
-            )}
+            <ScrollView
+                ref={scrollRef}
+                className="max-h-28 flex-1"
+                contentContainerClassName="flex-row flex-wrap items-center gap-x-1.5 py-0.5"
+                keyboardShouldPersistTaps="always"
+                onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+            >
+                {tags.map((tag) => (
+                    <Chip
+                        key={tag}
+                        name={tag}
+                        label={`Remove tag ${tag}`}
+                        tone={parseDueTag(tag) === null ? "accent" : "due"}
+                        isRemovable
+                        onPress={() => removeTag(tag)}
+                    />
+                ))}
+                <PlainTextInput
+                    aria-label="Tags"
+                    placeholder="Add a tag"
+                    autoFocus={autoFocus}
+                    submitBehavior={typedTag === "" ? "blurAndSubmit" : "submit"}
+                    returnKeyType="done"
+                    className="min-h-11 w-24 grow p-1"
+                    value={typedTag}
+                    onChangeText={changeInput}
+                    onSubmitEditing={() => onChange({ tags: getDraftTags(value), typedTag: "" })}
+                    onKeyPress={({ nativeEvent }) => handleKey(nativeEvent.key)}
+                />
+            </ScrollView>
+            <View className="h-12 justify-center">
+                <IconButton icon="calendar-outline" label="Set a due month" color="accent" onPress={openMonthPicker} />
+            </View>
             {isPickingMonth && (
                 <MonthPicker
-                    month={findDueMonth(allTags)}
+                    month={findDueMonth(getDraftTags(value))}
                     onChange={changeMonth}
                     onClose={() => setIsPickingMonth(false)}
                 />

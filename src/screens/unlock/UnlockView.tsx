@@ -14,9 +14,7 @@ export function UnlockView({ prompt }: { prompt: LockPrompt<UnlockRequest> }): R
         return <KeyOfferView step={step} />;
     }
     if (step.type === "device-password") {
-        return (
-            <PasswordEntryView  message={step.message} onSubmit={step.submit} onCancel={prompt.cancel} />
-        );
+        return <PasswordEntryView message={step.message} onSubmit={step.submit} onCancel={prompt.cancel} />;
     }
     return <CredentialView prompt={prompt} step={step} />;
 }

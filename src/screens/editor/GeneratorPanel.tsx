@@ -1,0 +1,78 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+
+import { useScreenProtection } from "@/actions/use-screen-protection";
+import { Button } from "@/components/controls/Button";
+import { IconButton } from "@/components/controls/IconButton";
+import { SwitchRow } from "@/components/controls/Row";
+import { SegmentedControl } from "@/components/controls/SegmentedControl";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { SectionLabel } from "@/components/ui/SectionLabel";
+import { Text } from "@/components/ui/Text";
+import { useVisibilityEffect } from "@/context/use-visibility-effect";
+import { usePasswordGenerator } from "@/hooks/use-password-generator";
+import { GENERATED_PASSWORD_LENGTHS } from "@/lock/password-generator";
+import { CHARACTER_CLASS_COLORS, classifyCharacters } from "@/models/character-classes";
+
+const LENGTH_OPTIONS = GENERATED_PASSWORD_LENGTHS.map((length) => ({ value: length, label: String(length) }));
+
+interface GeneratorPanelProps {
+    onInsert(password: string): void;
+    onClose(): void;
+}
+
+/** Generates a password where the keyboard was. It is no dialog, which on Android has a window to protect of its own. */
+export function GeneratorPanel({ onInsert, onClose }: GeneratorPanelProps): ReactNode {
+    const { password, options, regenerate } = usePasswordGenerator();
+    useScreenProtection(true);
+    useVisibilityEffect("background", onClose);
+
+    return (
+        <View className="max-h-3/4 border-t border-border">
+            <View className="flex-row items-center pt-1 pr-1.5 pl-4">
+                <Text variant="bodyStrong" role="heading" className="flex-1">
+                    New password
+                </Text>
+                <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+            </View>
+            <ScrollView contentContainerClassName="px-4 pb-4" keyboardShouldPersistTaps="always">
+                <View className="flex-row items-center rounded-lg bg-card py-1 pr-1 pl-3.5">
+                    <Text variant="codeLarge" testID="generated-password" className="flex-1 py-2">
+                        {classifyCharacters(password).map(({ text, characterClass }, index) => (
+                            <Text key={index} variant="codeLarge" color={CHARACTER_CLASS_COLORS[characterClass]}>
+                                {text}
+                            </Text>
+                        ))}
+                    </Text>
+                    <IconButton
+                        icon="refresh"
+                        label="Generate another"
+                        color="accent"
+                        isRepeatable
+                        onPress={() => regenerate()}
+                    />
+                </View>
+                <SectionLabel label="Length" />
+                <SegmentedControl
+                    label="Length"
+                    options={LENGTH_OPTIONS}
+                    value={options.length}
+                    onChange={(length) => regenerate({ length })}
+                />
+                <RowGroup>
+                    <SwitchRow
+                        label="Symbols"
+                        isOn={options.hasSymbols}
+                        onChange={(hasSymbols) => regenerate({ hasSymbols })}
+                    />
+                </RowGroup>
+                <Button
+                    label="Insert and lock"
+                    icon="lock-closed"
+                    className="mt-4"
+                    onPress={() => onInsert(password)}
+                />
+            </ScrollView>
+        </View>
+    );
+}
