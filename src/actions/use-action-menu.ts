@@ -1,15 +1,31 @@
-import { useShowMenu, type Menu } from "@/components/menu/menu-context";
-import type { IconName } from "@/components/ui/Icon";
+import { createRequiredContext } from "@/context/required-context";
+import type { IconName } from "@/styles/icon-names";
 
-export type { Menu, MenuAction } from "@/components/menu/menu-context";
+export interface MenuAction {
+    label: string;
+    icon?: IconName;
+    isDestructive?: boolean;
+    onSelect(): void;
+}
+
+export interface Menu {
+    title?: string;
+    message?: string;
+    actions: MenuAction[];
+    cancelLabel?: string;
+    onCancel?(): void;
+}
 
 export interface Confirmation extends Pick<Menu, "title" | "message" | "cancelLabel"> {
     confirmLabel: string;
     icon?: IconName;
 }
 
-/** Returns a function that shows a themed action sheet. */
-export const useActionMenu = useShowMenu;
+const [ShowMenuContext, useActionMenu] = createRequiredContext<(menu: Menu) => void>("ShowMenuContext");
+const [MenuStateContext, useMenuState] = createRequiredContext<{ isMenuOpen: boolean }>("MenuStateContext");
+
+/** `MenuProvider` supplies both. `useActionMenu` returns a function that shows a themed action sheet. */
+export { MenuStateContext, ShowMenuContext, useActionMenu, useMenuState };
 
 /** Returns a function that asks before a destructive action, and resolves to the answer. */
 export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildNoteLayout, findLargeTypeBlock } from "@/models/note-blocks";
 

@@ -2,8 +2,9 @@ import { ActionSheetProvider, type ActionSheetProviderRef } from "@expo/react-na
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 
+import { MenuStateContext, ShowMenuContext, type Menu } from "@/actions/use-action-menu";
+
 import { DOUBLE_TAP_INTERVAL_MS, ignoreTaps } from "../controls/tap-guard";
-import { MenuStateContext, ShowMenuContext, type Menu } from "./menu-context";
 import { useSheetOptions } from "./use-sheet-options";
 
 /** The library reports a choice this long after the tap, when the sheet has slid out. */
@@ -37,10 +38,10 @@ export function MenuProvider({ children }: PropsWithChildren): ReactNode {
     function showMenu(menu: Menu): void {
         Keyboard.dismiss();
         setIsMenuOpen(true);
-        sheetRef.current?.showActionSheetWithOptions(buildSheetOptions(menu), (index = menu.actions.length) => {
+        sheetRef.current?.showActionSheetWithOptions(buildSheetOptions(menu), (index) => {
             ignoreTaps(DOUBLE_TAP_INTERVAL_MS - CLOSING_DURATION_MS);
             setIsMenuOpen(false);
-            setChoice({ run: menu.actions[index]?.onSelect ?? menu.onCancel });
+            setChoice({ run: menu.actions[index ?? menu.actions.length]?.onSelect ?? menu.onCancel });
         });
     }
 

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View, type TextStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { Menu } from "@/actions/use-action-menu";
 import { useTheme } from "@/context/theme-context";
 import { FONT_FAMILIES, MENU_FONT_SCALE, TYPE_SCALE } from "@/styles/typography";
 
 import { Icon, type IconName } from "../ui/Icon";
-import type { Menu } from "./menu-context";
 
 const CORNER_RADIUS = 22;
 /** Leaves some of the backdrop in view, where a tap cancels. */

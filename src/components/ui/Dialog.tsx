@@ -2,9 +2,10 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useMenuState } from "@/actions/use-action-menu";
+
 import { IconButton } from "../controls/IconButton";
 import { acceptTap } from "../controls/tap-guard";
-import { useMenuState } from "../menu/menu-context";
 import { Text } from "./Text";
 
 interface DialogProps {
