@@ -14,20 +14,14 @@ const INPUT_STYLE = {
     font: `16px ${FONT_FAMILIES.regular}`,
 };
 
-function formatInputDate(date: Date | undefined): string | undefined {
-    return date && format(date, "yyyy-MM-dd");
-}
-
 /** The browser's own date input. */
-function Calendar({ value, minimumDate, maximumDate, onChange }: DatePickerProps): ReactNode {
+function Calendar({ value, onChange }: DatePickerProps): ReactNode {
     return (
         <input
             type="date"
             aria-label="Day"
             style={INPUT_STYLE}
-            defaultValue={formatInputDate(value)}
-            min={formatInputDate(minimumDate)}
-            max={formatInputDate(maximumDate)}
+            defaultValue={format(value, "yyyy-MM-dd")}
             onChange={({ target }) => target.value !== "" && onChange(parseISO(target.value))}
         />
     );

@@ -1,4 +1,5 @@
-import { getTimestampRange, type DayRange } from "@/models/dates";
+import { useDateFormatter } from "@/context/today-context";
+import type { DayRange } from "@/models/calendar";
 import type { Item } from "@/models/item";
 import { listTimelineItems, type TimelineCursor } from "@/storage/timeline-queries";
 
@@ -6,7 +7,7 @@ import { usePagedQuery, type PagedResult } from "./use-store-query";
 
 /** Reads the items created in `dayRange`, newest first. */
 export function useTimelineItems(dayRange: DayRange): PagedResult<Item> {
-    const range = getTimestampRange(dayRange);
+    const range = useDateFormatter().getTimestampRange(dayRange);
     return usePagedQuery<Item, TimelineCursor>(["timeline", range], (reader, cursor) =>
         listTimelineItems(reader, range, cursor),
     );

@@ -24,6 +24,9 @@ export interface Calendar {
     getTimestampRange(range: DayRange): TimestampRange;
 }
 
+/** Every day. */
+export const OPEN_RANGE: DayRange = { from: null, to: null };
+
 const DAY_MS = 86_400_000;
 /** Every current UTC offset is a multiple of 15 minutes, so a day never changes inside such an interval. */
 const INTERVAL_MS = 900_000;
@@ -38,9 +41,15 @@ export function countDays(start: Day, end: Day): number {
     return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
 
+/** Returns whether `day` lies in `range`. */
+export function isDayInRange(day: Day, { from, to }: DayRange): boolean {
+    return (from === null || day >= from) && (to === null || day <= to);
+}
+
 /** Returns `range` with one end set to `day`. Moving one end past the other moves both. */
 export function moveRangeEnd(range: DayRange, end: keyof DayRange, day: Day | null): DayRange {
-    const { from, to } = { ...range, [end]: day };
+    const from = end === "from" ? day : range.from;
+    const to = end === "to" ? day : range.to;
     return from !== null && to !== null && from > to ? { from: day, to: day } : { from, to };
 }
 

@@ -1,5 +1,6 @@
 import { buildSearchText } from "./search-text";
 import { normalizeTagKey, parseTags, splitTags, TAG_SEPARATOR_PATTERN } from "./tags";
+import { formatCount, formatNumber } from "./text";
 import { UserError } from "./user-error";
 
 export const SUGGESTION_COUNT = 20;
@@ -76,4 +77,9 @@ export function removeSentencePunctuation(transcript: string): string {
         .replace(/(?<![.,!?;:…])[.,!?;:…]+(?=\s|$)/g, " ")
         .replace(/\s+/g, " ")
         .trim();
+}
+
+/** Formats the number of results: "1 note", or "1,000+ notes" where counting stopped. */
+export function formatResultCount(count: number): string {
+    return count > MAX_RESULT_COUNT ? `${formatNumber(MAX_RESULT_COUNT)}+ notes` : formatCount(count, "note");
 }

@@ -5,13 +5,11 @@ import { Platform } from "react-native";
 import type { DatePicker, DatePickerProps } from "@/services/date-picker";
 
 /** The library's own component reopens the dialog whenever a handler's identity changes, which resets the selection. */
-function DateDialog({ value, minimumDate, maximumDate, onChange, onCancel }: DatePickerProps): null {
+function DateDialog({ value, onChange, onCancel }: DatePickerProps): null {
     const openDialog = useEffectEvent(() =>
         DateTimePickerAndroid.open({
             mode: "date",
             value,
-            minimumDate,
-            maximumDate,
             onValueChange: (_event, date) => onChange(date),
             onDismiss: onCancel,
             onError: () => onCancel(),
@@ -30,8 +28,6 @@ function InlineCalendar(props: DatePickerProps): ReactElement {
             mode="date"
             display="inline"
             value={props.value}
-            minimumDate={props.minimumDate}
-            maximumDate={props.maximumDate}
             themeVariant={props.scheme}
             accentColor={props.accentColor}
             onValueChange={(_event, date) => props.onChange(date)}

@@ -4,8 +4,6 @@ import type { ColorScheme } from "@/models/theme";
 
 export interface DatePickerProps {
     value: Date;
-    minimumDate?: Date;
-    maximumDate?: Date;
     scheme: ColorScheme;
     accentColor: string;
     onChange(date: Date): void;

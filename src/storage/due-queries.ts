@@ -6,18 +6,28 @@ import {
     convertItemRow,
     CURSOR_COLUMN,
     ITEM_COLUMNS,
+    MAX_SORT_KEY,
     PAGE_SIZE,
     type CursorRow,
     type Page,
 } from "./item-rows";
-import type { Reader } from "./transaction";
+import { queryCount, type Reader } from "./transaction";
 
 const OPEN_ITEMS = "items WHERE due_month IS NOT NULL AND done_at IS NULL";
+const DONE_ITEMS = "items WHERE due_month IS NOT NULL AND done_at IS NOT NULL";
+
+/** Sorts after every timestamp. */
+const MAX_TIMESTAMP = "~";
 
 /** `due` holds the open items up to the current month, and `later` holds the rest. */
 export type DueSection = "due" | "later";
 
 export type DueCursor = [dueMonth: Month, createdAt: string, sortKey: string];
+
+export type DoneCursor = [doneAt: string, sortKey: string];
+
+/** The number of reminders in each section, and of the finished ones. */
+export type DueCounts = Record<DueSection | "done", number>;
 
 /** Reads a page of open items, the earliest due month first. */
 export async function listDueItems(
@@ -35,12 +45,22 @@ export async function listDueItems(
     return buildPage(rows, convertItemRow, (row) => [row.due_month, row.created_at, row.cursor]);
 }
 
-/** Counts the open items of each section. */
-export async function countDueItems(reader: Reader, currentMonth: Month): Promise<Record<DueSection, number>> {
-    const [counts] = await reader.query<Record<DueSection, number>>(
-        `SELECT count(*) FILTER (WHERE due_month <= ?) AS due, count(*) FILTER (WHERE due_month > ?) AS later
-         FROM ${OPEN_ITEMS}`,
-        [currentMonth, currentMonth],
+/** Reads a page of finished reminders, the most recently finished first. */
+export async function listDoneItems(reader: Reader, cursor: DoneCursor | null): Promise<Page<Item, DoneCursor>> {
+    const rows = await reader.query<CursorRow & { done_at: string }>(
+        `SELECT ${ITEM_COLUMNS}, ${CURSOR_COLUMN} FROM ${DONE_ITEMS}
+             AND (done_at, sort_key) < (?, CAST(? AS INTEGER))
+         ORDER BY done_at DESC, sort_key DESC LIMIT ${PAGE_SIZE + 1}`,
+        cursor ?? [MAX_TIMESTAMP, MAX_SORT_KEY],
     );
-    return counts ?? { due: 0, later: 0 };
+    return buildPage(rows, convertItemRow, (row) => [row.done_at, row.cursor]);
+}
+
+/** Counts the reminders as of `currentMonth`. */
+export async function countDueItems(reader: Reader, currentMonth: Month): Promise<DueCounts> {
+    return {
+        due: await queryCount(reader, `SELECT count(*) AS count FROM ${OPEN_ITEMS} AND due_month <= ?`, [currentMonth]),
+        later: await queryCount(reader, `SELECT count(*) AS count FROM ${OPEN_ITEMS} AND due_month > ?`, [currentMonth]),
+        done: await queryCount(reader, `SELECT count(*) AS count FROM ${DONE_ITEMS}`, []),
+    };
 }

@@ -1,4 +1,4 @@
-import type { TimestampRange } from "@/models/dates";
+import type { TimestampRange } from "@/models/calendar";
 import type { Item } from "@/models/item";
 
 import {

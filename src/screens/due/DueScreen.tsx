@@ -1,97 +1,75 @@
-import { useState, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { IconButton } from "@/components/controls/IconButton";
+import { useRowActions } from "@/actions/use-row-actions";
 import { NewButton } from "@/components/controls/NewButton";
 import { Row } from "@/components/controls/Row";
-import { groupItems, type GroupedRow } from "@/components/item/grouped-rows";
-import { ItemRow } from "@/components/item/ItemRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
 import { PagedList } from "@/components/ui/PagedList";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { SectionLabel } from "@/components/ui/SectionLabel";
-import { useToday } from "@/context/today-context";
-import { useDueCounts, useDueItems } from "@/hooks/use-due-items";
-import { useRowActions } from "@/actions/use-row-actions";
-import { formatDueHeading } from "@/models/dates";
-import { findDueMonth, getLocalMonth, type Month } from "@/models/due";
-import type { Item } from "@/models/item";
+import { useDateFormatter } from "@/context/today-context";
 import { formatNumber } from "@/models/text";
 
-type DueRow = GroupedRow<Month> | { type: "later"; key: string };
+import { ReminderRow } from "./ReminderRow";
+import { useDueRows, type DueRow } from "./use-due-rows";
 
-function groupByMonth(items: readonly Item[]): DueRow[] {
-    return groupItems(items, (item) => findDueMonth(item.tags) ?? "");
-}
+const SECTION_HEADERS = {
+    later: { label: "Later", icon: "calendar-outline" },
+    done: { label: "Done", icon: "checkmark-done-outline" },
+} as const;
 
-/** The open reminders by month, with future ones in a collapsed section. */
+/** The open reminders by month, with the future and the finished ones in collapsed sections. */
 export function DueScreen(): ReactNode {
-    const [isLaterExpanded, setIsLaterExpanded] = useState(false);
-    const today = useToday();
-    const counts = useDueCounts();
-    const dueItems = useDueItems("due");
-    const laterItems = useDueItems("later");
+    const dates = useDateFormatter();
     const actions = useRowActions();
+    const { rows, source, toggleSection } = useDueRows();
 
-    const hasLaterSection = !dueItems.hasNextPage && counts.later > 0;
-    const showsLaterItems = hasLaterSection && isLaterExpanded;
-    const rows: DueRow[] = [
-        ...groupByMonth(dueItems.values),
-        ...(hasLaterSection ? [{ type: "later", key: "later" } as const] : []),
-        ...(showsLaterItems ? groupByMonth(laterItems.values) : []),
-    ];
-
-    function renderRow(row: DueRow): ReactNode {
-        if (row.type === "item") {
-            const doneButton = (
-                <IconButton
-                    icon="checkmark-circle-outline"
-                    label="Mark done"
-                    color="muted"
-                    size={28}
-                    onPress={() => actions.markDone(row.item, true)}
-                />
-            );
-            return <ItemRow item={row.item} actions={actions} hidesDueMonth trailing={doneButton} />;
+    function renderRow(row: DueRow): ReactElement {
+        switch (row.type) {
+            case "item":
+                return <ReminderRow item={row.item} actions={actions} />;
+            case "heading":
+                return (
+                    <View className="px-4">
+                        <SectionLabel
+                            label={dates.formatDueHeading(row.group)}
+                            color={row.group < dates.currentMonth ? "due" : "muted"}
+                        />
+                    </View>
+                );
+            case "nothing-due":
+                return (
+                    <View className="px-4 py-2">
+                        <Notice icon="checkmark-circle-outline" tone="success" message="Nothing is due this month." />
+                    </View>
+                );
+            case "section":
+                return (
+                    <View className="px-4 py-2">
+                        <RowGroup>
+                            <Row
+                                {...SECTION_HEADERS[row.key]}
+                                value={formatNumber(row.itemCount)}
+                                isExpanded={row.isExpanded}
+                                onPress={() => toggleSection(row.key)}
+                            />
+                        </RowGroup>
+                    </View>
+                );
         }
-        if (row.type === "heading") {
-            return (
-                <View className="px-4">
-                    <SectionLabel
-                        label={formatDueHeading(row.group, today)}
-                        color={row.group < getLocalMonth(today) ? "due" : "muted"}
-                    />
-                </View>
-            );
-        }
-        return (
-            <View className="gap-4 px-4 pt-2">
-                {dueItems.values.length === 0 && (
-                    <Notice icon="checkmark-circle-outline" tone="success" message="Nothing is due this month." />
-                )}
-                <RowGroup>
-                    <Row
-                        icon="calendar-outline"
-                        label="Later"
-                        value={formatNumber(counts.later)}
-                        isExpanded={isLaterExpanded}
-                        onPress={() => setIsLaterExpanded(!isLaterExpanded)}
-                    />
-                </RowGroup>
-            </View>
-        );
     }
 
     return (
         <Screen title="Due">
             <PagedList
-                source={showsLaterItems ? laterItems : dueItems}
+                source={source}
                 data={rows}
                 keyExtractor={(row) => row.key}
                 getItemType={(row) => row.type}
-                renderItem={({ item: row }) => <>{renderRow(row)}</>}
+                renderItem={({ item: row }) => renderRow(row)}
                 emptyState={
                     <EmptyState
                         icon="alarm-outline"

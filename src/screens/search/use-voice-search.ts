@@ -1,14 +1,13 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 
 import { useServices } from "@/context/services-context";
 import { useShowToast } from "@/context/toast-context";
-import { useToday } from "@/context/today-context";
-import { removeSentencePunctuation } from "@/models/search-query";
-import type { SpeechAvailability, SpeechOutcome } from "@/services/speech-recognizer";
-
+import { useVisibilityEffect } from "@/context/use-visibility-effect";
 import { useRunAction } from "@/hooks/use-run-action";
+import { useResolveSpokenQuery } from "@/hooks/use-spoken-query";
+import type { SpeechAvailability, SpeechOutcome } from "@/services/speech-recognizer";
 
 const OUTCOME_MESSAGES: Record<Exclude<SpeechOutcome, "finished">, string> = {
     "no-speech": "Nothing was heard. Tap the microphone and say a tag.",
@@ -18,58 +17,105 @@ const OUTCOME_MESSAGES: Record<Exclude<SpeechOutcome, "finished">, string> = {
 export interface VoiceSearch {
     availability: SpeechAvailability;
     isListening: boolean;
+    /** While `availability` is "available", the tooltip explains a refusal that the system will ask about again. */
     isTooltipVisible: boolean;
-    /** Asks for permission on first use. Shows the tooltip instead when voice search is unavailable. */
+    /** Asks for permission on first use. Shows the tooltip instead when voice search cannot start. */
     startListening(): void;
-    hideTooltip(): void;
+    /** Stops, and keeps the words that the recognizer still reports. */
     stopListening(): void;
+    /** Stops, and ignores every later word. Called when the user changes the query. */
+    cancelListening(): void;
+    hideTooltip(): void;
 }
 
-/** Runs on-device speech recognition, passing the words heard so far to `onQuery`. */
-export function useVoiceSearch(onQuery: (query: string) => void): VoiceSearch {
+interface Recognition {
+    stop(): void;
+    hasEnded: boolean;
+    isCanceled: boolean;
+}
+
+/** Runs on-device speech recognition. `onQuery` receives `query` as it was at the start, then the words heard so far. */
+export function useVoiceSearch(query: string, onQuery: (query: string) => void): VoiceSearch {
     const { speechRecognizer } = useServices();
     const showToast = useShowToast();
-    const stopRef = useRef<(() => void) | null>(null);
+    const runAction = useRunAction();
+    const resolveSpokenQuery = useResolveSpokenQuery();
+    const recognitionRef = useRef<Recognition | null>(null);
     const [isListening, setIsListening] = useState(false);
     const [isTooltipVisible, setIsTooltipVisible] = useState(false);
-    const runAction = useRunAction();
-    // The key changes on return to the foreground, when the user may have changed a permission.
     const { data: availability = "available", refetch } = useQuery({
-        queryKey: ["speech-availability", useToday()],
+        queryKey: ["speech-availability"],
         queryFn: () => speechRecognizer.getAvailability(),
     });
+    // The user can type while the permission is checked, after `startListening` has captured `query`.
+    const queryRef = useRef(query);
+    useEffect(() => {
+        queryRef.current = query;
+    }, [query]);
 
-    const stopListening = useCallback(() => stopRef.current?.(), []);
-    useFocusEffect(useCallback(() => stopListening, [stopListening]));
-
-    async function startListening(): Promise<void> {
-        const isPermitted =
-            (await speechRecognizer.getAvailability()) === "available" && (await speechRecognizer.requestPermission());
-        await refetch();
-        setIsTooltipVisible(!isPermitted);
-        if (!isPermitted || stopRef.current !== null) {
-            return;
+    const stopListening = useCallback(() => {
+        if (recognitionRef.current?.hasEnded === false) {
+            recognitionRef.current.stop();
         }
-        onQuery("");
+    }, []);
+    useFocusEffect(useCallback(() => stopListening, [stopListening]));
+    useVisibilityEffect("background", stopListening);
+    // The user may have changed a permission or downloaded a language meanwhile.
+    useVisibilityEffect("foreground", () => {
+        setIsTooltipVisible(false);
+        void refetch();
+    });
+
+    function startRecognition(): void {
+        const typedQuery = queryRef.current.trim();
+        const recognition: Recognition = { stop: () => undefined, hasEnded: false, isCanceled: false };
+
+        async function applyTranscript(transcript: string): Promise<void> {
+            const spokenQuery = await resolveSpokenQuery(transcript);
+            if (!recognition.isCanceled) {
+                onQuery(`${typedQuery} ${spokenQuery}`.trim());
+            }
+        }
+
+        recognitionRef.current = recognition;
         setIsListening(true);
-        stopRef.current = speechRecognizer.startListening({
-            onTranscript: (transcript) => onQuery(removeSentencePunctuation(transcript)),
+        recognition.stop = speechRecognizer.startListening({
+            onTranscript: (transcript) => runAction(() => applyTranscript(transcript)),
             onEnd(outcome) {
-                stopRef.current = null;
+                recognition.hasEnded = true;
                 setIsListening(false);
-                if (outcome !== "finished") {
+                if (outcome !== "finished" && !recognition.isCanceled) {
                     showToast({ message: OUTCOME_MESSAGES[outcome] });
                 }
             },
         });
     }
 
+    async function startListening(): Promise<void> {
+        const isPermitted =
+            (await speechRecognizer.getAvailability()) === "available" && (await speechRecognizer.requestPermission());
+        await refetch();
+        setIsTooltipVisible(!isPermitted);
+        if (isPermitted && recognitionRef.current?.hasEnded !== false) {
+            startRecognition();
+        }
+    }
+
+    function cancelListening(): void {
+        setIsTooltipVisible(false);
+        if (recognitionRef.current !== null) {
+            recognitionRef.current.isCanceled = true;
+        }
+        stopListening();
+    }
+
     return {
         availability,
         isListening,
         isTooltipVisible,
-        stopListening,
         startListening: () => runAction(startListening),
+        stopListening,
+        cancelListening,
         hideTooltip: () => setIsTooltipVisible(false),
     };
 }

@@ -1,5 +1,3 @@
-import { endOfDay } from "date-fns/endOfDay";
-import { startOfDay } from "date-fns/startOfDay";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -11,43 +9,35 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/context/services-context";
 import { useTheme } from "@/context/theme-context";
-import { useToday } from "@/context/today-context";
-import { formatDay } from "@/models/dates";
+import { useDateFormatter } from "@/context/today-context";
+import type { Day } from "@/models/calendar";
 
 interface DateFieldProps {
     label: string;
-    value: Date | null;
-    minimumDate?: Date | null;
-    maximumDate?: Date | null;
-    onChange(date: Date | null): void;
+    value: Day | null;
+    /** The day that the picker opens on while `value` is null. */
+    initialDay: Day;
+    onChange(day: Day | null): void;
 }
 
 /** One end of the range: a day from the system's date picker, which can be cleared. */
-export function DateField({ label, value, minimumDate, maximumDate, onChange }: DateFieldProps): ReactNode {
+export function DateField({ label, value, initialDay, onChange }: DateFieldProps): ReactNode {
     const { presentation, Calendar } = useServices().datePicker;
     const { colors, scheme } = useTheme();
-    const today = useToday();
+    const dates = useDateFormatter();
     // Null while the picker is closed.
     const [pickerDate, setPickerDate] = useState<Date | null>(null);
-    const start = minimumDate ? startOfDay(minimumDate) : undefined;
-    const end = maximumDate ? endOfDay(maximumDate) : undefined;
-    const valueText = value === null ? "Any day" : formatDay(value);
-
-    function clampDate(date: Date | number): Date {
-        return new Date(Math.min(Math.max(Number(date), Number(start ?? -Infinity)), Number(end ?? Infinity)));
-    }
+    const valueText = value === null ? "Any day" : dates.formatDay(dates.getDayStart(value));
 
     function confirmDate(date: Date): void {
         setPickerDate(null);
-        onChange(clampDate(date));
+        onChange(dates.getDay(date));
     }
 
     function renderPicker(date: Date): ReactNode {
         const closePicker = (): void => setPickerDate(null);
         const calendarProps = {
             value: date,
-            minimumDate: start,
-            maximumDate: end,
             scheme,
             accentColor: colors.accent,
             onCancel: closePicker,
@@ -67,7 +57,7 @@ export function DateField({ label, value, minimumDate, maximumDate, onChange }: 
         <View className="flex-1 flex-row items-center rounded-lg border border-border bg-card">
             <Touchable
                 aria-label={`${label}: ${valueText}`}
-                onPress={() => setPickerDate(clampDate(value ?? today))}
+                onPress={() => setPickerDate(new Date(dates.getDayStart(value ?? initialDay)))}
                 className="flex-1 flex-row items-center py-1.5 pl-2.5"
             >
                 <View className="flex-1">

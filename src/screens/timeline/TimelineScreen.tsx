@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { useRowActions } from "@/actions/use-row-actions";
+import { useTabListCheck } from "@/actions/use-tab-list-check";
 import { Button } from "@/components/controls/Button";
 import { NewButton } from "@/components/controls/NewButton";
 import { groupItems } from "@/components/item/grouped-rows";
@@ -9,22 +11,20 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { SectionLabel } from "@/components/ui/SectionLabel";
-import { useToday } from "@/context/today-context";
-import { useRowActions } from "@/actions/use-row-actions";
+import { useDateFormatter } from "@/context/today-context";
 import { useTimelineItems } from "@/hooks/use-timeline-items";
-import { formatDayHeading, formatTime, getLocalDayKey, type DayRange } from "@/models/dates";
+import { isDayInRange, moveRangeEnd, OPEN_RANGE } from "@/models/calendar";
 
 import { DateField } from "./DateField";
-
-const OPEN_RANGE: DayRange = { from: null, to: null };
 
 /** Every item by the day of its creation, newest first. */
 export function TimelineScreen(): ReactNode {
     const [range, setRange] = useState(OPEN_RANGE);
-    const today = useToday();
+    const dates = useDateFormatter();
     const items = useTimelineItems(range);
     const actions = useRowActions();
-    const rows = groupItems(items.values, (item) => getLocalDayKey(item.createdAt));
+    const rows = groupItems(items.values, (item) => dates.getDay(item.createdAt));
+    useTabListCheck((item) => isDayInRange(dates.getDay(item.createdAt), range));
 
     const emptyState =
         range.from === null && range.to === null ? (
@@ -48,18 +48,8 @@ export function TimelineScreen(): ReactNode {
     return (
         <Screen title="Timeline">
             <View className="flex-row gap-2 px-4">
-                <DateField
-                    label="From"
-                    value={range.from}
-                    maximumDate={range.to}
-                    onChange={(from) => setRange({ ...range, from })}
-                />
-                <DateField
-                    label="To"
-                    value={range.to}
-                    minimumDate={range.from}
-                    onChange={(to) => setRange({ ...range, to })}
-                />
+                <DateField label="From" value={range.from} initialDay={range.to ?? dates.today} onChange={(day) => setRange(moveRangeEnd(range, "from", day))} />
+                <DateField label="To" value={range.to} initialDay={dates.today} onChange={(day) => setRange(moveRangeEnd(range, "to", day))} />
             </View>
             <PagedList
                 source={items}
@@ -72,10 +62,10 @@ export function TimelineScreen(): ReactNode {
                 renderItem={({ item: row }) =>
                     row.type === "heading" ? (
                         <View className="bg-background px-4">
-                            <SectionLabel label={formatDayHeading(row.group, today)} />
+                            <SectionLabel label={dates.formatDayHeading(dates.getDayStart(row.group))} />
                         </View>
                     ) : (
-                        <ItemRow item={row.item} caption={formatTime(row.item.createdAt)} actions={actions} />
+                        <ItemRow item={row.item} caption={dates.formatTime(row.item.createdAt)} actions={actions} />
                     )
                 }
             />
