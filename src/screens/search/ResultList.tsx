@@ -1,93 +1,105 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { Button } from "@/components/controls/Button";
-import { Touchable } from "@/components/controls/Touchable";
-import { ItemRow } from "@/components/item/ItemRow";
-import { buildRowContent } from "@/models/row-content";
-import { PagedList } from "@/components/ui/PagedList";
-import { Text } from "@/components/ui/Text";
-import { useToday } from "@/context/today-context";
 import { useRowActions } from "@/actions/use-row-actions";
-import type { SearchOutcome, SearchResults } from "@/hooks/use-search-results";
-import { formatShortDate } from "@/models/dates";
+import { Button } from "@/components/controls/Button";
+import { ItemRow } from "@/components/item/ItemRow";
+import { PagedList } from "@/components/ui/PagedList";
+import { useDateFormatter } from "@/context/today-context";
+import type { Search } from "@/hooks/use-search";
+import type { Selection } from "@/hooks/use-selection";
+import type { Item } from "@/models/item";
+import { buildRowContent } from "@/models/row-content";
 import { parseSearchTerms } from "@/models/search-query";
-import { formatCount, formatNumber } from "@/models/text";
-import { MAX_RESULT_COUNT } from "@/storage/search";
+import { PINNED_TAG } from "@/models/tags";
 
+import { ResultHeading } from "./ResultHeading";
+import { SearchNotices } from "./SearchNotices";
 import { SelectableRow } from "./SelectableRow";
-import type { Selection } from "./use-selection";
+import { WiderSearchLinks } from "./WiderSearchLinks";
+
+type ResultRow = { type: "pinned-heading" | "results-heading" } | { type: "item"; item: Item };
 
 interface ResultListProps {
-    results: SearchResults;
+    search: Search;
     selection: Selection;
     emptyState: ReactNode;
-    onSearchText(): void;
 }
 
-function describeOutcome({ mode, resultCount }: SearchOutcome): string {
-    if (mode === "recent") {
-        return "Recent";
-    }
-    const count =
-        resultCount > MAX_RESULT_COUNT ? `${formatNumber(MAX_RESULT_COUNT)}+ notes` : formatCount(resultCount, "note");
-    return mode === "text" ? `Full-text search · ${count}` : count;
+function buildRows(pinnedItems: readonly Item[], items: readonly Item[]): ResultRow[] {
+    const buildItemRow = (item: Item): ResultRow => ({ type: "item", item });
+    const pinnedRows: ResultRow[] = [{ type: "pinned-heading" }, ...pinnedItems.map(buildItemRow)];
+    const resultRows: ResultRow[] = [{ type: "results-heading" }, ...items.map(buildItemRow)];
+    return [...(pinnedItems.length > 0 ? pinnedRows : []), ...(items.length > 0 ? resultRows : [])];
 }
 
-/** The results under their label. */
-export function ResultList({ results, selection, emptyState, onSearchText }: ResultListProps): ReactNode {
-    const today = useToday();
+/** Pinned above Recent, or the results under their label. */
+export function ResultList({ search, selection, emptyState }: ResultListProps): ReactNode {
+    const dates = useDateFormatter();
     const actions = useRowActions((item) => selection.start([item.id]));
+    const { results } = search;
     const { outcome } = results;
     const highlightedTerms = outcome?.mode === "text" ? parseSearchTerms(outcome.query) : undefined;
+    const isSelecting = selection.ids !== null;
+    const selectAction = isSelecting ? null : { label: "Select", onPress: () => selection.start([]) };
 
-    const header = outcome && (
-        <View className="min-h-11 flex-row items-center justify-between gap-3 px-4.5">
-            <Text variant="label" color="muted" role="heading" aria-live="polite" className="shrink pt-2">
-                {describeOutcome(outcome)}
-            </Text>
-            {selection.ids === null && (
-                <Touchable onPress={() => selection.start([])} className="items-end justify-center pt-2">
-                    <Text variant="metaMedium" color="accent">
-                        Select
-                    </Text>
-                </Touchable>
-            )}
-        </View>
-    );
-    const footer = outcome?.mode === "tags" && selection.ids === null && (
-        <View className="px-4">
-            <Button
-                label="Search inside notes too"
-                icon="document-text-outline"
-                variant="secondary"
-                onPress={onSearchText}
+    function getPinnedAction(): typeof selectAction {
+        if (outcome?.hasMorePinnedItems === true && !isSelecting) {
+            return { label: "All pinned", onPress: () => search.completeTag(PINNED_TAG) };
+        }
+        return results.values.length === 0 ? selectAction : null;
+    }
+
+    function renderItem(item: Item): ReactElement {
+        const options = { highlightedTerms, caption: dates.formatShortDate(item.updatedAt) };
+        if (selection.ids === null) {
+            return <ItemRow item={item} {...options} actions={actions} />;
+        }
+        return (
+            <SelectableRow
+                content={buildRowContent(item, options)}
+                isSelected={selection.ids.has(item.id)}
+                onToggle={() => selection.toggle(item.id)}
             />
+        );
+    }
+
+    function renderRow(row: ResultRow): ReactElement {
+        switch (row.type) {
+            case "pinned-heading":
+                return <ResultHeading label="Pinned" action={getPinnedAction()} />;
+            case "results-heading":
+                return <ResultHeading label={outcome?.label ?? ""} action={selectAction} />;
+            case "item":
+                return renderItem(row.item);
+        }
+    }
+
+    const header =
+        outcome?.mode === "recent" ? (
+            <View className="px-4">
+                <SearchNotices />
+            </View>
+        ) : (
+            <WiderSearchLinks search={search} />
+        );
+    const showAllButton = (
+        <View className="px-4">
+            <Button label="Show all" variant="secondary" onPress={search.showAll} />
         </View>
     );
 
     return (
         <PagedList
             source={results}
-            data={results.values}
+            data={buildRows(outcome?.pinnedItems ?? [], results.values)}
             emptyState={emptyState}
-            scrollResetKey={`${outcome?.mode} ${outcome?.query}`}
-            keyExtractor={(item) => item.id}
-            ListHeaderComponent={header}
-            ListFooterComponent={footer || null}
-            renderItem={({ item }) => {
-                const options = { highlightedTerms, caption: formatShortDate(item.updatedAt, today) };
-                if (selection.ids === null) {
-                    return <ItemRow item={item} {...options} actions={actions} />;
-                }
-                return (
-                    <SelectableRow
-                        content={buildRowContent(item, options)}
-                        isSelected={selection.ids.has(item.id)}
-                        onToggle={() => selection.toggle(item.id)}
-                    />
-                );
-            }}
+            scrollResetKey={outcome?.listKey}
+            keyExtractor={(row) => (row.type === "item" ? row.item.id : row.type)}
+            getItemType={(row) => row.type}
+            ListHeaderComponent={isSelecting ? null : header}
+            ListFooterComponent={results.isTruncated ? showAllButton : null}
+            renderItem={({ item: row }) => renderRow(row)}
         />
     );
 }

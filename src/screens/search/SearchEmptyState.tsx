@@ -4,39 +4,20 @@ import { Button } from "@/components/controls/Button";
 import { NewButton } from "@/components/controls/NewButton";
 import { TextButton } from "@/components/controls/TextButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useStackNavigation } from "@/routing/routes";
+import type { Search } from "@/hooks/use-search";
 
-interface SearchEmptyStateProps {
-    isRecent: boolean;
-    hasSuggestions: boolean;
-    project: string | null;
-    onClearProject(): void;
-    onClearQuery(): void;
-}
+/** Explains an empty list: an empty project, an import with no notes left, or a search with no result. */
+export function SearchEmptyState({ search, onClearProject }: { search: Search; onClearProject(): void }): ReactNode {
+    const { mode, project = null } = search.results.outcome ?? {};
 
-/** Explains an empty list: an empty app, an empty project, or a search with no result. */
-export function SearchEmptyState({
-    isRecent,
-    hasSuggestions,
-    project,
-    onClearProject,
-    onClearQuery,
-}: SearchEmptyStateProps): ReactNode {
-    const navigation = useStackNavigation();
-
-    if (isRecent && project === null) {
+    if (mode === "import") {
         return (
-            <EmptyState
-                icon="pricetags-outline"
-                title="Nothing saved yet"
-                message="Save a link, a command or a password under a few tags. It stays on this phone."
-            >
-                <NewButton />
-                <TextButton label="Import bookmarks" onPress={() => navigation.navigate("Backup")} />
+            <EmptyState icon="download-outline" title="No imported notes" message="This import added no notes, or they have been deleted.">
+                <TextButton label="Show recent notes" onPress={() => search.startSearch({})} />
             </EmptyState>
         );
     }
-    if (isRecent) {
+    if (mode === "recent") {
         return (
             <EmptyState
                 icon="briefcase-outline"
@@ -48,13 +29,14 @@ export function SearchEmptyState({
             </EmptyState>
         );
     }
-    if (hasSuggestions) {
+    const outsideButton = project !== null && (
+        <Button label="Search outside the project" variant="secondary" onPress={() => search.setIsOutsideProject(true)} />
+    );
+    if (search.suggestions.length > 0) {
         return (
-            <EmptyState
-                icon="pricetag-outline"
-                title="Pick a tag"
-                message="Tap one of the tags above, or keep typing."
-            />
+            <EmptyState icon="pricetag-outline" title="Pick a tag" message="Tap one of the tags above, or keep typing.">
+                {outsideButton}
+            </EmptyState>
         );
     }
     const scope = project === null ? "No tag or text" : `No tag or text in “${project}”`;
@@ -62,10 +44,10 @@ export function SearchEmptyState({
         <EmptyState
             icon="search-outline"
             title="No notes found"
-            message={`${scope} matches. Locked notes are found by their tags only.`}
+            message={`${scope} matches. Locked notes are found by their tags and title only.`}
         >
-            {project !== null && <Button label="Search all notes" variant="secondary" onPress={onClearProject} />}
-            <TextButton label="Clear search" onPress={onClearQuery} />
+            {outsideButton}
+            <TextButton label="Clear search" onPress={() => search.setQuery("")} />
         </EmptyState>
     );
 }

@@ -1,59 +1,69 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { useTabListCheck } from "@/actions/use-tab-list-check";
+import { useTagActions } from "@/actions/use-tag-actions";
 import { FloatingNewButton } from "@/components/controls/FloatingNewButton";
 import { TextButton } from "@/components/controls/TextButton";
 import { TextField } from "@/components/controls/TextField";
-import { Chip } from "@/components/tag/Chip";
-import { SuggestionRow } from "@/components/tag/SuggestionRow";
 import { Screen } from "@/components/ui/Screen";
 import { useRunAction } from "@/hooks/use-run-action";
-import { useSearchResults } from "@/hooks/use-search-results";
-import { useSetting } from "@/hooks/use-setting";
-import { useSearchSuggestions } from "@/hooks/use-suggestions";
-import { useTagActions } from "@/actions/use-tag-actions";
-import { useVoiceSearch } from "./use-voice-search";
-import { completeQuery } from "@/models/search-query";
+import { useSearch } from "@/hooks/use-search";
 import { formatNumber } from "@/models/text";
 import type { TabScreenProps } from "@/routing/routes";
 
+import { FirstRun } from "./FirstRun";
 import { ResultList } from "./ResultList";
+import { SearchChips } from "./SearchChips";
 import { SearchEmptyState } from "./SearchEmptyState";
 import { SelectionBar } from "./SelectionBar";
-import { useSelection } from "./use-selection";
+import { useScreenSelection } from "./use-screen-selection";
+import { useVoiceSearch } from "./use-voice-search";
 import { VoiceButton } from "./VoiceButton";
 import { VoiceTooltip } from "./VoiceTooltip";
 
-/** Home: Recent, or the results for the typed tags. */
+/** Home: Pinned and Recent, or the results for the typed tags. */
 export function SearchScreen({ route }: TabScreenProps<"Search">): ReactNode {
-    const [search, setSearch] = useState({ query: route.params?.query ?? "", isTextSearch: false });
-    const [appliedParams, setAppliedParams] = useState(route.params);
-    const project = useSetting("activeProject") ?? null;
-    const results = useSearchResults(search.query, search.isTextSearch);
-    const suggestions = useSearchSuggestions(search.query);
-    const selection = useSelection();
+    const search = useSearch(route.params);
+    const { results } = search;
+    const selection = useScreenSelection(results.outcome?.listKey ?? "");
+    const voice = useVoiceSearch(search.state.query, search.setQuery);
     const tagActions = useTagActions();
     const runAction = useRunAction();
+    useTabListCheck(results.includesItem);
 
-    function changeQuery(query: string): void {
-        setSearch({ query, isTextSearch: false });
-        selection.stop();
+    const [appliedParams, setAppliedParams] = useState(route.params);
+    if (route.params !== appliedParams) {
+        setAppliedParams(route.params);
+        search.startSearch(route.params ?? search.state);
     }
 
-    const voice = useVoiceSearch(changeQuery);
+    function typeQuery(query: string): void {
+        voice.cancelListening();
+        search.setQuery(query);
+    }
+
+    function selectTag(tag: string): void {
+        voice.cancelListening();
+        search.completeTag(tag);
+    }
 
     function clearProject(): void {
-        selection.stop();
         runAction(() => tagActions.setProject(null));
     }
 
-    if (route.params !== appliedParams) {
-        setAppliedParams(route.params);
-        changeQuery(route.params?.query ?? search.query);
+    const isRecentEmpty = results.outcome?.mode === "recent" && results.outcome.resultCount === 0;
+    if (isRecentEmpty && results.outcome?.project === null && results.error === null) {
+        return (
+            <Screen>
+                <FirstRun />
+            </Screen>
+        );
     }
 
     const selectionFrame = selection.ids && {
         title: `${formatNumber(selection.ids.size)} selected`,
+        hasLogo: false,
         leading: <TextButton label="Cancel" isInHeader onPress={selection.stop} />,
         trailing: (
             <TextButton
@@ -65,10 +75,11 @@ export function SearchScreen({ route }: TabScreenProps<"Search">): ReactNode {
         footer: <SelectionBar ids={[...selection.ids]} onFinish={selection.stop} />,
         floatingAction: null,
     };
-    const hasOwnNewButton = results.outcome?.mode === "recent" && results.values.length === 0;
+    // An empty project has a New button of its own, and the round one would cover the tooltip's OK.
+    const floatingAction = isRecentEmpty || voice.isTooltipVisible ? null : <FloatingNewButton />;
 
     return (
-        <Screen title="Search" floatingAction={hasOwnNewButton ? null : <FloatingNewButton />} {...selectionFrame}>
+        <Screen title="Tagleaf" hasLogo floatingAction={floatingAction} {...selectionFrame}>
             <View className="px-4">
                 <TextField
                     aria-label="Search notes"
@@ -76,44 +87,17 @@ export function SearchScreen({ route }: TabScreenProps<"Search">): ReactNode {
                     icon="search-outline"
                     returnKeyType="search"
                     isClearable
-                    value={search.query}
-                    onChangeText={changeQuery}
+                    value={search.state.query}
+                    onChangeText={typeQuery}
                     trailing={<VoiceButton voice={voice} />}
                 />
-                <VoiceTooltip voice={voice} />
-                {(project !== null || suggestions.length > 0) && (
-                    <View className="pt-1">
-                        <SuggestionRow
-                            suggestions={suggestions}
-                            onSelect={(tag) => changeQuery(completeQuery(search.query, tag))}
-                        >
-                            {project !== null && (
-                                <Chip
-                                    name={project}
-                                    label={`Clear project ${project}`}
-                                    icon="briefcase"
-                                    isFilled
-                                    isRemovable
-                                    onPress={clearProject}
-                                />
-                            )}
-                        </SuggestionRow>
-                    </View>
-                )}
             </View>
+            {voice.isTooltipVisible && <VoiceTooltip voice={voice} />}
+            <SearchChips search={search} onSelectTag={selectTag} onClearProject={clearProject} />
             <ResultList
-                results={results}
+                search={search}
                 selection={selection}
-                onSearchText={() => setSearch({ ...search, isTextSearch: true })}
-                emptyState={
-                    <SearchEmptyState
-                        isRecent={results.outcome?.mode === "recent"}
-                        hasSuggestions={suggestions.length > 0}
-                        project={project}
-                        onClearProject={clearProject}
-                        onClearQuery={() => changeQuery("")}
-                    />
-                }
+                emptyState={<SearchEmptyState search={search} onClearProject={clearProject} />}
             />
         </Screen>
     );

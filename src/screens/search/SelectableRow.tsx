@@ -3,8 +3,9 @@ import { View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { ItemPreview } from "@/components/item/ItemPreview";
-import { describeRow, type RowContent } from "@/models/row-content";
 import { Icon } from "@/components/ui/Icon";
+import { useDateFormatter } from "@/context/today-context";
+import { describeRow, type RowContent } from "@/models/row-content";
 
 interface SelectableRowProps {
     content: RowContent;
@@ -14,6 +15,7 @@ interface SelectableRowProps {
 
 /** A result in selection mode. */
 export function SelectableRow({ content, isSelected, onToggle }: SelectableRowProps): ReactNode {
+    const dates = useDateFormatter();
     const checkbox = (
         <View className="h-9 w-9 items-center justify-center">
             <Icon
@@ -28,8 +30,9 @@ export function SelectableRow({ content, isSelected, onToggle }: SelectableRowPr
             <Touchable
                 role="checkbox"
                 aria-checked={isSelected}
-                aria-label={describeRow(content)}
-                onPress={onToggle}
+                aria-label={describeRow(content, dates)}
+                isRepeatable
+ onPress={onToggle}
                 className={`flex-row rounded-lg px-3.5 py-3 ${isSelected ? "bg-accent-soft" : "bg-card"}`}
             >
                 <ItemPreview content={content} leading={checkbox} />
