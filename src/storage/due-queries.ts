@@ -60,7 +60,9 @@ export async function listDoneItems(reader: Reader, cursor: DoneCursor | null): 
 export async function countDueItems(reader: Reader, currentMonth: Month): Promise<DueCounts> {
     return {
         due: await queryCount(reader, `SELECT count(*) AS count FROM ${OPEN_ITEMS} AND due_month <= ?`, [currentMonth]),
-        later: await queryCount(reader, `SELECT count(*) AS count FROM ${OPEN_ITEMS} AND due_month > ?`, [currentMonth]),
+        later: await queryCount(reader, `SELECT count(*) AS count FROM ${OPEN_ITEMS} AND due_month > ?`, [
+            currentMonth,
+        ]),
         done: await queryCount(reader, `SELECT count(*) AS count FROM ${DONE_ITEMS}`, []),
     };
 }

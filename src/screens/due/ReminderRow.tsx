@@ -17,12 +17,27 @@ export function ReminderRow({ item, actions }: { item: Item; actions: RowActions
     const footer = (
         <View className="flex-row flex-wrap gap-2 px-3 pb-3">
             {item.doneAt === null && hasComeDue && (
-                <Button label="Next month" icon="arrow-redo-outline" {...buttonProps} onPress={() => actions.postponeItem(item)} />
+                <Button
+                    label="Next month"
+                    icon="arrow-redo-outline"
+                    {...buttonProps}
+                    onPress={() => actions.postponeItem(item)}
+                />
             )}
             {item.doneAt === null ? (
-                <Button label="Mark done" icon="checkmark" {...buttonProps} onPress={() => actions.markDone(item, true)} />
+                <Button
+                    label="Mark done"
+                    icon="checkmark"
+                    {...buttonProps}
+                    onPress={() => actions.markDone(item, true)}
+                />
             ) : (
-                <Button label="Reopen" icon="arrow-undo-outline" {...buttonProps} onPress={() => actions.markDone(item, false)} />
+                <Button
+                    label="Reopen"
+                    icon="arrow-undo-outline"
+                    {...buttonProps}
+                    onPress={() => actions.markDone(item, false)}
+                />
             )}
         </View>
     );

@@ -69,7 +69,7 @@ export function ResultList({ search, selection, emptyState }: ResultListProps): 
             case "pinned-heading":
                 return <ResultHeading label="Pinned" action={getPinnedAction()} />;
             case "results-heading":
-                return <ResultHeading label={outcome?.label ?? ""} action={selectAction} />;
+                return <ResultHeading label={results.label} action={selectAction} />;
             case "item":
                 return renderItem(row.item);
         }

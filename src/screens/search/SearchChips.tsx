@@ -16,7 +16,14 @@ function ScopeChip({ search, onClearProject }: Omit<SearchChipsProps, "onSelectT
     const { state, project } = search;
     if (state.importId !== null) {
         return (
-            <Chip name="Imported" label="Close imported notes" icon="download" isFilled isRemovable onPress={() => search.startSearch({})} />
+            <Chip
+                name="Imported"
+                label="Close imported notes"
+                icon="download"
+                isFilled
+                isRemovable
+                onPress={() => search.startSearch({})}
+            />
         );
     }
     if (project === null) {
@@ -24,10 +31,25 @@ function ScopeChip({ search, onClearProject }: Omit<SearchChipsProps, "onSelectT
     }
     if (state.isOutsideProject) {
         return (
-            <Chip name={`Back to ${project}`} label={`Search inside project ${project}`} icon="briefcase-outline" isOutlined onPress={() => search.setIsOutsideProject(false)} />
+            <Chip
+                name={`Back to ${project}`}
+                label={`Search inside project ${project}`}
+                icon="briefcase-outline"
+                isOutlined
+                onPress={() => search.setIsOutsideProject(false)}
+            />
         );
     }
-    return <Chip name={project} label={`Clear project ${project}`} icon="briefcase" isFilled isRemovable onPress={onClearProject} />;
+    return (
+        <Chip
+            name={project}
+            label={`Clear project ${project}`}
+            icon="briefcase"
+            isFilled
+            isRemovable
+            onPress={onClearProject}
+        />
+    );
 }
 
 /** The row under the search field: the scope, then the suggested tags. */

@@ -12,7 +12,11 @@ export function SearchEmptyState({ search, onClearProject }: { search: Search; o
 
     if (mode === "import") {
         return (
-            <EmptyState icon="download-outline" title="No imported notes" message="This import added no notes, or they have been deleted.">
+            <EmptyState
+                icon="download-outline"
+                title="No imported notes"
+                message="This import added no notes, or they have been deleted."
+            >
                 <TextButton label="Show recent notes" onPress={() => search.startSearch({})} />
             </EmptyState>
         );
@@ -30,7 +34,11 @@ export function SearchEmptyState({ search, onClearProject }: { search: Search; o
         );
     }
     const outsideButton = project !== null && (
-        <Button label="Search outside the project" variant="secondary" onPress={() => search.setIsOutsideProject(true)} />
+        <Button
+            label="Search outside the project"
+            variant="secondary"
+            onPress={() => search.setIsOutsideProject(true)}
+        />
     );
     if (search.suggestions.length > 0) {
         return (

@@ -32,7 +32,7 @@ export function SelectableRow({ content, isSelected, onToggle }: SelectableRowPr
                 aria-checked={isSelected}
                 aria-label={describeRow(content, dates)}
                 isRepeatable
- onPress={onToggle}
+                onPress={onToggle}
                 className={`flex-row rounded-lg px-3.5 py-3 ${isSelected ? "bg-accent-soft" : "bg-card"}`}
             >
                 <ItemPreview content={content} leading={checkbox} />

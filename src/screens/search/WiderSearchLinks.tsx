@@ -27,8 +27,20 @@ export function WiderSearchLinks({ search }: { search: Search }): ReactNode {
     }
     return (
         <View className="flex-row flex-wrap gap-x-4 px-4.5">
-            {canSearchText && <SearchLink icon="document-text-outline" label="Search inside notes too" onPress={search.searchInsideNotes} />}
-            {canLeaveProject && <SearchLink icon="albums-outline" label="Search outside the project" onPress={() => search.setIsOutsideProject(true)} />}
+            {canSearchText && (
+                <SearchLink
+                    icon="document-text-outline"
+                    label="Search inside notes too"
+                    onPress={search.searchInsideNotes}
+                />
+            )}
+            {canLeaveProject && (
+                <SearchLink
+                    icon="albums-outline"
+                    label="Search outside the project"
+                    onPress={() => search.setIsOutsideProject(true)}
+                />
+            )}
         </View>
     );
 }

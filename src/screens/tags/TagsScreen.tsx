@@ -46,17 +46,24 @@ export function TagsScreen(): ReactNode {
         runAction(() => tagActions.setProject(name));
     }
 
+    /** A row counts the whole app, so its search leaves the project. */
+    function openTag(tag: TagSummary): void {
+        const params = { query: `${tag.name} `, isOutsideProject: project !== null && !isProject(tag) };
+        navigation.navigate("Tabs", { screen: "Search", params });
+    }
+
     function showTagMenu(tag: TagSummary): void {
         showMenu({
             title: tag.name,
             message: formatCount(tag.itemCount, "note"),
             actions: [
                 isProject(tag)
-                    ? { label: "Clear project", onSelect: () => setProject(null) }
-                    : { label: "Set as project", onSelect: () => setProject(tag.name) },
-                { label: "Rename", onSelect: () => setRenamedTag(tag) },
+                    ? { label: "Clear project", icon: "close-circle-outline", onSelect: () => setProject(null) }
+                    : { label: "Set as project", icon: "briefcase-outline", onSelect: () => setProject(tag.name) },
+                { label: "Rename", icon: "create-outline", onSelect: () => setRenamedTag(tag) },
                 {
                     label: "Remove from all notes",
+                    icon: "trash-outline",
                     isDestructive: true,
                     onSelect: () => runAction(() => tagActions.removeTag(tag)),
                 },
@@ -113,9 +120,7 @@ export function TagsScreen(): ReactNode {
                         isProject={isProject(tag)}
                         isFirst={index === 0}
                         isLast={index === tags.values.length - 1}
-                        onPress={() =>
-                            navigation.navigate("Tabs", { screen: "Search", params: { query: `${tag.name} ` } })
-                        }
+                        onPress={() => openTag(tag)}
                         onLongPress={() => setProject(tag.name)}
                         onShowMenu={() => showTagMenu(tag)}
                     />

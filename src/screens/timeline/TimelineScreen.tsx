@@ -48,8 +48,18 @@ export function TimelineScreen(): ReactNode {
     return (
         <Screen title="Timeline">
             <View className="flex-row gap-2 px-4">
-                <DateField label="From" value={range.from} initialDay={range.to ?? dates.today} onChange={(day) => setRange(moveRangeEnd(range, "from", day))} />
-                <DateField label="To" value={range.to} initialDay={dates.today} onChange={(day) => setRange(moveRangeEnd(range, "to", day))} />
+                <DateField
+                    label="From"
+                    value={range.from}
+                    initialDay={range.to ?? dates.today}
+                    onChange={(day) => setRange(moveRangeEnd(range, "from", day))}
+                />
+                <DateField
+                    label="To"
+                    value={range.to}
+                    initialDay={dates.today}
+                    onChange={(day) => setRange(moveRangeEnd(range, "to", day))}
+                />
             </View>
             <PagedList
                 source={items}
