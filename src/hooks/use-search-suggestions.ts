@@ -1,6 +1,6 @@
 import { parsePartialQuery } from "@/models/search-query";
 import { readSetting } from "@/storage/settings";
-import { suggestTags } from "@/storage/tag-queries";
+import { suggestTags } from "@/storage/tag-suggestions";
 import type { Reader } from "@/storage/transaction";
 
 import { useStoreQuery } from "./use-store-query";

@@ -3,7 +3,8 @@ import type { TextInput } from "react-native";
 
 import { useSubmission } from "@/hooks/use-submission";
 import { useTagSuggestions, type Suggestion } from "@/hooks/use-suggestions";
-import { normalizeTagKey, requireSingleTag, splitTags } from "@/models/tags";
+import { buildSearchText } from "@/models/search-text";
+import { requireSingleTag, splitTags } from "@/models/tags";
 
 import { Button } from "../controls/Button";
 import { TextField } from "../controls/TextField";
@@ -37,9 +38,9 @@ export function TagPrompt({
 }: TagPromptProps): ReactNode {
     const inputRef = useRef<TextInput>(null);
     const [input, setInput] = useState(initialName);
-    const typedKey = normalizeTagKey(splitTags(input).join(""));
+    const prefix = buildSearchText(splitTags(input).join(""));
     const storedSuggestions = useTagSuggestions(input, [initialName]);
-    const matchingChoices = choices?.filter((choice) => normalizeTagKey(choice.name).startsWith(typedKey));
+    const matchingChoices = choices?.filter((choice) => buildSearchText(choice.name).startsWith(prefix));
     const suggestions = matchingChoices?.slice(0, MAX_VISIBLE_CHOICE_COUNT) ?? storedSuggestions;
     const submission = useSubmission(async () => {
         await onSubmit(requireSingleTag(input));

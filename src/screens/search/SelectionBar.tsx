@@ -1,49 +1,66 @@
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 
-import { Button } from "@/components/controls/Button";
-import { TagPrompt } from "@/components/tag/TagPrompt";
-import { useStore } from "@/context/store-context";
 import { useItemActions } from "@/actions/use-item-actions";
-import { useRunAction } from "@/hooks/use-run-action";
 import { useTagActions } from "@/actions/use-tag-actions";
+import { Touchable } from "@/components/controls/Touchable";
+import { TagPrompt } from "@/components/tag/TagPrompt";
+import { Text } from "@/components/ui/Text";
+import { useRunAction } from "@/hooks/use-run-action";
 import type { TagSummary } from "@/models/tags";
-import { formatCount } from "@/models/text";
-import { listTagsOfItems } from "@/storage/tag-queries";
+import { CHROME_FONT_SCALE } from "@/styles/typography";
 
 type Prompt = { type: "add" } | { type: "remove"; tags: TagSummary[] };
+
+interface BarButtonProps {
+    label: string;
+    color?: "accent" | "error";
+    disabled: boolean;
+    onPress(): void;
+}
+
+/** Scales like the tab bar's labels, so that the three buttons keep to one line and leave room for the list. */
+function BarButton({ label, color = "accent", disabled, onPress }: BarButtonProps): ReactNode {
+    return (
+        <Touchable
+            aria-label={label}
+            disabled={disabled}
+            onPress={onPress}
+            className="shrink grow items-center justify-center rounded-lg bg-card px-1.5"
+        >
+            <Text variant="smallStrong" color={color} maxFontSizeMultiplier={CHROME_FONT_SCALE} className="text-center">
+                {label}
+            </Text>
+        </Touchable>
+    );
+}
 
 /** The actions on the selected items. Calls `onFinish` after one of them succeeds. */
 export function SelectionBar({ ids, onFinish }: { ids: string[]; onFinish(): void }): ReactNode {
     const [prompt, setPrompt] = useState<Prompt | null>(null);
-    const store = useStore();
     const itemActions = useItemActions();
     const tagActions = useTagActions();
     const runAction = useRunAction();
-    const buttonProps = { disabled: ids.length === 0, className: "grow" };
+    const disabled = ids.length === 0;
 
     async function openRemovePrompt(): Promise<void> {
-        setPrompt({ type: "remove", tags: await store.read((reader) => listTagsOfItems(reader, ids)) });
+        setPrompt({ type: "remove", tags: await tagActions.listTagsOfItems(ids) });
     }
 
     return (
-        <>
-            <Button label="Add tag" variant="secondary" {...buttonProps} onPress={() => setPrompt({ type: "add" })} />
-            <Button
-                label="Remove tag"
-                variant="secondary"
-                {...buttonProps}
-                onPress={() => runAction(openRemovePrompt)}
-            />
-            <Button
+        <View className="flex-1 flex-row gap-2">
+            <BarButton label="Add tag" disabled={disabled} onPress={() => setPrompt({ type: "add" })} />
+            <BarButton label="Remove tag" disabled={disabled} onPress={() => runAction(openRemovePrompt)} />
+            <BarButton
                 label="Delete"
-                variant="destructive"
-                {...buttonProps}
+                color="error"
+                disabled={disabled}
                 onPress={() => itemActions.deleteItems(ids, onFinish)}
             />
             {prompt?.type === "add" && (
                 <TagPrompt
                     title="Add a tag"
-                    message={`It is added to ${formatCount(ids.length, "selected note")}.`}
+                    message="It is added to each selected note that does not have it."
                     submitLabel="Add"
                     onSubmit={(name) => tagActions.addTagToItems(ids, name, onFinish)}
                     onClose={() => setPrompt(null)}
@@ -52,13 +69,13 @@ export function SelectionBar({ ids, onFinish }: { ids: string[]; onFinish(): voi
             {prompt?.type === "remove" && (
                 <TagPrompt
                     title="Remove a tag"
-                    message={`It is removed from ${formatCount(ids.length, "selected note")}.`}
+                    message="It is removed from each selected note that has another tag too."
                     submitLabel="Remove"
                     choices={prompt.tags}
                     onSubmit={(name) => tagActions.removeTagFromItems(ids, name, onFinish)}
                     onClose={() => setPrompt(null)}
                 />
             )}
-        </>
+        </View>
     );
 }
