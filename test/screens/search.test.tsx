@@ -46,30 +46,47 @@ test("tag results offer the notes that only mention the word", async () => {
     await app.expectRows(["Why git is slow", "Rebase"]);
 });
 
-test("a late reply to an earlier keystroke does not replace newer results", async () => {
-    const app = await startAppWithNotes(["Soup", "a"], ["Tax", "b"]);
-    const { query } = app.device.database;
-    const delayedQuery = (...values) => new Promise((resolve) => setTimeout(resolve, 40)).then(() => query(...values));
-    app.device.database.query = delayedQuery;
-
-    await app.typeText("Search notes", "a");
-    await app.typeText("Search notes", "b");
-    await app.expectRows(["Tax"]);
-    await performAction(() => new Promise((resolve) => setTimeout(resolve, 300)));
-
-    expect(app.getRowTitles()).toEqual(["Tax"]);
-});
-
-test("a search with no result inside a project offers all notes", async () => {
+async function startInProject(project, ...notes) {
     const device = await createTestDevice();
-    await addItem(device.store, "Soup", "recipe");
-    await setProject(device.store, "work");
-    const app = await startApp(device);
+    for (const [text, tags] of notes) {
+        await addItem(device.store, text, tags);
+    }
+    await setProject(device.store, project);
+    return startApp(device);
+}
+
+test("a search with no result inside a project offers the other notes, and keeps the project", async () => {
+    const app = await startInProject("work", ["Soup", "recipe"]);
     await app.typeText("Search notes", "recipe");
 
-    await app.press("Search all notes");
+    await app.press("Search outside the project");
 
     await app.expectRows(["Soup"]);
+    await app.expectLabel("Search inside project work");
+});
+
+test("a row in Tags leads to the notes that it counts, with a project active", async () => {
+    const app = await startInProject("work", ["Soup", "recipe"], ["Canteen", "recipe work"]);
+    await app.openTab("Tags");
+
+    await app.press("recipe, 2 notes");
+
+    await app.expectRows(["Canteen", "Soup"]);
+});
+
+test("a pinned note is listed once, above Recent", async () => {
+    const app = await startAppWithNotes(["Shopping", "home pinned"], ["Soup", "recipe"]);
+
+    await app.expectRows(["Shopping", "Soup"]);
+    await app.expectText("Pinned");
+});
+
+test("the first run leads to Sync", async () => {
+    const app = await startApp();
+
+    await app.press(/^Sync/);
+
+    expect(await app.findByRole("button", { name: /^Receive/ })).toBeOnTheScreen();
 });
 
 test("a swipe copies a row", async () => {

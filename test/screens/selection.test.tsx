@@ -65,3 +65,16 @@ test("a new query ends the selection, so no hidden note stays selected", async (
 
     await app.expectNoText(/selected/);
 });
+
+test("setting another project in Tags ends the selection", async () => {
+    const app = await startSelecting();
+    await app.press(/^Soup/, "checkbox");
+    await app.expectText("1 selected");
+    await app.openTab("Tags");
+
+    await app.longPress("admin, 1 note");
+    await app.openTab("Search");
+
+    await app.expectRows(["Tax"]);
+    await app.expectNoText(/selected/);
+});

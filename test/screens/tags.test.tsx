@@ -115,3 +115,33 @@ test("removing a tag says which notes kept it and why", async () => {
 
     await app.expectText("Removed from 1 note. 1 note kept it, because a note needs at least one tag.");
 });
+
+test("the confirmation of a removal counts only the notes that will change", async () => {
+    const app = await openTags();
+    await app.press("Actions for recipe");
+
+    await app.chooseAction("Remove from all notes");
+
+    await app.expectText("Remove “recipe” from 1 note?");
+});
+
+test("a removal that would change no note says why, and asks nothing", async () => {
+    const app = await openTags();
+    await app.press("Actions for admin");
+
+    await app.chooseAction("Remove from all notes");
+
+    await app.expectText(/“admin” is the only tag of its notes/);
+});
+
+test("a merge writes the spelling that it asked about", async () => {
+    const app = await startAppWithNotes(["Closures", "JavaScript"], ["Promises", "js"]);
+    await app.openTab("Tags");
+    await renameTag(app, "js", "javascript");
+    await app.expectText("Merge “js” into “JavaScript”?");
+
+    await app.chooseAction("Merge tags");
+
+    await app.expectLabel("JavaScript, 2 notes");
+    expect((await listItems(app.device.store)).map((item) => item.tags)).toEqual([["JavaScript"], ["JavaScript"]]);
+});

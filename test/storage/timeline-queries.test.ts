@@ -1,4 +1,4 @@
-import { getTimestampRange } from "@/models/dates";
+import { createCalendar } from "@/models/calendar";
 import { editItem } from "@/storage/item-actions";
 import { listTimelineItems } from "@/storage/timeline-queries";
 
@@ -10,8 +10,8 @@ let store;
 beforeEach(async () => (store = await openTestStore()));
 afterEach(() => store.close());
 
-async function listTexts(from = null, to = null) {
-    const range = getTimestampRange({ from, to });
+async function listTexts(from = null, to = null, timeZone = "UTC") {
+    const range = createCalendar(timeZone).getTimestampRange({ from, to });
     const items = await readAllPages(store, (reader, cursor) => listTimelineItems(reader, range, cursor));
     return items.map((item) => item.text);
 }
@@ -42,9 +42,8 @@ describe.each([
             store.clock.setNow(time);
             await addItem(store, time, "a");
         }
-        const noon = new Date(`${day}T12:00`);
-        expect(await listTexts(noon, noon)).toEqual([times[2], times[1]]);
-        expect(await listTexts(noon, null)).toEqual([times[3], times[2], times[1]]);
-        expect(await listTexts(null, noon)).toEqual([times[2], times[1], times[0]]);
+        expect(await listTexts(day, day, timeZone)).toEqual([times[2], times[1]]);
+        expect(await listTexts(day, null, timeZone)).toEqual([times[3], times[2], times[1]]);
+        expect(await listTexts(null, day, timeZone)).toEqual([times[2], times[1], times[0]]);
     });
 });

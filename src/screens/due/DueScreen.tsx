@@ -43,7 +43,12 @@ export function DueScreen(): ReactNode {
             case "nothing-due":
                 return (
                     <View className="px-4 py-2">
-                        <Notice icon="checkmark-circle-outline" tone="success" message="Nothing is due this month." />
+                        <Notice
+                            icon="checkmark-circle-outline"
+                            tone="success"
+                            title="Nothing is due"
+                            message="No reminder is waiting for you this month."
+                        />
                     </View>
                 );
             case "section":
