@@ -1,4 +1,5 @@
 import { countDueItems, listDoneItems, listDueItems } from "@/storage/due-queries";
+import { editItem } from "@/storage/item-actions";
 import { setItemDone } from "@/storage/item-tag-actions";
 
 import { addItem, openTestStore } from "../support/store";
@@ -20,6 +21,7 @@ async function listTexts(section) {
 async function addDoneItem(text) {
     const { id } = await addItem(store, text, "due:2027-01");
     await setItemDone(store, id, true, currentMonth);
+    return id;
 }
 
 test("lists the earliest month first", async () => {
@@ -68,4 +70,14 @@ test("pages through done items, the most recently finished first", async () => {
     }
     const doneItems = await readAllPages(store, listDoneItems);
     expect(doneItems.map((item) => item.text)).toEqual(items.map((item) => item.text));
+});
+
+test.each([
+    ["due:2027-02", false],
+    ["due:2027-01 due:2027-06", false],
+    ["home", false],
+    ["home DUE:2027-01", true],
+])("after the tags become %j, the item is still done: %s", async (tags, isDone) => {
+    const id = await addDoneItem("rent");
+    expect((await editItem(store, id, { text: "new", tags: tags.split(" ") })).doneAt !== null).toBe(isDone);
 });
