@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from "react";
+
 import { useStore } from "@/context/store-context";
 import type { Item } from "@/models/item";
 import { formatResultCount, type SearchMode } from "@/models/search-query";
@@ -6,6 +8,7 @@ import {
     countSearchResults,
     listSearchResultIds,
     readSearchPage,
+    searchByTags,
     searchItems,
     type SearchCursor,
     type SearchPage,
@@ -70,8 +73,8 @@ async function readPinnedItems(reader: Reader, project: string | null): Promise<
     if (project !== null && isSameTag(project, PINNED_TAG)) {
         return [];
     }
-    const page = await searchItems(reader, { query: PINNED_TAG, project });
-    return page.mode === "tags" ? page.values : [];
+    const page = await searchByTags(reader, project === null ? [PINNED_TAG] : [PINNED_TAG, project]);
+    return page.values;
 }
 
 async function readFirstPage(reader: Reader, state: SearchState): Promise<ResultPage> {
@@ -113,6 +116,14 @@ export function useSearchResults(state: SearchState): SearchResults {
     const pinnedIds = outcome?.pinnedItems.map((item) => item.id) ?? [];
     const values = (isTruncated ? firstItems : pages.values).filter((item) => !pinnedIds.includes(item.id));
 
+    // The list is already at its end when "Show all" is pressed, so no scroll would ask for the next page.
+    const loadNextPage = useEffectEvent(pages.loadNextPage);
+    useEffect(() => {
+        if (showsAll) {
+            loadNextPage();
+        }
+    }, [showsAll]);
+
     async function listAllIds(): Promise<string[]> {
         if (isTruncated || plan === null) {
             return [...pinnedIds, ...values.map((item) => item.id)];
@@ -129,6 +140,7 @@ export function useSearchResults(state: SearchState): SearchResults {
         ...pages,
         values,
         hasNextPage: pages.hasNextPage && !isTruncated,
+        loadNextPage: isTruncated ? () => undefined : pages.loadNextPage,
         outcome,
         label: outcome === undefined ? "" : describeOutcome(outcome, showsAll),
         isTruncated,

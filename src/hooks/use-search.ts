@@ -57,10 +57,7 @@ export function useSearch(initialState: Partial<SearchState> = {}): Search {
         setQuery,
         completeTag: (tag) => setQuery(completeQuery(state.query, tag)),
         searchInsideNotes: () => setState({ ...state, isTextSearch: true }),
-        showAll() {
-            setState({ ...state, showsAll: true });
-            results.loadNextPage();
-        },
+        showAll: () => setState({ ...state, showsAll: true }),
         setIsOutsideProject: (isOutsideProject) => setState({ ...state, isOutsideProject }),
         startSearch: (nextState) => setState({ ...NEW_SEARCH, ...nextState }),
     };

@@ -9,8 +9,6 @@ export const SUGGESTION_COUNT = 20;
 export const MAX_RESULT_COUNT = 1000;
 
 const MAX_TERM_COUNT = 100;
-const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
-const NON_WORD_CHARACTER_PATTERN = /[^\p{L}\p{N}]/u;
 
 export type SearchMode = "recent" | "tags" | "text";
 
@@ -26,10 +24,6 @@ export interface SearchTerm {
     key: string;
     /** The term as `buildSearchText` returns it. */
     text: string;
-    /** Whether the term has a letter or digit. The full-text index holds no other characters. */
-    hasWord: boolean;
-    /** Whether the term is one run of letters and digits, for which an index match is exact. */
-    isSingleWord: boolean;
 }
 
 /** A query split into the finished tags and the tag being typed. */
@@ -48,12 +42,7 @@ export function parseSearchTerms(query: string): SearchTerm[] {
         const key = normalizeTagKey(tag);
         // A term of only accents has an empty search text, which would match every item.
         const text = buildSearchText(tag).trim() || key;
-        return {
-            key,
-            text,
-            hasWord: WORD_CHARACTER_PATTERN.test(text),
-            isSingleWord: !NON_WORD_CHARACTER_PATTERN.test(text),
-        };
+        return { key, text };
     });
 }
 

@@ -75,14 +75,12 @@ export function ResultList({ search, selection, emptyState }: ResultListProps): 
         }
     }
 
-    const header =
-        outcome?.mode === "recent" ? (
-            <View className="px-4">
-                <SearchNotices />
-            </View>
-        ) : (
-            <WiderSearchLinks search={search} />
-        );
+    const notices = outcome?.mode === "recent" && (
+        <View className="px-4">
+            <SearchNotices />
+        </View>
+    );
+    const header = notices || <WiderSearchLinks search={search} />;
     const showAllButton = (
         <View className="px-4">
             <Button label="Show all" variant="secondary" onPress={search.showAll} />
@@ -93,7 +91,12 @@ export function ResultList({ search, selection, emptyState }: ResultListProps): 
         <PagedList
             source={results}
             data={buildRows(outcome?.pinnedItems ?? [], results.values)}
-            emptyState={emptyState}
+            emptyState={
+                <>
+                    {notices}
+                    {emptyState}
+                </>
+            }
             scrollResetKey={outcome?.listKey}
             keyExtractor={(row) => (row.type === "item" ? row.item.id : row.type)}
             getItemType={(row) => row.type}

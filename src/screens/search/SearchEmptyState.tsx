@@ -10,7 +10,7 @@ import type { Search } from "@/hooks/use-search";
 export function SearchEmptyState({ search, onClearProject }: { search: Search; onClearProject(): void }): ReactNode {
     const { mode, project = null } = search.results.outcome ?? {};
 
-    if (mode === "import") {
+    if (search.state.importId !== null) {
         return (
             <EmptyState
                 icon="download-outline"

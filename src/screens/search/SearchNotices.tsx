@@ -1,6 +1,17 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
-/** What needs the user's attention. Each notice renders nothing while it is idle. */
+import { BackupNotice } from "@/components/BackupNotice";
+import { ConflictNotice } from "@/components/ConflictNotice";
+
+/** What needs the user's attention. It takes no room while every notice is idle. */
 export function SearchNotices(): ReactNode {
-    return null;
+    return (
+        <View className="gap-2">
+            {/* Puts the gap above the first notice too. */}
+            <View />
+            <ConflictNotice />
+            <BackupNotice />
+        </View>
+    );
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { Icon } from "@/components/ui/Icon";
+
 import type { VoiceSearch } from "./use-voice-search";
 
 /** The microphone. When voice search is unavailable it looks disabled, and a tap shows the reason. */

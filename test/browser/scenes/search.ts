@@ -1,4 +1,4 @@
-import { getButton, pressButton, saveNote } from "../app-page";
+import { getButton, openTab, pressButton, saveNote } from "../app-page";
 import { deleteNote, LONG_TAG, SAMPLE, search, setProject } from "../scene-steps";
 
 export const SEARCH_SCENES = {
@@ -6,6 +6,14 @@ export const SEARCH_SCENES = {
     "search-recent": [SAMPLE],
     "search-suggestions": [SAMPLE, (page) => search(page, "tr")],
     "search-project": [SAMPLE, (page) => setProject(page, "work"), (page) => search(page, "server")],
+    "search-tags": [SAMPLE, (page) => search(page, "recipe ")],
+    "search-outside-project": [
+        SAMPLE,
+        (page) => setProject(page, "work"),
+        (page) => openTab(page, "Tags"),
+        (page) => pressButton(page, /^admin, /),
+    ],
+    "search-project-no-results": [SAMPLE, (page) => setProject(page, "work"), (page) => search(page, "recipe")],
     "search-project-empty": [{}, (page) => setProject(page, "thesis")],
     "search-full-text": [SAMPLE, (page) => search(page, "deploy")],
     "search-no-results": [SAMPLE, (page) => search(page, "zebra")],
@@ -15,6 +23,7 @@ export const SEARCH_SCENES = {
     ],
     "search-listening": [{ ...SAMPLE, voice: "" }, (page) => pressButton(page, "Search by voice")],
     "search-voice-denied": [{ ...SAMPLE, voice: "denied" }, (page) => pressButton(page, "Voice search unavailable")],
+    "search-voice-refused": [{ ...SAMPLE, voice: "refused" }, (page) => pressButton(page, "Search by voice")],
     "search-row-menu": [SAMPLE, (page) => getButton(page, /^ssh/).click({ delay: 700 })],
     "search-selection": [
         SAMPLE,
