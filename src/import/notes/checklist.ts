@@ -1,0 +1,4 @@
+/** Returns the start of a checklist line. */
+export function formatCheckbox(isChecked: boolean): string {
+    return isChecked ? "- [x] " : "- [ ] ";
+}

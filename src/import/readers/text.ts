@@ -1,0 +1,43 @@
+import { UnreadableFileError } from "@/export/unreadable-file-error";
+import { yieldToEventLoop, type ProgressListener } from "@/models/batches";
+
+/** In bytes or characters. One chunk takes a few ms in an engine with no JIT. */
+export const CHUNK_LENGTH = 16 * 1024;
+
+export const NOT_UTF8_MESSAGE = "It is not UTF-8 text. Save it again with the UTF-8 encoding.";
+
+/** Calls `visit` with the range of each chunk of `length` units, yielding to the event loop between chunks. */
+export async function visitChunks(
+    length: number,
+    visit: (startOffset: number, endOffset: number) => void,
+    onProgress?: ProgressListener,
+): Promise<void> {
+    for (let startOffset = 0; startOffset < length; startOffset += CHUNK_LENGTH) {
+        const endOffset = Math.min(startOffset + CHUNK_LENGTH, length);
+        visit(startOffset, endOffset);
+        onProgress?.(endOffset, length);
+        await yieldToEventLoop();
+    }
+}
+
+/** Decodes `bytes` as strict UTF-8, without a byte order mark. */
+export async function decodeText(bytes: Uint8Array, onProgress?: ProgressListener): Promise<string> {
+    const decoder = new TextDecoder("utf-8", { fatal: true });
+    const chunks: string[] = [];
+    function decodeChunk(startOffset: number, endOffset: number): void {
+        try {
+            chunks.push(decoder.decode(bytes.subarray(startOffset, endOffset), { stream: endOffset < bytes.length }));
+        } catch {
+            throw new UnreadableFileError(NOT_UTF8_MESSAGE);
+        }
+    }
+    await visitChunks(bytes.length, decodeChunk, onProgress);
+    return chunks.join("");
+}
+
+/** Yields the lines of `text` that are not blank, trimmed. Unlike `split`, it holds one line at a time. */
+export function* iterateLines(text: string): Generator<string> {
+    for (const [line] of text.matchAll(/\S[^\r\n]*/g)) {
+        yield line.trimEnd();
+    }
+}
