@@ -14,5 +14,7 @@ export function createOffsetError(text: string, offset: number, problem: string)
 
 /** Creates the refusal of an export that `sourceName` encrypted. `advice` says how to get a readable one. */
 export function createEncryptedError(sourceName: string, advice: string): UnreadableFileError {
-    return new UnreadableFileError(`It is an encrypted ${sourceName} export, which only ${sourceName} can open. ${advice}`);
+    return new UnreadableFileError(
+        `It is an encrypted ${sourceName} export, which only ${sourceName} can open. ${advice}`,
+    );
 }

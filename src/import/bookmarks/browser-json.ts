@@ -21,7 +21,11 @@ function isDirectory(record: SourceRecord): boolean {
 }
 
 /** Yields the bookmarks below `directory`. Firefox's root containers are not part of any path. */
-function* iterateLeaves(directory: SourceRecord, directoryPath: readonly string[] = [], depth = 0): Generator<TreeLeaf> {
+function* iterateLeaves(
+    directory: SourceRecord,
+    directoryPath: readonly string[] = [],
+    depth = 0,
+): Generator<TreeLeaf> {
     validateNestingDepth(depth);
     for (const record of iterateRecords(directory.get("children"))) {
         if (isDirectory(record)) {

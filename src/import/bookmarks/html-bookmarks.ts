@@ -145,7 +145,11 @@ class BookmarkCollector implements HtmlHandler {
 }
 
 /** Reads a Netscape bookmark file, or the HTML list of Pocket or Instapaper. `onProgress` counts characters. */
-export async function readHtmlBookmarks(html: string, source: HtmlSource, onProgress: ProgressListener): Promise<SourceFile> {
+export async function readHtmlBookmarks(
+    html: string,
+    source: HtmlSource,
+    onProgress: ProgressListener,
+): Promise<SourceFile> {
     const collector = new BookmarkCollector(html, source);
     const areTagsComplete = await emitHtmlEvents(html, collector, onProgress);
     if (!collector.finish() || !areTagsComplete) {

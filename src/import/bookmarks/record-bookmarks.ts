@@ -61,7 +61,10 @@ export function convertBookmarkRecord(
         url: getText(record, ...source.url),
         title: source.hasEntitiesInTitle ? decodeEntities(title) : title,
         body: notes.join("\n") || getText(record, ...source.summary),
-        tags: [...removePlaceholders(directoryPath, placeholders?.directory), ...removePlaceholders(tags, placeholders?.tags)],
+        tags: [
+            ...removePlaceholders(directoryPath, placeholders?.directory),
+            ...removePlaceholders(tags, placeholders?.tags),
+        ],
         createdDate: getText(record, ...source.date),
         isUnread: hasAnyValue(record, source.unreadValues),
         isTrashed: hasAnyValue(record, source.trashedValues),

@@ -72,7 +72,12 @@ export const CSV_SOURCES: readonly BookmarkSource[] = [
         unreadValues: { seen: FALSE_VALUES },
         placeholders: { tags: ["favorite"] },
     }),
-    defineSource("Matter", { signature: ["Author", "Publisher"], tagSeparator: /;/, date: ["Last Interaction Date"], unreadValues: { read: FALSE_VALUES } }),
+    defineSource("Matter", {
+        signature: ["Author", "Publisher"],
+        tagSeparator: /;/,
+        date: ["Last Interaction Date"],
+        unreadValues: { read: FALSE_VALUES },
+    }),
     defineSource("Diigo", {
         signature: ["comments", "annotations"],
         notes: ["description", "comments", "annotations"],
@@ -103,7 +108,11 @@ export const JSON_ARRAY_SOURCES: readonly BookmarkSource[] = [
             placeholders: { title: ["no title found"] },
         }),
     ),
-    defineSource("Omnivore", { signature: ["slug", "savedAt"], date: ["savedAt"], trashedValues: { state: ["deleted"] } }),
+    defineSource("Omnivore", {
+        signature: ["slug", "savedAt"],
+        date: ["savedAt"],
+        trashedValues: { state: ["deleted"] },
+    }),
     defineSource("GoodLinks", { signature: ["addedAt", "starred"], unreadValues: { readat: ["null"] } }),
 ];
 

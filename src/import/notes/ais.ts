@@ -44,7 +44,9 @@ function* iterateAisLines(text: string): Generator<AisLine> {
     while (offset < bytes.length) {
         const lineFeedOffset = bytes.indexOf(LINE_FEED, offset);
         const endOffset = lineFeedOffset === -1 ? bytes.length : lineFeedOffset;
-        const [kind = "", date = "", key = "", ...valueParts] = decoder.decode(bytes.subarray(offset, endOffset)).split("|");
+        const [kind = "", date = "", key = "", ...valueParts] = decoder
+            .decode(bytes.subarray(offset, endOffset))
+            .split("|");
         offset = endOffset + 1;
         if (kind !== "B") {
             yield { kind, date, key, value: valueParts.join("|") };
@@ -102,7 +104,11 @@ function* iterateEntries(text: string): Generator<SourceEntry> {
         } else if (kind === "C") {
             originalDate = date;
         } else if (kind === "A") {
-            const entry = buildSourceEntry({ tags: key.split(" "), createdDate: originalDate || date, updatedDate: date });
+            const entry = buildSourceEntry({
+                tags: key.split(" "),
+                createdDate: originalDate || date,
+                updatedDate: date,
+            });
             originalDate = "";
             records.add(value, entry);
             yield addValue(entry, value);

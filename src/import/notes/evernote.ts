@@ -13,7 +13,9 @@ const ATTACHMENT_ELEMENTS = ["data", "alternate-data", "recognition"];
 /** Groups the checklist lines of the tasks of `note` by the id of their placeholder in its content. */
 function groupTaskLines(note: XmlElement): Map<string, string[]> {
     const tasks = listChildren(note, "task");
-    tasks.sort((first, second) => compareStrings(getChildText(first, "sortweight"), getChildText(second, "sortweight")));
+    tasks.sort((first, second) =>
+        compareStrings(getChildText(first, "sortweight"), getChildText(second, "sortweight")),
+    );
     const linesByGroupId = new Map<string, string[]>();
     for (const task of tasks) {
         const groupId = getChildText(task, "taskgroupnotelevelid");

@@ -15,7 +15,10 @@ export interface MarkdownParts {
 }
 
 function parseMapping(yaml: string): Record<string, unknown> | null {
-    const quotedYaml = yaml.replace(HASHTAG_VALUE_PATTERN, (_, start: string, value: string) => start + JSON.stringify(value));
+    const quotedYaml = yaml.replace(
+        HASHTAG_VALUE_PATTERN,
+        (_, start: string, value: string) => start + JSON.stringify(value),
+    );
     try {
         const value: unknown = parse(quotedYaml, { schema: "failsafe", uniqueKeys: false, logLevel: "error" });
         return isObject(value) ? value : null;
@@ -32,5 +35,7 @@ export function splitFrontMatter(markdown: string): MarkdownParts {
     }
     const [frontMatter, yaml = ""] = match;
     const properties = yaml.trim() === "" ? {} : parseMapping(yaml);
-    return properties === null ? { properties: {}, body: markdown } : { properties, body: markdown.slice(frontMatter.length) };
+    return properties === null
+        ? { properties: {}, body: markdown }
+        : { properties, body: markdown.slice(frontMatter.length) };
 }

@@ -1,4 +1,12 @@
-import { collectTexts, formatValue, getFlag, getText, hasElements, listRecords, type SourceRecord } from "../readers/records";
+import {
+    collectTexts,
+    formatValue,
+    getFlag,
+    getText,
+    hasElements,
+    listRecords,
+    type SourceRecord,
+} from "../readers/records";
 import { buildSourceEntry, joinLines, type SourceEntry } from "../source-file";
 import { formatCheckbox } from "./checklist";
 

@@ -89,7 +89,10 @@ export function convertMarkdown(markdown: string, path: string, titlePreference:
     return buildSourceEntry({
         title,
         body: joinLines([text.trimEnd(), ...listPropertyLines(parts.properties)]),
-        tags: [...TAG_PROPERTIES.flatMap((name) => parseTagProperty(properties.get(name))), ...findHashtags(parts.body)],
+        tags: [
+            ...TAG_PROPERTIES.flatMap((name) => parseTagProperty(properties.get(name))),
+            ...findHashtags(parts.body),
+        ],
         createdDate: getText(properties, ...CREATED_PROPERTIES),
         updatedDate: getText(properties, ...UPDATED_PROPERTIES),
         isPinned: getFlag(properties, "pinned"),

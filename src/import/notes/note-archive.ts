@@ -63,7 +63,9 @@ export async function readNoteArchive(archive: Archive, notes: readonly ZipMembe
             const bundlePath = path.slice(0, path.lastIndexOf("/"));
             entries.push(await readBundle(archive, text, bundlePath, membersByPath.get(`${bundlePath}/info.json`)));
         } else {
-            const entry = MARKDOWN_NAME_PATTERN.test(path) ? convertMarkdown(text, path, "fileName") : convertTextMember(text, path);
+            const entry = MARKDOWN_NAME_PATTERN.test(path)
+                ? convertMarkdown(text, path, "fileName")
+                : convertTextMember(text, path);
             const directoryPath = path.slice(rootPath.length).split("/").slice(0, -1);
             const isTrashed = directoryPath.includes(OBSIDIAN_TRASH_DIRECTORY);
             entries.push({ ...entry, tags: [...directoryPath, ...entry.tags], isTrashed });

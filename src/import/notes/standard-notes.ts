@@ -69,7 +69,9 @@ async function convertText(text: string, noteType: string): Promise<PlainText> {
     if (json === undefined) {
         return { text, hasOmittedParts: false };
     }
-    return noteType === "super" ? convertSuperNote(json) : { text: joinLines(listFieldLines("Other", json)), hasOmittedParts: false };
+    return noteType === "super"
+        ? convertSuperNote(json)
+        : { text: joinLines(listFieldLines("Other", json)), hasOmittedParts: false };
 }
 
 function removeUnsetDate(date: string): string {

@@ -3,7 +3,8 @@ import { buildRecord, getText, isObject, normalizeFieldName } from "../readers/r
 import { buildSourceEntry, joinLines, type SourceEntry } from "../source-file";
 
 /** Captures the host after the scheme and any credentials. Chrome's `android://hash@package/` has this form too. */
-const HOST_PATTERN = /^(?:[a-z][a-z\d+.-]*:\/\/)(?:[^/?#]*@)?(?:www\.)?([^\s/?#:@]+)|^(?:www\.)?([\w-]+(?:\.[\w-]+)+)(?:[/:][^@]*)?$/i;
+const HOST_PATTERN =
+    /^(?:[a-z][a-z\d+.-]*:\/\/)(?:[^/?#]*@)?(?:www\.)?([^\s/?#:@]+)|^(?:www\.)?([\w-]+(?:\.[\w-]+)+)(?:[/:][^@]*)?$/i;
 
 /** Labels that differ from the spelled-out field name, by normalized name. */
 const LABELS = new Map([
@@ -38,7 +39,11 @@ export function formatField(label: string, value: string): string {
 
 /** Spells out a field name: `cardholderName` gives "Cardholder name". */
 export function formatLabel(name: string): string {
-    const words = name.replace(/([a-z])([A-Z\d])/g, "$1 $2").replaceAll("_", " ").trim().toLowerCase();
+    const words = name
+        .replace(/([a-z])([A-Z\d])/g, "$1 $2")
+        .replaceAll("_", " ")
+        .trim()
+        .toLowerCase();
     return LABELS.get(normalizeFieldName(name)) ?? (words.charAt(0).toUpperCase() + words.slice(1) || "Other");
 }
 

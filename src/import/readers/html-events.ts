@@ -29,7 +29,11 @@ export function decodeEntities(text: string): string {
  * Passes the tags of `html` to `handler` as they are written, with no implied ones: bookmark files leave most
  * elements unclosed. Returns false when `html` ends inside a tag. `onProgress` counts characters.
  */
-export async function emitHtmlEvents(html: string, handler: HtmlHandler, onProgress?: ProgressListener): Promise<boolean> {
+export async function emitHtmlEvents(
+    html: string,
+    handler: HtmlHandler,
+    onProgress?: ProgressListener,
+): Promise<boolean> {
     let tagName: string | null = null;
     let attributes = new Map<string, string>();
     let attributeName = "";

@@ -68,7 +68,11 @@ export async function parseXml(
         },
         { xmlMode: true, lowerCaseTags: true, lowerCaseAttributeNames: true },
     );
-    await visitChunks(xml.length, (startOffset, endOffset) => parser.write(xml.slice(startOffset, endOffset)), onProgress);
+    await visitChunks(
+        xml.length,
+        (startOffset, endOffset) => parser.write(xml.slice(startOffset, endOffset)),
+        onProgress,
+    );
     const [root] = document.children;
     if (root === undefined || element !== document) {
         throw new UnreadableFileError(TRUNCATED_FILE_MESSAGE);
