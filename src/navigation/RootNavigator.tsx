@@ -6,6 +6,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useTheme } from "@/context/theme-context";
 import { BackupScreen } from "@/screens/backup/BackupScreen";
 import { DetailScreen } from "@/screens/detail/DetailScreen";
+import { DuplicatesScreen } from "@/screens/duplicates/DuplicatesScreen";
 import { EditorScreen } from "@/screens/editor/EditorScreen";
 import { HelpScreen } from "@/screens/help/HelpScreen";
 
@@ -39,7 +40,8 @@ export function RootNavigator(): ReactNode {
                 <Stack.Screen name="EarlierVersions" component={EarlierVersionsScreen} />
                 <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
                 <Stack.Screen name="Conflicts" component={ConflictsScreen} />
-                <Stack.Screen name="Sync" component={SyncScreen} />
+<Stack.Screen name="Duplicates" component={DuplicatesScreen} />
+<Stack.Screen name="Sync" component={SyncScreen} />
                 <Stack.Screen name="Backup" component={BackupScreen} />
                 <Stack.Screen name="Help" component={HelpScreen} />
                 <Stack.Group

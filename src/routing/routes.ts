@@ -26,6 +26,7 @@ export type StackRoutes = {
     Conflicts: { entryId: number } | undefined;
     Sync: undefined;
     Backup: undefined;
+    Duplicates: undefined;
     Help: undefined;
     LargeType: { itemId: string; lineIndex: number };
     QrCode: { itemId: string };

@@ -2,6 +2,7 @@ import { openApp } from "../app-page";
 import { BACKUP_SCENES } from "./backup";
 import { DETAIL_SCENES } from "./detail";
 import { DUE_SCENES } from "./due";
+import { DUPLICATES_SCENES } from "./duplicates";
 import { EDITOR_SCENES } from "./editor";
 import { HISTORY_SCENES } from "./history";
 import { IMPORT_SCENES } from "./import";
@@ -18,7 +19,8 @@ export const SCENES = {
     ...BACKUP_SCENES,
     ...DETAIL_SCENES,
     ...DUE_SCENES,
-    ...EDITOR_SCENES,
+...DUPLICATES_SCENES,
+...EDITOR_SCENES,
     ...HISTORY_SCENES,
     ...IMPORT_SCENES,
     ...LOCK_SCENES,
