@@ -10,6 +10,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { MenuProvider } from "@/components/menu/MenuProvider";
 import { FONT_ASSETS } from "@/components/ui/font-assets";
+import { RepairPrompt } from "@/components/RepairPrompt";
 import { ProgressOverlay } from "@/components/ui/ProgressOverlay";
 import { ToastAnnouncer } from "@/components/ui/ToastAnnouncer";
 import { CoreProviders } from "@/context/CoreProviders";
@@ -19,6 +20,7 @@ import { ThemeProvider, useTheme } from "@/context/theme-context";
 import { useOpenStore } from "@/hooks/use-open-store";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { FailureScreen } from "@/screens/failure/FailureScreen";
+import { StartupScreen } from "@/screens/failure/StartupScreen";
 import type { Services } from "@/services/services";
 
 function LongTaskOverlay(): ReactNode {
@@ -45,13 +47,14 @@ function AppContent(): ReactNode {
     if (!isReady) {
         return null;
     }
-    if (opening.status === "failed") {
-        return <FailureScreen title="Could not open your notes" error={opening.error} onRetry={opening.retry} />;
+    if (opening.status !== "open") {
+        return <StartupScreen opening={opening} />;
     }
     return (
         <ErrorBoundary FallbackComponent={RenderFailure}>
             <CoreProviders store={opening.store}>
                 <RootNavigator />
+                <RepairPrompt />
                 <LongTaskOverlay />
                 <ToastAnnouncer />
             </CoreProviders>

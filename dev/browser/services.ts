@@ -6,12 +6,12 @@ import type { System } from "@/services/system";
 import { buildColorVariables } from "@/styles/colors";
 
 import { webCrypto } from "../../desktop/services/web-crypto";
+import { createScriptedBiometrics } from "./biometrics";
 import { createTabScanner } from "./code-scanner";
-import { openBrowserDatabase } from "./database";
 import { browserDatePicker } from "./date-picker";
 import { browserFileSystem, createBrowserBackupDirectory, createBrowserShareSheet } from "./files";
 import { createTabNetwork } from "./network";
-import { seedDatabase } from "./seed";
+import { createDatabaseServices } from "./seed";
 import { createScriptedRecognizer } from "./speech-recognizer";
 
 function doNothing(): void {}
@@ -44,14 +44,9 @@ export function createBrowserServices(parameters: URLSearchParams): Services {
     let sharedText = parameters.get("share");
 
     return {
-        async openDatabase() {
-            const database = await openBrowserDatabase(`${storeName}.sqlite`);
-            if (seed !== null) {
-                await seedDatabase(database, seed, { clock, crypto: webCrypto });
-            }
-            return database;
-        },
+        ...createDatabaseServices(`${storeName}.sqlite`, parameters, { clock, crypto: webCrypto }),
         appLifecycle: nativeAppLifecycle,
+        biometrics: createScriptedBiometrics(parameters.get("biometrics"), `${storeName}-keystore`),
         clipboard: { copyText, copySecret: copyText },
         clock,
         codeScanner: createTabScanner({ isPermitted: parameters.get("camera") !== "denied" }),

@@ -7,6 +7,7 @@ import { BACKUP_COMMANDS } from "./backup-commands";
 import { OPTIONS, type Command } from "./command";
 import { ITEM_COMMANDS } from "./item-commands";
 import { LOCK_COMMANDS } from "./lock-commands";
+import { runRepairCommand } from "./repair-command";
 import { SYNC_COMMANDS } from "./sync-commands";
 
 const COMMANDS = new Map<string, Command>(
@@ -26,11 +27,15 @@ async function runCommandLine(): Promise<void> {
         options: OPTIONS,
     });
     const [commandName = "", ...commandArguments] = positionals;
+    if (commandName === "repair") {
+        console.log(JSON.stringify(await runRepairCommand(requireValue(values.database, "--database FILE"))));
+        return;
+    }
     const command = COMMANDS.get(commandName);
     if (command === undefined) {
         throw new UserError(
             "unknown-command",
-            `Usage: cli --database FILE COMMAND\nCommands: ${[...COMMANDS.keys()].join(", ")}`,
+            `Usage: cli --database FILE COMMAND\nCommands: ${[...COMMANDS.keys(), "repair"].join(", ")}`,
         );
     }
     const store = await openNodeStore(requireValue(values.database, "--database FILE"));

@@ -3,7 +3,12 @@ import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
 import type { DuplicateGroup } from "@/models/duplicates";
 import { formatCount } from "@/models/text";
-import { listDuplicateGroups, mergeDuplicates, undoDuplicateMerge, type DuplicateMergeResult } from "@/storage/duplicates";
+import {
+    listDuplicateGroups,
+    mergeDuplicates,
+    undoDuplicateMerge,
+    type DuplicateMergeResult,
+} from "@/storage/duplicates";
 
 import { usePagedQuery, type PagedResult } from "./use-store-query";
 

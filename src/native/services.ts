@@ -8,9 +8,10 @@ import type { Services } from "@/services/services";
 import { Privacy } from "../../modules/privacy";
 import { nativeAppLifecycle } from "./app-lifecycle";
 import { nativeBackupDirectory, nativeDirectoryPicker } from "./backup-directory";
+import { nativeBiometrics } from "./biometrics";
 import { nativeCodeScanner } from "./code-scanner";
 import { createCrypto } from "./crypto";
-import { openNativeDatabase } from "./database";
+import { nativeDatabaseFiles, openNativeDatabase } from "./database";
 import { nativeDatePicker } from "./date-picker";
 import { nativeFileSystem } from "./file-system";
 import { nativeHaptics } from "./haptics";
@@ -28,7 +29,9 @@ export function createNativeServices(): Services {
     clearTemporaryFiles();
     return {
         openDatabase: openNativeDatabase,
+        databaseFiles: nativeDatabaseFiles,
         appLifecycle: nativeAppLifecycle,
+        biometrics: nativeBiometrics,
         clipboard: {
             async copyText(text) {
                 await setStringAsync(text);

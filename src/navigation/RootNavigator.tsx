@@ -9,10 +9,13 @@ import { DetailScreen } from "@/screens/detail/DetailScreen";
 import { DuplicatesScreen } from "@/screens/duplicates/DuplicatesScreen";
 import { EditorScreen } from "@/screens/editor/EditorScreen";
 import { HelpScreen } from "@/screens/help/HelpScreen";
+import { RepairScreen } from "@/screens/repair/RepairScreen";
 
 import { ConflictsScreen } from "@/screens/conflicts/ConflictsScreen";
 import { EarlierVersionsScreen } from "@/screens/history/EarlierVersionsScreen";
 import { HistoryEntryScreen } from "@/screens/history/HistoryEntryScreen";
+import { LargeTypeScreen } from "@/screens/large-type/LargeTypeScreen";
+import { QrCodeScreen } from "@/screens/qr-code/QrCodeScreen";
 import { RecentlyDeletedScreen } from "@/screens/recently-deleted/RecentlyDeletedScreen";
 import { SyncScreen } from "@/screens/sync/SyncScreen";
 import { LockPromptRouter } from "@/screens/unlock/LockPromptRouter";
@@ -40,10 +43,11 @@ export function RootNavigator(): ReactNode {
                 <Stack.Screen name="EarlierVersions" component={EarlierVersionsScreen} />
                 <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
                 <Stack.Screen name="Conflicts" component={ConflictsScreen} />
-<Stack.Screen name="Duplicates" component={DuplicatesScreen} />
-<Stack.Screen name="Sync" component={SyncScreen} />
+                <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
+                <Stack.Screen name="Sync" component={SyncScreen} />
                 <Stack.Screen name="Backup" component={BackupScreen} />
                 <Stack.Screen name="Help" component={HelpScreen} />
+                <Stack.Screen name="Repair" component={RepairScreen} />
                 <Stack.Group
                     screenOptions={{
                         animation: isMotionReduced ? "fade" : "slide_from_bottom",
@@ -53,6 +57,8 @@ export function RootNavigator(): ReactNode {
                 >
                     <Stack.Screen name="Editor" component={EditorScreen} />
                     <Stack.Screen name="Unlock" component={UnlockScreen} />
+                    <Stack.Screen name="LargeType" component={LargeTypeScreen} />
+                    <Stack.Screen name="QrCode" component={QrCodeScreen} />
                 </Stack.Group>
             </Stack.Navigator>
             <LockPromptRouter />

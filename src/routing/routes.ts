@@ -28,6 +28,7 @@ export type StackRoutes = {
     Backup: undefined;
     Duplicates: undefined;
     Help: undefined;
+    Repair: undefined;
     LargeType: { itemId: string; lineIndex: number };
     QrCode: { itemId: string };
 };

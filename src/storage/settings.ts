@@ -1,6 +1,7 @@
 import type { StoredDraft } from "@/models/draft";
 
 import type { BackupSettings } from "./backup-settings";
+import type { RepairSettings } from "./repair/repair-settings";
 import type { Reader, Transaction } from "./transaction";
 
 export interface LockAttempts {
@@ -10,7 +11,7 @@ export interface LockAttempts {
 }
 
 /** The device-local values in the database. None is exported or synced. */
-export interface Settings extends BackupSettings {
+export interface Settings extends RepairSettings, BackupSettings {
     activeProject: string;
     /** In ms. */
     lastExportAt: number;

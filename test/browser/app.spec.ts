@@ -1,4 +1,4 @@
-import { expect, test } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { pathToFileURL } from "node:url";
 
 import { SAMPLE_PASSWORD } from "../../dev/sample-items";
@@ -13,6 +13,7 @@ import {
     pressButton,
     saveNote,
 } from "./app-page";
+import { test } from "./strict-test";
 
 const readClipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 

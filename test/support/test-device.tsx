@@ -3,9 +3,10 @@ import { Platform, View } from "react-native";
 import { nativeAppLifecycle } from "@/native/app-lifecycle";
 import { openStore } from "@/storage/store";
 
+import { openNodeDatabase } from "../../desktop/host/database";
 import { createMemoryBackupDirectory } from "../../dev/memory-backup-directory";
-import { openNodeDatabase } from "../../dev/node/database";
 import { nodeCrypto } from "../../dev/node/store";
+import { createFakeBiometrics } from "./fake-biometrics";
 import { createFakeNetwork } from "./fake-network";
 import { createMemoryFile } from "./memory-file";
 import { readOutputFile } from "./read-output";
@@ -54,11 +55,13 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
 
     const services = {
         openDatabase: async () => database,
+        databaseFiles: { listFiles: async () => [] },
         clock,
         crypto: nodeCrypto,
         network,
         appLifecycle: nativeAppLifecycle,
         backupDirectory: device.backupDirectory,
+        biometrics: createFakeBiometrics(),
         directoryPicker: device.backupDirectory,
         region: { getSettings: () => device.region },
         clipboard: {

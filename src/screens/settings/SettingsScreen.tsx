@@ -67,8 +67,9 @@ export function SettingsScreen(): ReactNode {
                         }
                         onPress={() => setIsChoosingProject(true)}
                     />
-<Row icon="copy-outline" label="Duplicates" onPress={() => navigation.navigate("Duplicates")} />
-<Row icon="trash-outline"
+                    <Row icon="copy-outline" label="Duplicates" onPress={() => navigation.navigate("Duplicates")} />
+                    <Row
+                        icon="trash-outline"
                         label="Recently deleted"
                         value={deletedCount > 0 ? formatNumber(deletedCount) : undefined}
                         onPress={() => navigation.navigate("RecentlyDeleted")}
