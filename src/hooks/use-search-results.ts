@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent } from "react";
-
 import { useStore } from "@/context/store-context";
 import type { Item } from "@/models/item";
 import { formatResultCount, type SearchMode } from "@/models/search-query";
 import { isSameTag, PINNED_TAG } from "@/models/tags";
+import { buildImportPlan } from "@/storage/imports";
+import { MAX_SORT_KEY } from "@/storage/item-rows";
 import {
     countSearchResults,
     listSearchResultIds,
@@ -13,6 +13,7 @@ import {
     type SearchCursor,
     type SearchPage,
 } from "@/storage/search";
+import type { SearchPlan } from "@/storage/search-plans";
 import { readSetting } from "@/storage/settings";
 import type { Reader } from "@/storage/transaction";
 
@@ -46,6 +47,9 @@ export interface SearchOutcome {
     mode: SearchMode;
     /** The project that limits the results, or null. */
     project: string | null;
+    importId: number | null;
+    /** "Recent", "3 notes" or "Full-text search · 3 notes". */
+    label: string;
     /** Differs between any two lists that hold different results. */
     listKey: string;
     /** Stops at `MAX_RESULT_COUNT + 1`. */
@@ -57,7 +61,7 @@ export interface SearchOutcome {
 
 export interface SearchResults extends PagedResult<Item> {
     outcome: SearchOutcome | undefined;
-    /** The heading of `values`: "Recent", "3 notes" or "Full-text search · 3 notes". */
+    /** The heading of `values`, or "" while the first page loads. */
     label: string;
     /** Whether Recent has more items than it shows. */
     isTruncated: boolean;
@@ -77,25 +81,26 @@ async function readPinnedItems(reader: Reader, project: string | null): Promise<
     return page.values;
 }
 
-async function readFirstPage(reader: Reader, state: SearchState): Promise<ResultPage> {
-    const { query, isTextSearch, isOutsideProject } = state;
-    const project = isOutsideProject ? null : await readSetting(reader, "activeProject");
-    const page = await searchItems(reader, { query, isTextSearch, project });
-    const { mode, nextCursor } = page;
-    const pinnedItems = mode === "recent" ? await readPinnedItems(reader, project) : [];
-    const outcome: SearchOutcome = {
-        query,
-        mode,
-        project,
-        listKey: JSON.stringify([query, mode, project, state.importId]),
-        resultCount: nextCursor === null ? page.values.length : await countSearchResults(reader, nextCursor.plan),
-        pinnedItems: pinnedItems.slice(0, MAX_PINNED_ROW_COUNT),
-        hasMorePinnedItems: pinnedItems.length > MAX_PINNED_ROW_COUNT,
-    };
-    return { ...page, outcome };
+/** Reads the page that Recent shows and the next one, with a plan that pages like any other search. */
+async function readUnlimitedRecent(reader: Reader, recentPlan: SearchPlan): Promise<SearchPage> {
+    const firstPage = await readSearchPage(reader, { plan: { ...recentPlan, mode: "tags" }, sortKey: MAX_SORT_KEY });
+    if (firstPage.nextCursor === null) {
+        return { ...firstPage, mode: "recent" };
+    }
+    const secondPage = await readSearchPage(reader, firstPage.nextCursor);
+    return { ...secondPage, values: [...firstPage.values, ...secondPage.values], mode: "recent" };
 }
 
-function describeOutcome({ mode, resultCount }: SearchOutcome, showsAll: boolean): string {
+async function readItems(reader: Reader, state: SearchState, project: string | null): Promise<SearchPage> {
+    const { query, isTextSearch, showsAll, importId } = state;
+    if (importId !== null) {
+        return readSearchPage(reader, { plan: buildImportPlan(importId), sortKey: MAX_SORT_KEY });
+    }
+    const page = await searchItems(reader, { query, isTextSearch, project });
+    return showsAll && page.isTruncated && page.plan !== null ? readUnlimitedRecent(reader, page.plan) : page;
+}
+
+function buildLabel(mode: SearchMode, resultCount: number, showsAll: boolean): string {
     const count = formatResultCount(resultCount);
     if (mode === "recent") {
         return showsAll ? `Recent · ${count}` : "Recent";
@@ -103,32 +108,39 @@ function describeOutcome({ mode, resultCount }: SearchOutcome, showsAll: boolean
     return mode === "text" ? `Full-text search · ${count}` : count;
 }
 
+async function readFirstPage(reader: Reader, state: SearchState): Promise<ResultPage> {
+    const { query, isOutsideProject, showsAll, importId } = state;
+    const project = isOutsideProject || importId !== null ? null : await readSetting(reader, "activeProject");
+    const page = await readItems(reader, state, project);
+    const { mode, nextCursor } = page;
+    const resultCount = nextCursor === null ? page.values.length : await countSearchResults(reader, nextCursor.plan);
+    const pinnedItems = mode === "recent" ? await readPinnedItems(reader, project) : [];
+    const outcome: SearchOutcome = {
+        query,
+        mode,
+        project,
+        importId,
+        listKey: JSON.stringify([query, mode, project, importId]),
+        label: buildLabel(mode, resultCount, showsAll),
+        resultCount,
+        pinnedItems: pinnedItems.slice(0, MAX_PINNED_ROW_COUNT),
+        hasMorePinnedItems: pinnedItems.length > MAX_PINNED_ROW_COUNT,
+    };
+    return { ...page, outcome };
+}
+
 /** Reads the results of `state`, page by page. */
 export function useSearchResults(state: SearchState): SearchResults {
     const store = useStore();
-    // "Show all" only loads further pages, so it is not part of the key.
-    const { showsAll, ...request } = state;
-    const pages = usePagedQuery<Item, SearchCursor, ResultPage>(["search", request], (reader, cursor) =>
+    const pages = usePagedQuery<Item, SearchCursor, ResultPage>(["search", state], (reader, cursor) =>
         cursor === null ? readFirstPage(reader, state) : readSearchPage(reader, cursor),
     );
-    const { outcome, plan = null, values: firstItems = [], nextCursor = null } = pages.firstPage ?? {};
-    const isTruncated = outcome?.mode === "recent" && !showsAll && nextCursor !== null;
+    const { outcome, plan = null, isTruncated = false } = pages.firstPage ?? {};
     const pinnedIds = outcome?.pinnedItems.map((item) => item.id) ?? [];
-    const values = (isTruncated ? firstItems : pages.values).filter((item) => !pinnedIds.includes(item.id));
-
-    // The list is already at its end when "Show all" is pressed, so no scroll would ask for the next page.
-    const loadNextPage = useEffectEvent(pages.loadNextPage);
-    useEffect(() => {
-        if (showsAll) {
-            loadNextPage();
-        }
-    }, [showsAll]);
 
     async function listAllIds(): Promise<string[]> {
-        if (isTruncated || plan === null) {
-            return [...pinnedIds, ...values.map((item) => item.id)];
-        }
-        return store.read((reader) => listSearchResultIds(reader, plan));
+        const resultIds = plan === null ? [] : await store.read((reader) => listSearchResultIds(reader, plan));
+        return [...new Set([...pinnedIds, ...resultIds])];
     }
 
     async function includesItem({ id }: Item): Promise<boolean> {
@@ -138,11 +150,9 @@ export function useSearchResults(state: SearchState): SearchResults {
 
     return {
         ...pages,
-        values,
-        hasNextPage: pages.hasNextPage && !isTruncated,
-        loadNextPage: isTruncated ? () => undefined : pages.loadNextPage,
+        values: pages.values.filter((item) => !pinnedIds.includes(item.id)),
         outcome,
-        label: outcome === undefined ? "" : describeOutcome(outcome, showsAll),
+        label: outcome?.label ?? "",
         isTruncated,
         listAllIds,
         includesItem,

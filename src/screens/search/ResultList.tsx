@@ -75,12 +75,16 @@ export function ResultList({ search, selection, emptyState }: ResultListProps): 
         }
     }
 
-    const notices = outcome?.mode === "recent" && (
+    const notices = (
         <View className="px-4">
             <SearchNotices />
         </View>
     );
-    const header = notices || <WiderSearchLinks search={search} />;
+    const isRecent = outcome?.mode === "recent";
+    const header = isRecent ? notices : <WiderSearchLinks search={search} />;
+    const rows = buildRows(outcome?.pinnedItems ?? [], results.values);
+    // An error or an empty state replaces the list, header included.
+    const hasDetachedNotices = results.error !== null || (isRecent && rows.length === 0);
     const showAllButton = (
         <View className="px-4">
             <Button label="Show all" variant="secondary" onPress={search.showAll} />
@@ -88,21 +92,19 @@ export function ResultList({ search, selection, emptyState }: ResultListProps): 
     );
 
     return (
-        <PagedList
-            source={results}
-            data={buildRows(outcome?.pinnedItems ?? [], results.values)}
-            emptyState={
-                <>
-                    {notices}
-                    {emptyState}
-                </>
-            }
-            scrollResetKey={outcome?.listKey}
-            keyExtractor={(row) => (row.type === "item" ? row.item.id : row.type)}
-            getItemType={(row) => row.type}
-            ListHeaderComponent={isSelecting ? null : header}
-            ListFooterComponent={results.isTruncated ? showAllButton : null}
-            renderItem={({ item: row }) => renderRow(row)}
-        />
+        <>
+            {hasDetachedNotices && notices}
+            <PagedList
+                source={results}
+                data={rows}
+                emptyState={emptyState}
+                scrollResetKey={outcome?.listKey}
+                keyExtractor={(row) => (row.type === "item" ? row.item.id : row.type)}
+                getItemType={(row) => row.type}
+                ListHeaderComponent={isSelecting ? null : header}
+                ListFooterComponent={results.isTruncated ? showAllButton : null}
+                renderItem={({ item: row }) => renderRow(row)}
+            />
+        </>
     );
 }

@@ -8,9 +8,9 @@ import type { Search } from "@/hooks/use-search";
 
 /** Explains an empty list: an empty project, an import with no notes left, or a search with no result. */
 export function SearchEmptyState({ search, onClearProject }: { search: Search; onClearProject(): void }): ReactNode {
-    const { mode, project = null } = search.results.outcome ?? {};
+    const { mode, project = null, importId = null } = search.results.outcome ?? {};
 
-    if (search.state.importId !== null) {
+    if (importId !== null) {
         return (
             <EmptyState
                 icon="download-outline"

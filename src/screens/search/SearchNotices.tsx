@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { BackupNotice } from "@/components/BackupNotice";
 import { ConflictNotice } from "@/components/ConflictNotice";
+import { RepairNotice } from "@/components/RepairNotice";
 
 /** What needs the user's attention. It takes no room while every notice is idle. */
 export function SearchNotices(): ReactNode {
@@ -10,6 +11,7 @@ export function SearchNotices(): ReactNode {
         <View className="gap-2">
             {/* Puts the gap above the first notice too. */}
             <View />
+            <RepairNotice />
             <ConflictNotice />
             <BackupNotice />
         </View>

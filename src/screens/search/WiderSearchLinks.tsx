@@ -19,8 +19,8 @@ function SearchLink({ icon, label, onPress }: { icon: IconName; label: string; o
 
 /** Offers, above the results, the searches that can find more: in the text, and outside the project. */
 export function WiderSearchLinks({ search }: { search: Search }): ReactNode {
-    const { mode, project = null } = search.results.outcome ?? {};
-    const canSearchText = mode === "tags";
+    const { mode, project = null, importId = null } = search.results.outcome ?? {};
+    const canSearchText = mode === "tags" && importId === null;
     const canLeaveProject = project !== null && mode !== "recent";
     if (!canSearchText && !canLeaveProject) {
         return null;
