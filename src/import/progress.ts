@@ -8,6 +8,17 @@ export type ImportPhase = "reading" | "parsing" | "converting" | "checking" | "l
 
 export type ImportProgressListener = (phase: ImportPhase, completedCount: number, totalCount: number) => void;
 
+export interface ImportProgress {
+    phase: ImportPhase;
+    completedCount: number;
+    totalCount: number;
+}
+
+/** Returns how much of its phase is complete, from 0 to 100. */
+export function getPercentage({ completedCount, totalCount }: ImportProgress): number {
+    return totalCount === 0 ? 0 : Math.floor((100 * completedCount) / totalCount);
+}
+
 /** The default listener. */
 export function ignoreProgress(): void {}
 

@@ -34,8 +34,8 @@ export interface PasswordSource extends Record<(typeof FIELD_ROLES)[number], rea
     trashPattern?: RegExp;
     /** The values of the `type` column whose notes are a JSON object of fields. */
     jsonNoteTypes?: readonly string[];
-    /** How many columns at the end a complete row may omit. */
-    optionalColumnCount?: number;
+    /** Whether a complete row may end after the signature columns. */
+    hasShortRows?: boolean;
 }
 
 const PASSWORD_WORDS = "passwor[dt]|kennwort|motdepasse|contraseña|wachtwoord|lösenord|hasło|пароль|パスワード|密码";
@@ -112,7 +112,7 @@ export const PASSWORD_SOURCES: readonly PasswordSource[] = [
     }),
     defineSource("1Password", { signature: ["Favorite", "Archived"] }),
     defineSource("Apple Passwords", { signature: ["Title", "OTPAuth"] }),
-    defineSource("Chrome passwords", { signature: ["name", "url", "username", "password"], optionalColumnCount: 1 }),
+    defineSource("Chrome passwords", { signature: ["name", "url", "username", "password"], hasShortRows: true }),
 ];
 
 /** Returns the one of the normalized `fieldNames` that is exactly a word for "password". */
