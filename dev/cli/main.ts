@@ -5,13 +5,14 @@ import { describeError, UserError } from "@/models/user-error";
 import { openNodeStore } from "../node/store";
 import { BACKUP_COMMANDS } from "./backup-commands";
 import { OPTIONS, type Command } from "./command";
+import { IMPORT_COMMANDS } from "./import-commands";
 import { ITEM_COMMANDS } from "./item-commands";
 import { LOCK_COMMANDS } from "./lock-commands";
 import { runRepairCommand } from "./repair-command";
 import { SYNC_COMMANDS } from "./sync-commands";
 
 const COMMANDS = new Map<string, Command>(
-    Object.entries({ ...ITEM_COMMANDS, ...LOCK_COMMANDS, ...BACKUP_COMMANDS, ...SYNC_COMMANDS }),
+    Object.entries({ ...ITEM_COMMANDS, ...LOCK_COMMANDS, ...BACKUP_COMMANDS, ...IMPORT_COMMANDS, ...SYNC_COMMANDS }),
 );
 
 function requireValue(value: string | undefined, name: string): string {

@@ -9,6 +9,7 @@ import { DetailScreen } from "@/screens/detail/DetailScreen";
 import { DuplicatesScreen } from "@/screens/duplicates/DuplicatesScreen";
 import { EditorScreen } from "@/screens/editor/EditorScreen";
 import { HelpScreen } from "@/screens/help/HelpScreen";
+import { ImportScreen } from "@/screens/import/ImportScreen";
 import { RepairScreen } from "@/screens/repair/RepairScreen";
 
 import { ConflictsScreen } from "@/screens/conflicts/ConflictsScreen";
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactNode {
                 <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
                 <Stack.Screen name="Sync" component={SyncScreen} />
                 <Stack.Screen name="Backup" component={BackupScreen} />
+                <Stack.Screen name="Import" component={ImportScreen} />
                 <Stack.Screen name="Help" component={HelpScreen} />
                 <Stack.Screen name="Repair" component={RepairScreen} />
                 <Stack.Group

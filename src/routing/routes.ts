@@ -2,6 +2,9 @@ import { useNavigation, type NavigatorScreenParams } from "@react-navigation/nat
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { ImportIntent } from "@/import/guides";
+import type { BackupLocation } from "@/services/backup-directory";
+
 export type TabRoutes = {
     /** `importId` lists the notes that one import brought. */
     Search: { query: string; isOutsideProject?: boolean } | { importId: number } | undefined;
@@ -27,6 +30,8 @@ export type StackRoutes = {
     Sync: undefined;
     Backup: undefined;
     Duplicates: undefined;
+    /** Opens `backupFile`, or else the picker. */
+    Import: { kind: ImportIntent; backupFile?: { location: BackupLocation; name: string } };
     Help: undefined;
     Repair: undefined;
     LargeType: { itemId: string; lineIndex: number };
