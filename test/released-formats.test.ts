@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { verifyPassword } from "@/lock/password";
 import { unlockCipher } from "@/lock/unlock";
 import { readItemsById } from "@/storage/item-queries";
-import { listDeletedEntries } from "@/storage/recently-deleted";
+import { listDeletedEntries } from "@/storage/history-queries";
 import { searchItems } from "@/storage/search";
 import { readSetting } from "@/storage/settings";
 

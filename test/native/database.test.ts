@@ -1,4 +1,4 @@
-import { openNodeDatabase } from "../../dev/node/database";
+import { openNodeDatabase } from "../../desktop/host/database";
 
 describe("Database on better-sqlite3", () => {
     let database;

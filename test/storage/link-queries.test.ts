@@ -1,3 +1,4 @@
+import { deleteItems, editItem } from "@/storage/item-actions";
 import { findItemWithLink, listTagsForHost } from "@/storage/link-queries";
 
 import { addItem, openTestStore } from "../support/store";
@@ -12,6 +13,8 @@ const findItem = (url, excludedId = null) => store.read((reader) => findItemWith
 test.each([
     ["https://a.example/Page", true],
     ["http://WWW.A.example/Page/", true],
+    ["https://a.example/Page?utm_source=mail", true],
+    ["https://a.example/Page#top", true],
     ["https://a.example/page", false],
     ["https://a.example/Pag", false],
     ["https://a.example", false],
@@ -25,7 +28,7 @@ test.each([
     ["a user name", "https://me@a.example/x"],
     ["an IPv6 host", "http://[::1]/"],
     ["non-ASCII text", "https://例え.example/Café?q=日本"],
-    ["100,000 characters", `https://${"a.".repeat(49_990)}b`],
+    ["100,000 characters", `https://a.example/${"a/".repeat(49_980)}b`],
 ])("finds a link with %s", async (_, url) => {
     const { id } = await addItem(store, url, "a");
     expect((await findItem(url))?.id).toBe(id);
@@ -36,10 +39,18 @@ test("skips the item being edited", async () => {
     expect(await findItem("https://a.example", item.id)).toBeNull();
 });
 
-test("finds a link behind several pages of longer ones", async () => {
-    const item = await addItem(store, "https://a.example", "a");
-    await addManyItems(store, 120, (index) => [`https://a.example/${index}`, "a"]);
+test("stores a link that one text has twice", async () => {
+    const item = await addItem(store, "https://a.example and https://a.example/", "a");
     expect(await findItem("https://a.example")).toEqual(item);
+});
+
+test.each([
+    ["edited out", (id) => editItem(store, id, { text: "no link" })],
+    ["deleted", (id) => deleteItems(store, [id])],
+])("forgets a link that was %s", async (_, removeLink) => {
+    const { id } = await addItem(store, "https://a.example", "a");
+    await removeLink(id);
+    expect(await store.read((reader) => reader.query("SELECT * FROM item_links"))).toEqual([]);
 });
 
 test("lists the tags of a host, the most used first, without due tags or those of subdomains", async () => {

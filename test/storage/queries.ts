@@ -1,5 +1,5 @@
 import { buildItem, formatTimestamp } from "@/models/item";
-import { listDeletedEntries } from "@/storage/recently-deleted";
+import { listDeletedEntries } from "@/storage/history-queries";
 import { readSearchPage, searchItems } from "@/storage/search";
 import { listTags } from "@/storage/tag-queries";
 import { writeItems } from "@/storage/write-items";

@@ -4,16 +4,9 @@ import { buildSearchText } from "@/models/search-text";
 const countWhere = (values, predicate) => values.filter(predicate).length;
 const compareBytes = (first, second) => Buffer.compare(Buffer.from(first), Buffer.from(second));
 const hasTag = (item, tag) => item.tags.some((name) => normalizeTagKey(name) === normalizeTagKey(tag));
-const splitWords = (text) => buildSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-
-function hasWords(item, term, isPrefix) {
-    const phrase = splitWords(term).join(" ");
-    return phrase === "" || ` ${splitWords(item.text).join(" ")} `.includes(` ${phrase}${isPrefix ? "" : " "}`);
-}
-
-function hasSubstring(item, term) {
-    return buildSearchText(item.text).includes(buildSearchText(term).trim());
-}
+const isSimilar = (first, second) => buildSearchText(first) === buildSearchText(second);
+const hasSimilarTag = (item, term) => item.tags.some((name) => isSimilar(name, term));
+const containsTerm = (item, term) => buildSearchText(`${item.title}\n${item.text}`).includes(buildSearchText(term));
 
 /** The search rules as plain filters over an array, most recently updated first. */
 export class SearchModel {
@@ -23,6 +16,12 @@ export class SearchModel {
 
     saveItem(item) {
         this.items = [item, ...this.items.filter(({ id }) => id !== item.id)];
+        this.updateSpellings();
+    }
+
+    /** A tag change keeps the item in its position. */
+    replaceItem(item) {
+        this.items = this.items.map((stored) => (stored.id === item.id ? item : stored));
         this.updateSpellings();
     }
 
@@ -48,14 +47,19 @@ export class SearchModel {
             );
     }
 
+    /** A term names the tag with its key or, when there is none, every tag that differs only in accents. */
+    matchesTag(item, term) {
+        return hasTag({ tags: this.spellings }, term) ? hasTag(item, term) : hasSimilarTag(item, term);
+    }
+
     suggestTags({ prefix, requiredTags }) {
-        const key = normalizeTagKey(prefix);
-        const scope = this.items.filter((item) => requiredTags.every((tag) => hasTag(item, tag)));
-        const isExact = (tag) => Number(normalizeTagKey(tag.name) === key);
+        const scope = this.items.filter((item) => requiredTags.every((term) => this.matchesTag(item, term)));
+        const isRequired = (name) => requiredTags.some((term) => this.matchesTag({ tags: [name] }, term));
+        const getRank = ({ name }) => Number(hasTag({ tags: [name] }, prefix)) + Number(isSimilar(name, prefix));
         return this.listTags()
-            .filter(({ name }) => normalizeTagKey(name).startsWith(key) && !hasTag({ tags: requiredTags }, name))
+            .filter(({ name }) => buildSearchText(name).startsWith(buildSearchText(prefix)) && !isRequired(name))
             .filter(({ name }) => scope.some((item) => hasTag(item, name)))
-            .sort((first, second) => isExact(second) - isExact(first))
+            .sort((first, second) => getRank(second) - getRank(first))
             .slice(0, 20);
     }
 
@@ -65,17 +69,12 @@ export class SearchModel {
         if (terms.length === 0) {
             return { mode: "recent", ids: scope.slice(0, 50).map((item) => item.id) };
         }
-        const findIds = (hasText) =>
-            scope
-                .filter((item) => terms.every((term) => hasTag(item, term) || hasText(item, term)))
-                .map(({ id }) => id);
-        const tagIds = isTextSearch ? [] : findIds(() => false);
+        const findIds = (matchesTerm) =>
+            scope.filter((item) => terms.every((term) => matchesTerm(item, term))).map(({ id }) => id);
+        const tagIds = isTextSearch ? [] : findIds((item, term) => this.matchesTag(item, term));
         if (tagIds.length > 0) {
             return { mode: "tags", ids: tagIds };
         }
-        const wordIds = findIds(
-            (item, term) => hasWords(item, term, term === terms.at(-1)) && hasSubstring(item, term),
-        );
-        return { mode: "text", ids: wordIds.length > 0 ? wordIds : findIds(hasSubstring) };
+        return { mode: "text", ids: findIds((item, term) => hasSimilarTag(item, term) || containsTerm(item, term)) };
     }
 }

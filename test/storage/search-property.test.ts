@@ -1,8 +1,10 @@
 import * as fc from "fast-check";
 
 import { createItem, deleteItems, editItem } from "@/storage/item-actions";
+import { readItem } from "@/storage/item-queries";
 import { countSearchResults, listSearchResultIds } from "@/storage/search";
-import { suggestTags } from "@/storage/tag-queries";
+import { addTagToItems, removeTagFromItems } from "@/storage/tag-actions";
+import { suggestTags } from "@/storage/tag-suggestions";
 import { writeItems } from "@/storage/write-items";
 
 import { createRandom, generateItems, pickValue } from "../../dev/seeded-items";
@@ -10,7 +12,9 @@ import { openTestStore, START_TIME } from "../support/store";
 import { listAllTags, searchAllItems, searchFirstPage } from "./queries";
 import { SearchModel } from "./search-model";
 
-const TAGS = "work Work WORK wo word Café cafe\u0301 cafe Ёлка ёлка Straße STRASSE c++ 100% a_b 日本 🙂 7".split(" ");
+const TAGS = "work Work WORK wo word Café cafe\u0301 cafe cafè Ёлка ёлка Straße STRASSE c++ 100% a_b 日本 🙂 7".split(
+    " ",
+);
 const WORDS = [...TAGS, ...'deploy deployment kubectl --force node.js $? AND NEAR a*b "quoted" 日本語 1 12'.split(" ")];
 const FRAGMENTS = ["w", "c", "caf", "ё", "dep", "ctl", "本", "%", "_", '"', "*", "node.", "missing"];
 
@@ -21,7 +25,7 @@ const contentArbitrary = fc.record({
     cipher: fc.constant(null),
 });
 const stepArbitrary = fc.record({
-    action: fc.constantFrom("save", "save", "edit", "delete"),
+    action: fc.constantFrom("save", "save", "edit", "delete", "add-tag", "remove-tag"),
     target: fc.nat(),
     content: contentArbitrary,
     search: fc.record({
@@ -43,6 +47,10 @@ async function applyStep(store, model, { action, target, content }) {
     } else if (action === "delete") {
         await deleteItems(store, [previous.id]);
         model.deleteItem(previous.id);
+    } else if (action === "add-tag" || action === "remove-tag") {
+        const changeTag = action === "add-tag" ? addTagToItems : removeTagFromItems;
+        await changeTag(store, [previous.id], content.tags[0]);
+        model.replaceItem(await store.read((reader) => readItem(reader, previous.id)));
     } else {
         const item = await editItem(store, previous.id, content);
         if (item.updatedAt !== previous.updatedAt) {
@@ -67,7 +75,7 @@ async function expectSameSuggestions(store, model, request) {
     expect({ request, tags }).toEqual({ request, tags: model.suggestTags(request) });
 }
 
-test("search, suggestions and tag counts equal a plain model after random saves, edits and deletes", async () => {
+test("search, suggestions and tag counts equal a plain model after random saves, edits, tag changes and deletes", async () => {
     const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 40, size: "max" }), async (steps) => {
         const store = await openTestStore();
         const model = new SearchModel();

@@ -3,8 +3,9 @@ import { readFileSync, truncateSync, writeFileSync } from "node:fs";
 import { describeError } from "@/models/user-error";
 import { editItem } from "@/storage/item-actions";
 import { countItems } from "@/storage/item-queries";
+import { addTagToItems } from "@/storage/tag-actions";
 
-import { openNodeDatabase } from "../../dev/node/database";
+import { openNodeDatabase } from "../../desktop/host/database";
 import { addItem, listItems, openTestStore } from "../support/store";
 import { createDatabaseFiles } from "./database-files";
 import { addManyItems, listAllTags, searchTexts } from "./queries";
@@ -56,21 +57,36 @@ test.each([
     expect(files.readAll() === contents).toBe(true);
 });
 
-test("a full disk fails the write with its cause, changes nothing, and allows a retry", async () => {
-    const store = await openTestStore({ path: files.path });
-    const item = await addItem(store, "original", "a");
+describe("on a full disk", () => {
+    let store;
+    let item;
     const setPageLimit = (count) => store.read((reader) => reader.query(`PRAGMA max_page_count = ${count}`));
     const saveLongText = () => editItem(store, item.id, { text: "long ".repeat(20_000), tags: ["b"] });
 
-    await setPageLimit(1);
-    expect(await saveLongText().catch(describeError)).toMatch(/out of storage/);
-    expect([await listItems(store), await listAllTags(store)]).toEqual([[item], [{ name: "a", itemCount: 1 }]]);
-    expect(await searchTexts(store, "original")).toEqual(["original"]);
+    beforeEach(async () => {
+        store = await openTestStore({ path: files.path });
+        item = await addItem(store, "original", "a");
+        await setPageLimit(1);
+    });
+    afterEach(() => store.close());
 
-    await setPageLimit(100_000);
-    await saveLongText();
-    expect(await searchTexts(store, "long")).toHaveLength(1);
-    await store.close();
+    test("a write fails with its cause", async () => {
+        expect(await saveLongText().catch(describeError)).toMatch(/out of storage/);
+    });
+
+    test("a failed write changes neither the item nor its indexes", async () => {
+        await expect(saveLongText()).rejects.toThrow();
+        expect(await listItems(store)).toEqual([item]);
+        expect(await listAllTags(store)).toEqual([{ name: "a", itemCount: 1 }]);
+        expect(await searchTexts(store, "original")).toEqual(["original"]);
+    });
+
+    test("the write succeeds once there is space", async () => {
+        await expect(saveLongText()).rejects.toThrow();
+        await setPageLimit(100_000);
+        await saveLongText();
+        expect(await searchTexts(store, "long")).toHaveLength(1);
+    });
 });
 
 test("a read waits for a write that yields, and never sees part of it", async () => {
@@ -79,13 +95,77 @@ test("a read waits for a write that yields, and never sees part of it", async ()
     expect(itemCount).toBe(3000);
 });
 
-test("subscribers hear of each commit until they unsubscribe, and not of a rollback", async () => {
+describe("a subscriber", () => {
+    let store;
+    let eventTypes;
+    let unsubscribe;
+
+    beforeEach(async () => {
+        store = await openTestStore();
+        eventTypes = [];
+        unsubscribe = store.subscribe((event) => eventTypes.push(event.type));
+    });
+
+    test("hears of a commit", async () => {
+        await addItem(store, "text", "a");
+        expect(eventTypes).toEqual(["committed"]);
+    });
+
+    test("does not hear of a rollback", async () => {
+        await expect(addItem(store, "", "a")).rejects.toThrow("Write or paste");
+        expect(eventTypes).toEqual([]);
+    });
+
+    test("hears nothing after it unsubscribes", async () => {
+        unsubscribe();
+        await addItem(store, "text", "a");
+        expect(eventTypes).toEqual([]);
+    });
+});
+
+describe("the idle signal", () => {
+    let store;
+    let listener;
+
+    beforeEach(async () => {
+        store = await openTestStore();
+        jest.useFakeTimers();
+        listener = jest.fn();
+        store.subscribeToIdle(listener);
+    });
+    afterEach(() => jest.useRealTimers());
+
+    test("comes once, after 10 s with no read or write", () => {
+        jest.advanceTimersByTime(9999);
+        expect(listener).not.toHaveBeenCalled();
+        jest.advanceTimersByTime(60_000);
+        expect(listener).toHaveBeenCalledTimes(1);
+    });
+
+    test.each([
+        ["read", () => store.read(countItems)],
+        ["write", () => addItem(store, "text", "a")],
+    ])("is put off by a %s", async (_, useStore) => {
+        jest.advanceTimersByTime(9000);
+        await useStore();
+        jest.advanceTimersByTime(9999);
+        expect(listener).not.toHaveBeenCalled();
+        jest.advanceTimersByTime(1);
+        expect(listener).toHaveBeenCalledTimes(1);
+    });
+
+    test("does not come during a long task", async () => {
+        await store.read(async () => jest.advanceTimersByTime(60_000));
+        expect(listener).not.toHaveBeenCalled();
+    });
+});
+
+test("a tag change keeps the item in its position and does not write the text index", async () => {
     const store = await openTestStore();
-    const listener = jest.fn();
-    const unsubscribe = store.subscribe(listener);
-    await addItem(store, "text", "a");
-    await expect(addItem(store, "", "a")).rejects.toThrow("Write or paste");
-    unsubscribe();
-    await addItem(store, "text", "a");
-    expect(listener.mock.calls).toEqual([[{ type: "committed" }]]);
+    const [older] = [await addItem(store, "older", "a"), await addItem(store, "newer", "a")];
+    const events = [];
+    store.subscribe((event) => events.push(event));
+    await addTagToItems(store, [older.id], "b");
+    expect(await searchTexts(store, "")).toEqual(["newer", "older"]);
+    expect(events[0].writtenResources).not.toContain("item_texts");
 });

@@ -1,4 +1,5 @@
-import { countTags, listRecentTags, listTagsOfItems, suggestTags } from "@/storage/tag-queries";
+import { countTags, listRecentTags, listTagsOfItems } from "@/storage/tag-queries";
+import { listMentionedTags, listRelatedTags, suggestTags } from "@/storage/tag-suggestions";
 
 import { addItem, openTestStore } from "../support/store";
 import { addManyItems, listAllTags } from "./queries";
@@ -24,11 +25,15 @@ describe("suggestTags", () => {
     test.each([
         ["CAF", ["Café"]],
         ["ёЛ", ["Ёлка"]],
+        ["cafe", ["Café"]],
+        ["елка", ["Ёлка"]],
+        ["istan", ["İstanbul"]],
+        ["ΟΔΟΣ", ["οδός"]],
         ["a_", ["a_b"]],
         ["%", []],
         ["a🙂", ["a🙂b"]],
     ])("completes %s", async (prefix, expected) => {
-        await addItem(store, "text", "Café Ёлка a_b axb a🙂b");
+        await addItem(store, "text", "Café Ёлка İstanbul οδός a_b axb a🙂b");
         expect(await suggestNames(prefix)).toEqual(expected);
     });
 
@@ -37,14 +42,37 @@ describe("suggestTags", () => {
         expect(await suggestNames("tag")).toHaveLength(20);
     });
 
-    test("offers only tags that still give results", async () => {
+    test.each([
+        ["chi", ["Recipe"], ["chicken"]],
+        ["", ["recipe"], ["chicken"]],
+        ["", ["récipe"], ["chicken"]],
+        ["", ["recipe", "travel"], []],
+        ["", ["unknown"], []],
+    ])("offers for %j after %j only the tags that still give results", async (prefix, requiredTags, expected) => {
         await addItem(store, "one", "recipe chicken");
         await addItem(store, "two", "travel china");
-        expect(await suggestNames("chi", ["Recipe"])).toEqual(["chicken"]);
-        expect(await suggestNames("", ["recipe"])).toEqual(["chicken"]);
-        expect(await suggestNames("", ["recipe", "travel"])).toEqual([]);
-        expect(await suggestNames("", ["unknown"])).toEqual([]);
+        expect(await suggestNames(prefix, requiredTags)).toEqual(expected);
     });
+
+    test("stays inside the project", async () => {
+        await addItem(store, "one", "recipe chicken");
+        await addItem(store, "two", "travel china");
+        const request = { prefix: "chi", requiredTags: [], project: "travel" };
+        expect(getNames(await store.read((reader) => suggestTags(reader, request)))).toEqual(["china"]);
+    });
+});
+
+test("the tags that a text mentions are whole words, whatever their case, accents or punctuation", async () => {
+    await addItem(store, "one", "Café node.js c++ cake art");
+    const tags = await store.read((reader) => listMentionedTags(reader, "A cafe party: Node.js, C++ and cake."));
+    expect(tags.sort()).toEqual(["Café", "c++", "cake", "node.js"]);
+});
+
+test("related tags are those that share an item with a chosen one, the most frequent first", async () => {
+    await addItem(store, "one", "recipe baking");
+    await addItem(store, "two", "recipe soup baking due:2027-03");
+    await addItem(store, "three", "travel");
+    expect(await store.read((reader) => listRelatedTags(reader, ["Recipe", "unknown"]))).toEqual(["baking", "soup"]);
 });
 
 describe("listTags", () => {
