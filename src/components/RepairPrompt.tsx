@@ -1,15 +1,14 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 
+import { useActionMenu } from "@/actions/use-action-menu";
 import { useRepair } from "@/hooks/use-repair";
 import { useRunAction } from "@/hooks/use-run-action";
 import { REPAIR_OFFER } from "@/models/repair-report";
 
-import { useShowMenu } from "./menu/menu-context";
-
 /** Offers Repair over whichever screen is open at the first corruption error. */
 export function RepairPrompt(): ReactNode {
     const { isDamaged, repair } = useRepair();
-    const showMenu = useShowMenu();
+    const showMenu = useActionMenu();
     const runAction = useRunAction();
 
     const offerRepair = useEffectEvent(() =>

@@ -2,8 +2,7 @@ import { QueryClient, QueryClientProvider, type QueryKey } from "@tanstack/react
 import { useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { describeError } from "@/models/user-error";
-import { eraseExpiredEntries } from "@/storage/history";
-import { hasExpiredEntries } from "@/storage/history-queries";
+import { expireHistory } from "@/storage/expiry";
 import { isAffected, type Resources } from "@/storage/resources";
 import type { Store } from "@/storage/store";
 
@@ -40,12 +39,6 @@ function refreshAffectedQueries(queryClient: QueryClient, writtenResources: Reso
     });
 }
 
-async function removeExpiredEntries(store: Store): Promise<void> {
-    if (!store.isDamaged() && (await store.read((reader) => hasExpiredEntries(reader, store.clock.getNow())))) {
-        await store.write(eraseExpiredEntries);
-    }
-}
-
 /** Provides `store`, refreshes the queries that a commit affects, and runs expiry and erasure. */
 export function StoreProvider({ store, children }: PropsWithChildren<{ store: Store }>): ReactNode {
     const [queryClient] = useState(createQueryClient);
@@ -68,7 +61,7 @@ export function StoreProvider({ store, children }: PropsWithChildren<{ store: St
     );
 
     const expireEntries = useCallback(() => {
-        removeExpiredEntries(store).catch((error: unknown) => showToast({ message: describeError(error) }));
+        expireHistory(store).catch((error: unknown) => showToast({ message: describeError(error) }));
     }, [store, showToast]);
     useEffect(expireEntries, [expireEntries]);
     useVisibilityEffect("foreground", expireEntries);

@@ -14,8 +14,6 @@ export class DatabaseDamagedError extends Error {}
 
 /** Returns whether `error` comes from a damaged database file. */
 export function isCorruptionError(error: unknown): boolean {
-    if (error instanceof DatabaseDamagedError) {
-        return true;
-    }
-    return error instanceof Error && CORRUPTION_MESSAGES.some((message) => error.message.includes(message));
+    const text = String(error);
+    return error instanceof DatabaseDamagedError || CORRUPTION_MESSAGES.some((message) => text.includes(message));
 }

@@ -1,5 +1,11 @@
 import type { Item } from "@/models/item";
-import { parseSearchTerms, type SearchMode, type SearchRequest, type SearchTerm } from "@/models/search-query";
+import {
+    MAX_RESULT_COUNT,
+    parseSearchTerms,
+    type SearchMode,
+    type SearchRequest,
+    type SearchTerm,
+} from "@/models/search-query";
 
 import {
     buildPage,
@@ -14,9 +20,6 @@ import {
 import { buildSortKeyQuery, buildTagPlan, buildTextPlan, RECENT_PLAN, type SearchPlan } from "./search-plans";
 import { readTagLookup } from "./tag-groups";
 import { queryCount, type Reader } from "./transaction";
-
-/** Counting stops above this value, which the screen shows as "1,000+". */
-export const MAX_RESULT_COUNT = 1000;
 
 export interface SearchCursor {
     plan: SearchPlan;

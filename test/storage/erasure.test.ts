@@ -1,6 +1,6 @@
 import { computeItemHash } from "@/models/item-merge";
 import { reviseItem } from "@/models/item-changes";
-import { eraseAllEntries, eraseEntry, eraseExpiredEntries } from "@/storage/history";
+import { eraseDeletedEntries, eraseEntry, eraseExpiredEntries } from "@/storage/history";
 import { deleteItems, editItem } from "@/storage/item-actions";
 import { readItemsById } from "@/storage/item-queries";
 import { mergeIncomingItems } from "@/storage/merge-items";
@@ -84,7 +84,7 @@ describe("erasure", () => {
             store,
             items.filter((_, index) => index % 2 === 0).map((item) => item.id),
         );
-        await store.write(eraseAllEntries);
+        await store.write(eraseDeletedEntries);
         for (const item of items.filter((_, index) => index % 2 === 1)) {
             await lockItem(store, item, key);
         }

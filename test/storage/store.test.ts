@@ -75,14 +75,14 @@ describe("on a full disk", () => {
     });
 
     test("a failed write changes neither the item nor its indexes", async () => {
-        await expect(saveLongText()).rejects.toThrow();
+        await expect(saveLongText()).rejects.toMatchObject({ code: "SQLITE_FULL" });
         expect(await listItems(store)).toEqual([item]);
         expect(await listAllTags(store)).toEqual([{ name: "a", itemCount: 1 }]);
         expect(await searchTexts(store, "original")).toEqual(["original"]);
     });
 
     test("the write succeeds once there is space", async () => {
-        await expect(saveLongText()).rejects.toThrow();
+        await expect(saveLongText()).rejects.toMatchObject({ code: "SQLITE_FULL" });
         await setPageLimit(100_000);
         await saveLongText();
         expect(await searchTexts(store, "long")).toHaveLength(1);

@@ -9,6 +9,7 @@ import { readSetting, writeSetting } from "../settings";
 import type { Transaction } from "../transaction";
 import { BACKUP_MIGRATION, BACKUP_SCHEMA } from "./backup";
 import { ITEM_COLUMN_DEFINITIONS } from "./columns";
+import { IMPORTS_SCHEMA } from "./imports";
 import { migrateHistory } from "./item-history";
 import type { Migration } from "./migration";
 
@@ -166,5 +167,5 @@ export const migrateToSchema2: Migration = async (transaction, onProgress) => {
     await upgradeProject(transaction);
     await transaction.execute("DROP TABLE schema_1_items; DROP TABLE schema_1_tombstones;");
     await migrateHistory(transaction);
-    await transaction.execute(BACKUP_SCHEMA + BACKUP_MIGRATION);
+    await transaction.execute(BACKUP_SCHEMA + BACKUP_MIGRATION + IMPORTS_SCHEMA);
 };
