@@ -1,5 +1,7 @@
 import { createKeyDeriver, decryptCipher, encryptText } from "@/lock/cipher";
+import { insertHistoryEntries } from "@/storage/history";
 import { createItem, editItem } from "@/storage/item-actions";
+import { readStoredCiphers } from "@/storage/stored-ciphers";
 
 import { nodeCrypto } from "../../dev/node/store";
 
@@ -35,4 +37,16 @@ export function decryptItems(items, password) {
     return Promise.all(
         items.map(async ({ cipher }) => (await decryptCipher(nodeCrypto, deriveKey, cipher))?.text ?? null),
     );
+}
+
+/** Stores `item` as an earlier version, a deleted item or a conflict, under a cipher of `text`. */
+export async function addLockedCopy(store, kind, item, text, key) {
+    const copy = await buildLockedItem(item, key, text);
+    await store.write((transaction) => insertHistoryEntries(transaction, kind, [copy]));
+}
+
+/** Returns the sorted texts of all the stored ciphers that `password` opens. */
+export async function listOpenedTexts(store, password) {
+    const texts = await decryptItems(await store.read(readStoredCiphers), password);
+    return texts.filter((text) => text !== null).sort();
 }
