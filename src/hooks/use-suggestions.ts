@@ -3,7 +3,6 @@ import { findWebLinks, getLinkHost } from "@/models/links";
 import { parsePartialQuery, SUGGESTION_COUNT } from "@/models/search-query";
 import { includesTag, removeDuplicateTags } from "@/models/tags";
 import { listTagsForHost } from "@/storage/link-queries";
-import { readSetting } from "@/storage/settings";
 import { listRecentTags } from "@/storage/tag-queries";
 import { listMentionedTags, listRelatedTags, suggestTags } from "@/storage/tag-suggestions";
 import type { Reader } from "@/storage/transaction";
@@ -17,20 +16,6 @@ export interface Suggestion {
     name: string;
     /** Absent where the tag's total would not be the number of results. */
     itemCount?: number;
-}
-
-/** Suggests the tags that complete or narrow a search `query` within the active project. */
-export function useSearchSuggestions(query: string): Suggestion[] {
-    const { data } = useStoreQuery(["search-suggestions", query], async (reader): Promise<Suggestion[]> => {
-        const { prefix, completeTags } = parsePartialQuery(query);
-        if (prefix === "" && completeTags.length === 0) {
-            return [];
-        }
-        const project = await readSetting(reader, "activeProject");
-        const tags = await suggestTags(reader, { prefix, requiredTags: completeTags, project });
-        return completeTags.length === 0 && project === null ? tags : tags.map(({ name }) => ({ name }));
-    });
-    return data ?? [];
 }
 
 async function listCompletions(reader: Reader, prefix: string): Promise<Suggestion[]> {

@@ -15,7 +15,10 @@ function runCommand(name, options) {
 }
 
 test("lock --title gives the note a visible title", async () => {
-    expect(await runCommand("lock", { password: "password", title: "Router" })).toMatchObject({ title: "Router", text: "" });
+    expect(await runCommand("lock", { password: "password", title: "Router" })).toMatchObject({
+        title: "Router",
+        text: "",
+    });
 });
 
 test("change-password moves the locked notes and counts them", async () => {

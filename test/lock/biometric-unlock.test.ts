@@ -81,7 +81,10 @@ describe("when it is on", () => {
         ["Change password", () => changePassword(store, "password", "new password")],
         ["Forgot password", () => setPassword(store, "new password")],
         ["another device's password", () => adoptKey(store, createRandomKey())],
-        ["a changed enrollment", () => readBiometricKey(store, { ...biometrics, readKey: async () => ({ status: "invalidated" }) })],
+        [
+            "a changed enrollment",
+            () => readBiometricKey(store, { ...biometrics, readKey: async () => ({ status: "invalidated" }) }),
+        ],
     ])("%s turns it off", async (_name, runChange) => {
         await runChange();
         expect(await getEligibility()).toBe("off");

@@ -82,7 +82,7 @@ test("a change erases the ciphers of the old password from the files", async () 
     const countOldCiphers = () => items.filter((item) => files.readAll().includes(item.cipher)).length;
     expect(countOldCiphers()).toBe(20);
     await changePassword(store, "old password", "new password");
-    await store.read(async () => undefined);
+    await store.runPendingErasure();
     expect(countOldCiphers()).toBe(0);
     await store.close();
 });

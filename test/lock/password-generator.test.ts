@@ -20,7 +20,9 @@ test.each(GENERATED_PASSWORD_LENGTHS)("a password of length %d has that many cha
 });
 
 test("a password without symbols has only unambiguous letters and digits", () => {
-    expect(generatePassword(createCyclingSource(), { length: 32, hasSymbols: false })).toMatch(/^[a-km-zA-HJ-NP-Z2-9]+$/);
+    expect(generatePassword(createCyclingSource(), { length: 32, hasSymbols: false })).toMatch(
+        /^[a-km-zA-HJ-NP-Z2-9]+$/,
+    );
 });
 
 test("a draw that lacks a character class is discarded whole", () => {

@@ -116,9 +116,9 @@ describe("changePassword", () => {
     });
 
     test("makes the next backup replace the earlier ones", async () => {
-        const { exposureNumber } = await store.read(readChangeCounters);
+        const { epoch } = await store.read(readChangeCounters);
         await changePassword(store, "old password", "new password");
-        expect((await store.read(readChangeCounters)).exposureNumber).toBeGreaterThan(exposureNumber);
+        expect((await store.read(readChangeCounters)).epoch).toBeGreaterThan(epoch);
     });
 
     test("changes nothing when it is canceled after the last note", async () => {

@@ -1,4 +1,10 @@
-import { buildCombinedDraft, buildNewDraft, changeDraftLock, getDraftValidationErrors, isSameDraft } from "@/models/draft";
+import {
+    buildCombinedDraft,
+    buildNewDraft,
+    changeDraftLock,
+    getDraftValidationErrors,
+    isSameDraft,
+} from "@/models/draft";
 
 const DRAFT = { ...buildNewDraft("wifi"), title: "Router", text: "hunter2", isLocked: true };
 
@@ -10,12 +16,15 @@ test("turning Lock on takes no title from the text", () => {
     expect(changeDraftLock({ ...buildNewDraft(null), text: "Router\nhunter2" }, true).title).toBe("");
 });
 
-test.each([{ title: "Modem" }, { text: "hunter2 " }, { typedTag: "home" }, { isLocked: false }, { reopensReminder: true }])(
-    "%j is a change",
-    (changes) => {
-        expect(isSameDraft(DRAFT, { ...DRAFT, ...changes })).toBe(false);
-    },
-);
+test.each([
+    { title: "Modem" },
+    { text: "hunter2 " },
+    { typedTag: "home" },
+    { isLocked: false },
+    { reopensReminder: true },
+])("%j is a change", (changes) => {
+    expect(isSameDraft(DRAFT, { ...DRAFT, ...changes })).toBe(false);
+});
 
 test("a title of more than 100 characters is refused", () => {
     expect(getDraftValidationErrors({ ...DRAFT, title: "x".repeat(101) }, null).title).toMatch(/up to 100 characters/);

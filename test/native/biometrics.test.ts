@@ -7,7 +7,10 @@ const KEY = Uint8Array.from({ length: 32 }, (_, index) => index * 8);
 
 /** The rejections of expo-secure-store's KeyChainException and AuthenticationPrompt. */
 const REFUSALS = {
-    ios: { cancel: "User canceled the operation.", mismatch: "Authentication failed. Provided passphrase/PIN is incorrect" },
+    ios: {
+        cancel: "User canceled the operation.",
+        mismatch: "Authentication failed. Provided passphrase/PIN is incorrect",
+    },
     android: {
         cancel: "Could not Authenticate the user: User canceled the authentication. Cancel",
         leave: "Could not Authenticate the user: Unknown error (code: 5). Fingerprint operation canceled.",
@@ -35,7 +38,8 @@ jest.mock("expo-secure-store", () => ({
         if (!isIos) {
             await mockPhone.showPrompt();
         }
-        const binding = isIos && mockPhone.entry !== null ? mockPhone.entry : { options, enrollment: mockPhone.enrollment };
+        const binding =
+            isIos && mockPhone.entry !== null ? mockPhone.entry : { options, enrollment: mockPhone.enrollment };
         mockPhone.entry = { ...binding, value };
     },
     async getItemAsync() {

@@ -1,1 +1,0 @@
-export { useLockPrompts } from "@/hooks/use-lock-prompts";
