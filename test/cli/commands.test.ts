@@ -1,5 +1,11 @@
 import { spawnSync } from "node:child_process";
 
+import { setPassword } from "@/lock/password";
+import { editItem } from "@/storage/item-actions";
+import { mergeIncomingItems } from "@/storage/merge-items";
+
+import { addLockedItem } from "../lock/keys";
+import { editVersion } from "../models/versions";
 import { createDatabaseFiles } from "../storage/database-files";
 import { addManyItems } from "../storage/queries";
 import { addItem, openTestStore } from "../support/store";
@@ -24,12 +30,51 @@ async function prepareStore(task) {
     return result;
 }
 
-test("add, edit and delete print the item, and list prints the live ones", () => {
+const prepareItem = (tags = "a") => prepareStore((store) => addItem(store, "text", tags));
+
+test("add prints the new item", () => {
     const item = readResult(["add", "--tags", "#Café, b"], "text\r\n");
     expect(item).toMatchObject({ text: "text\n", tags: ["Café", "b"], locked: false });
-    const edited = readResult(["edit", item.id], "new");
-    expect([edited.text, readResult(["list"])]).toEqual(["new", [edited]]);
-    expect(readResult(["delete", item.id])).toMatchObject({ id: item.id, text: "", deletedAt: expect.any(String) });
+});
+
+test.each([
+    [[], "new", { text: "new", tags: ["a"] }],
+    [["--tags", "b c"], "new", { text: "new", tags: ["b", "c"] }],
+    [["--tags", "b"], "", { text: "text", tags: ["b"] }],
+])("edit %j with the input %j prints the edited item", async (options, input, expected) => {
+    const { id } = await prepareItem();
+    expect(readResult(["edit", id, ...options], input)).toMatchObject(expected);
+});
+
+test("delete prints the tombstone", async () => {
+    const { id } = await prepareItem();
+    expect(readResult(["delete", id])).toMatchObject({ id, text: "", deletedAt: expect.any(String) });
+});
+
+test("list prints the live items", async () => {
+    const item = await prepareItem();
+    expect(readResult(["list"])).toEqual([item]);
+});
+
+test.each([
+    [["add-tag", "#c"], { tags: ["a", "b", "c"] }],
+    [["remove-tag", "A"], { tags: ["b"] }],
+    [["done"], { doneAt: expect.any(String) }],
+])("%j prints the item, with its date unchanged", async (commandArguments, expected) => {
+    const { id, updatedAt } = await prepareItem("a b");
+    expect(readResult([...commandArguments, id])).toMatchObject({ ...expected, updatedAt });
+});
+
+test("conflicts prints the replaced item of each conflict", async () => {
+    const replacedItem = await prepareStore(async (store) => {
+        const item = await addItem(store, "text", "a");
+        const edited = await editItem(store, item.id, { text: "mine" });
+        await store.write((transaction) =>
+            mergeIncomingItems(transaction, [editVersion(item, { text: "theirs" }, 60_000)]),
+        );
+        return edited;
+    });
+    expect(readResult(["conflicts"])).toEqual([replacedItem]);
 });
 
 test("search prints the mode and every page, and -- ends the options", async () => {
@@ -49,12 +94,20 @@ test("due prints the items that are due now", async () => {
     expect(readResult(["due"])).toEqual([items[0]]);
 });
 
-test("lock erases the text from the file, and unlock prints it for the right password only", async () => {
+test("lock erases the text from the file", async () => {
     const { id } = await prepareStore((store) => addItem(store, "hunter2", "wifi"));
     expect(readResult(["lock", id, "--password", "password"])).toMatchObject({ text: "", locked: true });
     expect(files.readAll()).not.toContain("hunter2");
-    expect(runCommand(["unlock", id, "--password", "guess"])).toMatchObject({ status: 1, stderr: "Wrong password\n" });
-    expect(readResult(["unlock", id, "--password", "password"])).toEqual({ text: "hunter2" });
+});
+
+test.each([
+    ["password", { status: 0, stdout: expect.stringContaining("hunter2") }],
+    ["guess", { status: 1, stdout: "", stderr: "Wrong password\n" }],
+])("unlock prints the text for the right password only: %s", async (password, expected) => {
+    const { id } = await prepareStore(async (store) =>
+        addLockedItem(store, "hunter2", await setPassword(store, "password")),
+    );
+    expect(runCommand(["unlock", id, "--password", password])).toMatchObject(expected);
 });
 
 test.each([

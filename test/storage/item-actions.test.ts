@@ -1,7 +1,8 @@
-import { formatTimestamp } from "@/models/item";
+import { formatTimestamp, MAX_TIMESTAMP } from "@/models/item";
 import { createItem, deleteItems, editItem } from "@/storage/item-actions";
 import { readItem, readItemsById } from "@/storage/item-queries";
 
+import { buildCipher } from "../models/versions";
 import { addItem, listItems, openTestStore, START_TIME } from "../support/store";
 import { addManyItems, listAllTags, searchTexts } from "./queries";
 
@@ -53,7 +54,12 @@ test("an item keeps its spelling, and the tag list shows the first one still in 
 test("an edit takes the current time and keeps createdAt", async () => {
     const item = await addItem(store, "old", "a");
     const edited = await editItem(store, item.id, { text: "new" });
-    expect(edited).toEqual({ ...item, text: "new", updatedAt: formatTimestamp(START_TIME + 1000) });
+    expect(edited).toEqual({
+        ...item,
+        text: "new",
+        updatedAt: formatTimestamp(START_TIME + 1000),
+        revisions: [expect.any(String), ...item.revisions],
+    });
 });
 
 test("an edit beats its previous version when the clock was set back", async () => {
@@ -70,12 +76,36 @@ test("saving without a change writes nothing", async () => {
     expect(await countChanges()).toEqual(changeCount);
 });
 
+test("a clock beyond the latest accepted time gives that time", async () => {
+    store.clock.setNow(MAX_TIMESTAMP + 5000);
+    expect((await addItem(store, "text", "a")).updatedAt).toBe(formatTimestamp(MAX_TIMESTAMP));
+});
+
+test("removing the lock makes the title the first line", async () => {
+    const { id } = await createItem(store, { title: "Bank", text: "", tags: ["a"], cipher: buildCipher(1) });
+    expect(await editItem(store, id, { text: "1234", cipher: null })).toMatchObject({ title: "", text: "Bank\n1234" });
+});
+
+test.each([
+    ["one\ntwo", "A title is one line."],
+    ["x".repeat(101), "A title can have up to 100 characters. This one has 101."],
+])("refuses the title %j", async (title, message) => {
+    await expect(createItem(store, { title, text: "", tags: ["a"], cipher: buildCipher(1) })).rejects.toThrow(message);
+});
+
 test("deleting leaves a tombstone with no content", async () => {
     const item = await addItem(store, "text", "a");
     await deleteItems(store, [item.id]);
     const deletedAt = formatTimestamp(START_TIME + 1000);
     const stored = await store.read((reader) => readItemsById(reader, [item.id]));
-    expect(stored.get(item.id)).toEqual({ ...item, text: "", tags: [], updatedAt: deletedAt, deletedAt });
+    expect(stored.get(item.id)).toEqual({
+        ...item,
+        text: "",
+        tags: [],
+        updatedAt: deletedAt,
+        deletedAt,
+        revisions: [expect.any(String), ...item.revisions],
+    });
 });
 
 test("refuses to edit a deleted item", async () => {

@@ -1,6 +1,13 @@
-import { getSuccessorTimestamp } from "@/models/item";
 import { readSetting } from "@/storage/settings";
-import { addTagToItems, removeTag, removeTagFromItems, renameTag, setProject } from "@/storage/tag-actions";
+import {
+    addTagToItems,
+    previewTagAddition,
+    previewTagRemoval,
+    removeTag,
+    removeTagFromItems,
+    renameTag,
+    setProject,
+} from "@/storage/tag-actions";
 
 import { addItem, listItems, openTestStore } from "../support/store";
 import { addManyItems, listAllTags, searchTexts } from "./queries";
@@ -12,12 +19,14 @@ afterEach(() => store.close());
 const listItemTags = async () => (await listItems(store)).map((item) => item.tags.join(" "));
 const readProject = () => store.read((reader) => readSetting(reader, "activeProject"));
 
-test("a rename advances updatedAt by 1 ms and leaves Recent in order", async () => {
+test("a rename leaves updatedAt and the order of Recent", async () => {
     const renamed = await addItem(store, "one", "a Old z");
     const other = await addItem(store, "two", "b");
     expect(await renameTag(store, "old", "#new")).toEqual({ changedCount: 1, lastTagCount: 0, tagLimitCount: 0 });
-    const updatedAt = getSuccessorTimestamp(renamed);
-    expect(await listItems(store)).toEqual([other, { ...renamed, tags: ["a", "new", "z"], updatedAt }]);
+    expect(await listItems(store)).toEqual([
+        other,
+        { ...renamed, tags: ["a", "new", "z"], tagChanges: expect.any(Array) },
+    ]);
 });
 
 test("a rename onto an existing tag merges the two", async () => {
@@ -27,6 +36,13 @@ test("a rename onto an existing tag merges the two", async () => {
     expect(await listAllTags(store)).toEqual([{ name: "new", itemCount: 2 }]);
 });
 
+test("a merge writes the spelling of the existing tag", async () => {
+    await addItem(store, "one", "JavaScript");
+    await addItem(store, "two", "js");
+    await renameTag(store, "js", "javascript");
+    expect(await listItemTags()).toEqual(["JavaScript", "JavaScript"]);
+});
+
 test("a rename can change only the spelling, across batches", async () => {
     await addManyItems(store, 1500, () => ["text", "work"]);
     await renameTag(store, "work", "Work");
@@ -34,14 +50,30 @@ test("a rename can change only the spelling, across batches", async () => {
     expect(await searchTexts(store, "work")).toHaveLength(1500);
 });
 
-test("the project follows a rename, and is cleared with its tag", async () => {
-    await setProject(store, "#Old");
-    await renameTag(store, "other", "another");
-    expect(await readProject()).toBe("Old");
-    await renameTag(store, "old", "new");
-    expect(await readProject()).toBe("new");
-    await removeTag(store, "NEW");
-    expect(await readProject()).toBeNull();
+describe("the project", () => {
+    beforeEach(() => setProject(store, "#Old"));
+
+    test("follows a rename of its tag", async () => {
+        await renameTag(store, "old", "new");
+        expect(await readProject()).toBe("new");
+    });
+
+    test("ignores a rename of another tag", async () => {
+        await renameTag(store, "other", "another");
+        expect(await readProject()).toBe("Old");
+    });
+
+    test("is cleared with its tag", async () => {
+        await addItem(store, "one", "old kept");
+        await removeTag(store, "OLD");
+        expect(await readProject()).toBeNull();
+    });
+
+    test("stays when its tag is removed from no note", async () => {
+        await addItem(store, "one", "old");
+        await removeTag(store, "old");
+        expect(await readProject()).toBe("Old");
+    });
 });
 
 test.each(["", "two words", "x".repeat(65)])("refuses the name %j", async (name) => {
@@ -57,6 +89,22 @@ test("removing a tag leaves the notes that have no other", async () => {
     await addItem(store, "two", "OLD kept");
     expect(await removeTag(store, "old")).toEqual({ changedCount: 1, lastTagCount: 1, tagLimitCount: 0 });
     expect(await listItemTags()).toEqual(["kept", "old"]);
+});
+
+test("a preview counts the notes that would change, and changes none", async () => {
+    const items = await addManyItems(store, 3, (index) => ["text", ["old", "old a", "a"][index]]);
+    const ids = items.map((item) => item.id);
+    const previews = await store.read(async (reader) => [
+        await previewTagRemoval(reader, null, "old"),
+        await previewTagRemoval(reader, ids.slice(1), "old"),
+        await previewTagAddition(reader, ids, "a"),
+    ]);
+    expect(previews).toMatchObject([
+        { changedCount: 1, lastTagCount: 1 },
+        { changedCount: 1, lastTagCount: 0 },
+        { changedCount: 1 },
+    ]);
+    expect(await listItems(store)).toEqual(items.toReversed());
 });
 
 test("adding a tag leaves the notes that have it or are at the limit", async () => {
@@ -86,7 +134,7 @@ test("a failure in a later batch undoes the whole rename", async () => {
     await setProject(store, "old");
     await store.write(({ run }) =>
         run(
-            "CREATE TRIGGER fail AFTER INSERT ON items WHEN new.text = 'note 1499' BEGIN SELECT RAISE(FAIL, 'injected'); END",
+            "CREATE TRIGGER fail AFTER UPDATE ON items WHEN new.text = 'note 1499' BEGIN SELECT RAISE(FAIL, 'injected'); END",
         ),
     );
     await expect(renameTag(store, "old", "new")).rejects.toMatchObject({ message: "injected" });

@@ -1,15 +1,32 @@
 import { changePassword, setPassword } from "@/lock/password";
 import { encryptText } from "@/lock/cipher";
 import { unlockCipher } from "@/lock/unlock";
-import { createItem, deleteItems, editItem, setItemDone } from "@/storage/item-actions";
+import { readPendingChanges } from "@/storage/change-log";
+import { createItem, deleteItems, editItem, restoreEntries } from "@/storage/item-actions";
+import { setItemDone } from "@/storage/item-tag-actions";
 import { readSetting } from "@/storage/settings";
 
 import { applyToWrite, createFakeNetwork } from "../support/fake-network";
 import { addItem, listItems } from "../support/store";
-import { readAllDeletedEntries, readAllItems, syncStores } from "../support/sync";
+import {
+    readAllConflicts,
+    readAllDeletedEntries,
+    readAllItems,
+    readEarlierVersions,
+    syncStores,
+} from "../support/sync";
 import { buildTestItem, lockItem, openStorePair, storeItems } from "./support";
 
-const NO_CHANGES = { addedCount: 0, updatedCount: 0, deletedCount: 0, replacedCount: 0, lockedCount: 0 };
+const NO_CHANGES = {
+    addedCount: 0,
+    updatedCount: 0,
+    deletedCount: 0,
+    replacedCount: 0,
+    lockedCount: 0,
+    unlockedCount: 0,
+    conflictCount: 0,
+    duplicateCount: 0,
+};
 
 const listTexts = async (store) => (await listItems(store)).map((item) => item.text);
 
@@ -47,11 +64,13 @@ describe.each(["sender", "receiver"])("when the first device is the %s", (firstR
             unchangedCount: 2,
             unlockedItemIds: [],
             sentCount: 1,
+            isInSync: true,
+            peerDigest: expect.any(String),
             peerCounts: { ...NO_CHANGES, addedCount: 1, unchangedCount: 3 },
         });
     });
 
-    test("the later edit wins, and the other text goes to Recently deleted", async () => {
+    test("the later edit wins, and the other becomes a conflict", async () => {
         await editItem(second, item.id, { text: "earlier edit" });
         clock.advance(1000);
         await editItem(first, item.id, { text: "later edit" });
@@ -59,10 +78,17 @@ describe.each(["sender", "receiver"])("when the first device is the %s", (firstR
         const { secondSummary } = await syncDevices();
 
         expect(await listTexts(second)).toEqual(["later edit"]);
-        expect(secondSummary).toMatchObject({ updatedCount: 1, replacedCount: 1, unchangedCount: 0 });
-        expect(await readAllDeletedEntries(second)).toMatchObject([
-            { reason: "replaced", item: { text: "earlier edit" } },
-        ]);
+        expect(secondSummary).toMatchObject({ updatedCount: 1, conflictCount: 1, unchangedCount: 0 });
+        expect(await readAllConflicts(second)).toMatchObject([{ item: { text: "earlier edit" } }]);
+    });
+
+    test("an edit that follows this device's version makes it an earlier version", async () => {
+        await editItem(first, item.id, { text: "edited" });
+
+        const { secondSummary } = await syncDevices();
+
+        expect(secondSummary).toMatchObject({ ...NO_CHANGES, updatedCount: 1, replacedCount: 1 });
+        expect(await readEarlierVersions(second, item.id)).toMatchObject([{ item }]);
     });
 
     test("edits in the same millisecond converge on one of them", async () => {
@@ -71,20 +97,28 @@ describe.each(["sender", "receiver"])("when the first device is the %s", (firstR
 
         const { firstSummary, secondSummary } = await syncDevices();
 
-        expect(firstSummary.replacedCount + secondSummary.replacedCount).toBe(1);
+        expect(firstSummary.conflictCount + secondSummary.conflictCount).toBe(1);
     });
 
-    test("a delete wins over an earlier edit", async () => {
+    test("a delete wins over an earlier edit, which becomes a conflict", async () => {
         await editItem(second, item.id, { text: "earlier edit" });
         clock.advance(1000);
         await deleteItems(first, [item.id]);
 
         const { secondSummary } = await syncDevices();
 
-        expect(secondSummary).toMatchObject({ ...NO_CHANGES, deletedCount: 1, unchangedCount: 0 });
-        expect(await readAllDeletedEntries(second)).toMatchObject([
-            { reason: "deleted", item: { text: "earlier edit" } },
-        ]);
+        expect(secondSummary).toMatchObject({ ...NO_CHANGES, deletedCount: 1, conflictCount: 1, unchangedCount: 0 });
+        expect(await readAllConflicts(second)).toMatchObject([{ item: { text: "earlier edit" } }]);
+    });
+
+    test("a note restored after its deletion was synced returns on both devices", async () => {
+        const entryIds = await deleteItems(first, [item.id]);
+        await syncDevices();
+        await restoreEntries(first, entryIds);
+
+        await syncDevices();
+
+        expect([await listTexts(second), await readAllDeletedEntries(second)]).toEqual([["original"], []]);
     });
 
     test("an edit wins over an earlier delete", async () => {
@@ -106,7 +140,7 @@ describe.each(["sender", "receiver"])("when the first device is the %s", (firstR
         expect(secondSummary).toMatchObject({ ...NO_CHANGES, unchangedCount: 1 });
     });
 
-    test("Mark done arrives without a copy in Recently deleted", async () => {
+    test("Mark done arrives without an earlier version", async () => {
         await setItemDone(first, item.id, true);
 
         expect((await syncDevices()).secondSummary).toMatchObject({ ...NO_CHANGES, updatedCount: 1 });
@@ -142,7 +176,7 @@ describe.each(["sender", "receiver"])("when the first device is the %s", (firstR
         expect(secondSummary).toMatchObject({ ...NO_CHANGES, updatedCount: 1 });
     });
 
-    test("only the changed note of many is sent", async () => {
+    test("only the changed note of many travels, both ways", async () => {
         await storeItems(
             first,
             Array.from({ length: 2100 }, (_, index) => buildTestItem(`id-${index}`)),
@@ -156,7 +190,7 @@ describe.each(["sender", "receiver"])("when the first device is the %s", (firstR
 
         const { firstSummary, secondSummary } = await syncDevices();
 
-        expect([firstSummary.sentCount, secondSummary.sentCount]).toEqual([1, 0]);
+        expect([firstSummary.sentCount, secondSummary.sentCount]).toEqual([1, 1]);
         expect(secondSummary).toMatchObject({ updatedCount: 1, unchangedCount: 1100 });
     });
 
@@ -166,6 +200,15 @@ describe.each(["sender", "receiver"])("when the first device is the %s", (firstR
         }
 
         expect((await syncDevices()).secondSummary.addedCount).toBe(11);
+    });
+
+    test("the sync counts as a copy on both devices", async () => {
+        await editItem(first, item.id, { text: "edited" });
+
+        await syncDevices();
+
+        const pendingChanges = [await first.read(readPendingChanges), await second.read(readPendingChanges)];
+        expect(pendingChanges).toMatchObject([{ changedCount: 0 }, { changedCount: 0 }]);
     });
 
     test("both devices store the time of the sync", async () => {
@@ -185,22 +228,58 @@ test("two empty devices sync", async () => {
     expect(sender.summary).toMatchObject({ ...NO_CHANGES, unchangedCount: 0, sentCount: 0 });
 });
 
-test("an edit made during the transfer is not overwritten", async () => {
-    const { clock, first, second } = await openStorePair();
-    const item = await addItem(first, "original", "shared");
-    await storeItems(second, [item]);
-    await editItem(first, item.id, { text: "sent" });
-    const senderItemsIndex = 5;
-    const fault = applyToWrite(senderItemsIndex, async (write, link) => {
-        clock.advance(1000);
-        await editItem(second, item.id, { text: "edited meanwhile" });
-        link.deliver(write.bytes);
+describe("a change made during the transfer", () => {
+    const RECEIVER_REQUEST_INDEX = 3;
+    const SENDER_ITEMS_INDEX = 5;
+    let clock, first, second, item;
+
+    beforeEach(async () => {
+        ({ clock, first, second } = await openStorePair());
+        item = await addItem(first, "original", "shared");
+        await storeItems(second, [item]);
+        await editItem(first, item.id, { text: "sent" });
     });
 
-    const { sender, receiver } = await syncStores(first, second, createFakeNetwork({ fault }));
+    /** Syncs, and runs `change` before the write at `writeIndex` arrives. */
+    function syncWithChange(writeIndex, change) {
+        const fault = applyToWrite(writeIndex, async (write, link) => {
+            clock.advance(1000);
+            await change();
+            link.deliver(write.bytes);
+        });
+        return syncStores(first, second, createFakeNetwork({ fault }));
+    }
 
-    expect([sender.summary.sentCount, receiver.summary.updatedCount]).toEqual([1, 0]);
-    expect(await listTexts(second)).toEqual(["edited meanwhile"]);
+    const syncWithEdit = () =>
+        syncWithChange(SENDER_ITEMS_INDEX, () => editItem(second, item.id, { text: "meanwhile" }));
+
+    test("is not overwritten", async () => {
+        await syncWithEdit();
+
+        expect(await listTexts(second)).toEqual(["meanwhile"]);
+    });
+
+    test("keeps both summaries from saying that the devices are in sync", async () => {
+        const { sender, receiver } = await syncWithEdit();
+
+        expect([sender.summary.isInSync, receiver.summary.isInSync]).toEqual([false, false]);
+    });
+
+    test("still needs a backup", async () => {
+        await syncWithEdit();
+
+        expect(await second.read(readPendingChanges)).toMatchObject({ changedCount: 1 });
+    });
+
+    test("that deletes a note which then travels is restored as an edit", async () => {
+        let entryIds;
+        await syncWithChange(RECEIVER_REQUEST_INDEX, async () => (entryIds = await deleteItems(first, [item.id])));
+        await restoreEntries(first, entryIds);
+
+        await syncStores(first, second);
+
+        expect(await listTexts(second)).toEqual(["sent"]);
+    });
 });
 
 test("the bytes on the wire hold no text, tag or id", async () => {

@@ -142,7 +142,7 @@ describe("the first frames", () => {
         const receiver = startReceiver(second, network);
         const { channel } = await connectAsSender(network, await receiver.code);
 
-        await channel.sendMessage({ ...HELLO, protocolVersion: 2, now: START_TIME, futureField: true });
+        await channel.sendMessage({ ...HELLO, protocolVersion: 3, now: START_TIME, futureField: true });
 
         expect(await waitForFinalState(receiver)).toMatchObject({ reason: "version-differs" });
     });

@@ -2,21 +2,23 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { buildExportFile } from "@/backup/export";
-import { applyImport } from "@/backup/import-apply";
-import { previewImport } from "@/backup/import-preview";
 import { createKeyDeriver, decryptCipher, encryptText } from "@/lock/cipher";
 import { changePassword, setPassword } from "@/lock/password";
+import { resolveConflict } from "@/storage/conflict-actions";
 import { createItem, deleteItems, editItem, restoreEntries } from "@/storage/item-actions";
+import { setItemDone, setItemTag } from "@/storage/item-tag-actions";
 import { openStore } from "@/storage/store";
+import { renameTag } from "@/storage/tag-actions";
 
 import { openNodeDatabase } from "../../dev/node/database";
 import { nodeCrypto } from "../../dev/node/store";
 import { createRandom, pickValue } from "../../dev/seeded-items";
 import { applyToWrite, createFakeNetwork, dropAfterBytes } from "../support/fake-network";
 import { createTestClock, listItems } from "../support/store";
-import { readAllDeletedEntries, syncStores } from "../support/sync";
+import { readAllConflicts, readAllDeletedEntries, syncStores } from "../support/sync";
+import { importText, readExportText } from "./support";
 
+const TAGS = ["a", "b", "Café", "CAFÉ", "__proto__", "due:2027-01", "due:2027-06"];
 const CLOCK_OFFSETS_MS = [-55_000, 0, 55_000];
 /** Without frame 0, the sender's hello, the receiver would keep waiting. */
 const CUT_FRAME_INDEXES = [1, 2, 3, 4, 5, 6, 7];
@@ -37,7 +39,18 @@ export async function openSimulation(directory, seed) {
     const random = createRandom(seed);
     const crypto = createSeededCrypto(random);
     const clock = createTestClock();
-    const simulation = { random, crypto, clock, devices: [], passwords: [], exportTexts: [], textCount: 0 };
+    const simulation = {
+        random,
+        crypto,
+        clock,
+        devices: [],
+        passwords: [],
+        exportTexts: [],
+        /** The id of the item that each text was typed in. */
+        typedTexts: new Map(),
+        /** The texts that a user saw and then replaced. */
+        discardedTexts: new Set(),
+    };
     for (const [index, offsetMs] of CLOCK_OFFSETS_MS.entries()) {
         const path = join(directory, `${index}.db`);
         const deviceClock = { getNow: () => clock.getNow() + offsetMs };
@@ -54,13 +67,13 @@ function createPassword({ passwords }) {
 }
 
 /** Returns a new text that is one search token, and is part of no other text. */
-function createText(simulation) {
-    return `text${simulation.textCount++}end`;
+function createText({ typedTexts }) {
+    return `text${typedTexts.size}end`;
 }
 
 /** Returns the text of `item`, decrypted with any password of the simulation. */
 export async function readText({ crypto, passwords }, item) {
-    if (!item.locked) {
+    if (item.cipher === null) {
         return item.text;
     }
     for (const password of passwords) {
@@ -74,7 +87,7 @@ export async function readText({ crypto, passwords }, item) {
 
 /** Returns the database file and its log, after any pending erasure. */
 export async function readStoredBytes({ store, path }) {
-    await store.read(async () => undefined);
+    await store.runPendingErasure();
     return Buffer.concat([readFileSync(path), readFileSync(`${path}-wal`)]);
 }
 
@@ -95,22 +108,43 @@ function syncWithRandomPeer({ random, devices }, device, network) {
     return syncStores(device.store, pickValue(random, peers).store, network);
 }
 
-/** What the user does on one device. Only `edit` discards a text on purpose. */
+/** What the user does on one device. Only `edit` and `review` discard a text on purpose. */
 export const ACTIONS = {
-    create: (simulation, { store }) => createItem(store, { text: createText(simulation), tags: ["a"], cipher: null }),
-    edit: withRandomItem((simulation, device, item) =>
-        saveText(simulation, device, item.id, createText(simulation), item.locked),
-    ),
+    async create(simulation, { store }) {
+        const { id, text } = await createItem(store, { text: createText(simulation), tags: ["a"], cipher: null });
+        simulation.typedTexts.set(text, id);
+    },
+    edit: withRandomItem(async (simulation, device, item) => {
+        const text = createText(simulation);
+        simulation.typedTexts.set(text, item.id);
+        simulation.discardedTexts.add(await readText(simulation, item));
+        await saveText(simulation, device, item.id, text, item.locked);
+    }),
     toggleLock: withRandomItem(async (simulation, device, item) =>
         saveText(simulation, device, item.id, await readText(simulation, item), !item.locked),
     ),
-    retag: withRandomItem(({ random }, { store }, item) =>
-        editItem(store, item.id, { tags: [pickValue(random, ["a", "b", "Café"])] }),
+    editTags: withRandomItem(({ random }, { store }, item) =>
+        editItem(store, item.id, { tags: [pickValue(random, TAGS)] }),
     ),
+    changeTag: withRandomItem(({ random }, { store }, item) =>
+        setItemTag(store, item.id, pickValue(random, TAGS), random() < 0.5, "fallback"),
+    ),
+    renameTag: ({ random }, { store }) => renameTag(store, pickValue(random, TAGS), pickValue(random, TAGS)),
+    toggleDone: withRandomItem((_, { store }, item) => setItemDone(store, item.id, item.doneAt === null)),
     delete: withRandomItem((_, { store }, item) => deleteItems(store, [item.id])),
     async restore({ random }, { store }) {
         const entry = pickValue(random, await readAllDeletedEntries(store));
         await restoreEntries(store, entry === undefined ? [] : [entry.entryId]);
+    },
+    async review(simulation, { store }) {
+        const conflict = pickValue(simulation.random, await readAllConflicts(store));
+        if (conflict !== undefined) {
+            const choosesOther = simulation.random() < 0.5;
+            simulation.discardedTexts.add(
+                await readText(simulation, choosesOther ? conflict.currentItem : conflict.item),
+            );
+            await resolveConflict(store, conflict.entryId, choosesOther ? { content: conflict.item } : {});
+        }
     },
     async changePassword(simulation, device) {
         const password = createPassword(simulation);
@@ -118,17 +152,13 @@ export const ACTIONS = {
         device.password = password;
     },
     async export({ exportTexts }, { store }) {
-        const chunks = [];
-        await buildExportFile(store).writeContent((text) => chunks.push(text));
         if ((await listItems(store)).length > 0) {
-            exportTexts.push(chunks.join(""));
+            exportTexts.push(await readExportText(store));
         }
     },
     async import({ random, exportTexts }, { store }) {
         if (exportTexts.length > 0) {
-            const bytes = new TextEncoder().encode(pickValue(random, exportTexts));
-            const file = { name: "notes.txt", byteCount: bytes.length, readBytes: async () => bytes };
-            await applyImport(store, await previewImport(store, file));
+            await importText(store, pickValue(random, exportTexts));
         }
     },
     async sync(simulation, device) {

@@ -1,3 +1,7 @@
+import { buildEntryItem } from "@/export/export-entry";
+import { buildExportFile } from "@/export/export-file";
+import { iterateExportEntries } from "@/export/export-reader";
+import { planRestore, writeRestore } from "@/export/restore";
 import { encryptText } from "@/lock/cipher";
 import { buildItem, formatTimestamp } from "@/models/item";
 import { editItem } from "@/storage/item-actions";
@@ -7,6 +11,7 @@ import { PROTOCOL_VERSION } from "@/sync/messages";
 import { decodePairingCode } from "@/sync/pairing-code";
 
 import { nodeCrypto } from "../../dev/node/store";
+import { readOutputFile } from "../support/read-output";
 import { createTestClock, openTestStore, START_TIME } from "../support/store";
 
 /** Two empty stores on one clock. */
@@ -21,6 +26,24 @@ export function buildTestItem(id, text = `text of ${id}`) {
 
 export function storeItems(store, items) {
     return store.write((transaction) => writeItems(transaction, items));
+}
+
+export function readExportText(store) {
+    return readOutputFile(buildExportFile(store));
+}
+
+export function importText(store, text) {
+    return store.write(async (transaction) => {
+        const plan = await planRestore(transaction, [...iterateExportEntries(text)], {
+            ...transaction,
+            takesOlder: false,
+        });
+        await writeRestore(transaction, plan);
+        await writeItems(
+            transaction,
+            plan.unknownEntries.map((entry) => buildEntryItem(entry, null, null)),
+        );
+    });
 }
 
 export const TEST_KEY = {

@@ -13,6 +13,7 @@ import { buildTestItem, connectAsSender, HELLO, TEST_KEY } from "./support";
 const VALID_ITEM = buildTestItem("valid");
 const OTHER_ITEM = buildTestItem("other");
 const TOMBSTONE = buildTombstone(OTHER_ITEM, OTHER_ITEM.updatedAt);
+const TAG_CHANGE = { name: "test", isPresent: true, changedAt: VALID_ITEM.updatedAt };
 const ZERO_COUNTS = {
     addedCount: 0,
     updatedCount: 0,
@@ -20,6 +21,9 @@ const ZERO_COUNTS = {
     deletedCount: 0,
     replacedCount: 0,
     lockedCount: 0,
+    unlockedCount: 0,
+    conflictCount: 0,
+    duplicateCount: 0,
 };
 
 const buildList = (type, values, totalCount = values.length) => ({ type, totalCount, values });
@@ -27,7 +31,7 @@ const buildList = (type, values, totalCount = values.length) => ({ type, totalCo
 const buildManifest = (ids) =>
     buildList(
         "manifest",
-        ids.map((id) => [id, VALID_ITEM.updatedAt, false, 0, ""]),
+        ids.map((id) => [id, "hash"]),
     );
 
 /** Plays a sender that sends `messages` and then `rawBytes`. Returns the receiver's final state and its items. */
@@ -57,7 +61,7 @@ async function replyToSender(items, requestedIds = []) {
     const { port } = await network.listen(host, async (connection) => {
         channel = openChannel(connection, nodeCrypto, secrets, "receiver");
         await channel.receiveMessage("hello");
-        const summary = { type: "summary", counts: ZERO_COUNTS };
+        const summary = { type: "summary", counts: ZERO_COUNTS, digest: "" };
         for (const message of [HELLO, buildList("request", requestedIds), buildList("items", items), summary]) {
             await channel.sendMessage(message);
         }
@@ -76,7 +80,7 @@ describe.each([
             sendToReceiver([
                 buildManifest(["valid", "other"]),
                 buildList("items", items),
-                { type: "summary", counts: ZERO_COUNTS },
+                { type: "summary", counts: ZERO_COUNTS, digest: "" },
             ]),
     ],
     ["the sender", replyToSender],
@@ -84,6 +88,8 @@ describe.each([
     test.each([
         ["an item", OTHER_ITEM],
         ["a tombstone", TOMBSTONE],
+        ["the tombstone of a locked item", { ...TOMBSTONE, locked: true }],
+        ["an item with a tag change", { ...OTHER_ITEM, tagChanges: [TAG_CHANGE] }],
         ["an item from before 1970", { ...OTHER_ITEM, createdAt: "1969-07-20T20:17:00.000Z" }],
     ])("stores %s", async (_, item) => {
         expect((await transferItems([VALID_ITEM, item])).items).toEqual([item, VALID_ITEM]);
@@ -114,6 +120,15 @@ describe.each([
         ["a missing field", { doneAt: undefined }],
         ["a lock but no cipher", { locked: true }],
         ["a malformed cipher", { locked: true, text: "", cipher: "AAAA" }],
+        ["a title but no lock", { title: "title" }],
+        ["no revision", { revisions: [] }],
+        ["a space in a revision", { revisions: ["a b"] }],
+        ["51 revisions", { revisions: Array.from({ length: 51 }, (_, index) => `r${index}`) }],
+        ["two tag changes of one key", { tagChanges: [TAG_CHANGE, { ...TAG_CHANGE, name: "TEST" }] }],
+        ["tag changes out of order", { tagChanges: [TAG_CHANGE, { ...TAG_CHANGE, name: "a" }] }],
+        ["a space in a tag change", { tagChanges: [{ ...TAG_CHANGE, name: "a b" }] }],
+        ["an unreadable doneChangedAt", { doneChangedAt: "yesterday" }],
+        ["a tombstone that has a tag change", { ...TOMBSTONE, tagChanges: [TAG_CHANGE] }],
         ["a tombstone that has text", { ...TOMBSTONE, text: "text" }],
         ["a tombstone that has tags", { ...TOMBSTONE, tags: ["a"] }],
         ["a deletedAt other than updatedAt", { ...TOMBSTONE, deletedAt: "2026-01-01T00:00:00.000Z" }],

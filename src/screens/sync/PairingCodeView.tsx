@@ -1,16 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
 import { Icon } from "@/components/ui/Icon";
+import { QrCodeImage } from "@/components/ui/QrCodeImage";
 import { Text } from "@/components/ui/Text";
 import { useRemainingTime } from "@/hooks/use-remaining-time";
 import { formatCountdown } from "@/models/dates";
 
 import { SyncStep } from "./SyncStep";
-
-/** Scanners need a light margin of about four modules. */
-const QUIET_ZONE = 28;
 
 function Countdown({ expiresAt }: { expiresAt: number }): ReactNode {
     return (
@@ -29,19 +26,7 @@ export function PairingCodeView({ pairing }: { pairing: { code: string; expiresA
         <SyncStep
             title="Scan with your other device"
             message="Open Sync there and choose Send. Both devices end up with the same notes."
-            renderSquare={(size) =>
-                pairing && (
-                    <View accessible role="img" aria-label="Sync code">
-                        <QRCode
-                            value={pairing.code}
-                            size={size}
-                            quietZone={QUIET_ZONE}
-                            color="black"
-                            backgroundColor="white"
-                        />
-                    </View>
-                )
-            }
+            renderSquare={(size) => pairing && <QrCodeImage value={pairing.code} label="Sync code" size={size} />}
         >
             {pairing && <Countdown expiresAt={pairing.expiresAt} />}
         </SyncStep>
