@@ -75,11 +75,6 @@ export function hasDerivedRevision({ revisions }: Item): boolean {
     return revisions[0]?.startsWith(DERIVED_REVISION_PREFIX) ?? false;
 }
 
-/** Returns `item.updatedAt` plus 1 ms: the smallest change that wins a merge against `item`. */
-export function getSuccessorTimestamp(item: Item): string {
-    return formatTimestamp(Date.parse(item.updatedAt) + 1);
-}
-
 /** Returns the user's message for the limit that `text` breaks, or null. */
 export function getTextValidationError(text: string): string | null {
     if (!/[^\s\u0085]/.test(text)) {

@@ -6,7 +6,7 @@ export interface SyncCounts {
     /** Live notes that the merge did not touch. */
     unchangedCount: number;
     deletedCount: number;
-    /** Updated notes whose former version is now under Earlier versions. */
+    /** Replaced versions that are now under Earlier versions. */
     replacedCount: number;
     /** Updated notes that became locked. */
     lockedCount: number;

@@ -33,6 +33,16 @@ test("Restore returns the note to Recent", async () => {
     await app.expectRows(["Soup"]);
 });
 
+test("an entry can be read in full, and restored from there", async () => {
+    const app = await openWithDeletedNotes("Soup\nLeeks\nSimmer for an hour");
+
+    await app.press(/^Soup/);
+    await app.expectText(/Simmer for an hour/);
+    await app.press("Restore");
+
+    await app.expectText("Nothing deleted");
+});
+
 test("Delete forever removes one entry after confirmation", async () => {
     const app = await openWithDeletedNotes("Soup", "Curry");
 

@@ -106,17 +106,57 @@ test("a lost connection offers another scan", async () => {
     expect(await app.findByTestId("camera")).toBeOnTheScreen();
 });
 
-test("a note that the sync unlocked can be locked again from the summary", async () => {
+test("a note that the sync unlocked can be locked again from the summary, which then asks for another sync", async () => {
     const [device, otherStore] = [await createTestDevice(), await openTestStore()];
     const item = await addLockedItem(device.store, "s3cret", "wifi");
     await otherStore.write((transaction) => writeItems(transaction, [item]));
     await editItem(otherStore, item.id, { text: "no longer secret", cipher: null });
     const app = await sendToStore(device, otherStore);
 
+    await app.expectText("Both devices are in sync");
+
     await app.press("Lock again");
+    await app.press("Lock note");
     await app.enterPassword(PASSWORD);
 
-    await app.expectText("Note locked");
-    await app.expectText("Both devices are in sync");
+    await app.expectText("One more sync needed");
     expect(await listItems(device.store)).toMatchObject([{ locked: true }]);
+});
+
+describe("the summary after both devices edited a note", () => {
+    /** Syncs from the app, whose edit is `offsetMs` after the other device's. */
+    async function syncEdits(offsetMs) {
+        const [device, otherStore] = [await createTestDevice(), await openTestStore()];
+        const item = await addItem(device.store, "Door codes", "home");
+        await otherStore.write((transaction) => writeItems(transaction, [item]));
+        otherStore.clock.setNow(device.clock.getNow() + 10_000);
+        device.clock.advance(10_000 + offsetMs);
+        await editItem(device.store, item.id, { text: "Door codes\nmine" });
+        await editItem(otherStore, item.id, { text: "Door codes\ntheirs" });
+        return sendToStore(device, otherStore);
+    }
+
+    test("names the note and opens its review", async () => {
+        const app = await syncEdits(-5000);
+
+        await app.press(/Door codes/);
+
+        await app.expectText("Combine in the editor");
+    });
+
+    test("says when the review is on the other device", async () => {
+        const app = await syncEdits(5000);
+
+        await app.expectText("The other device has 1 note to review, changed on both devices.");
+    });
+});
+
+test("the summary counts the notes under another password", async () => {
+    const [device, otherStore] = [await createTestDevice(), await openTestStore()];
+    await addLockedItem(device.store, "mine", "wifi");
+    await addLockedItem(otherStore, "theirs", "wifi", "another password");
+
+    const app = await sendToStore(device, otherStore);
+
+    await app.expectText(/^1 note locked with a password set/);
 });

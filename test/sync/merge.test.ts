@@ -129,7 +129,7 @@ describe.each(["sender", "receiver"])("when the first device is the %s", (firstR
         const { secondSummary } = await syncDevices();
 
         expect(await listTexts(second)).toEqual(["later edit"]);
-        expect(secondSummary).toMatchObject({ ...NO_CHANGES, addedCount: 1 });
+        expect(secondSummary).toMatchObject({ ...NO_CHANGES, addedCount: 1, replacedCount: 1 });
     });
 
     test("the tombstone of an unknown note is stored but not counted", async () => {

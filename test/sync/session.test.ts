@@ -1,7 +1,7 @@
 import { decodePairingCode, encodePairingCode } from "@/sync/pairing-code";
 
 import { applyToWrite, createFakeNetwork } from "../support/fake-network";
-import { addItem, createTestClock, listItems, openTestStore, START_TIME } from "../support/store";
+import { addItem, createTestClock, listItems, openTestStore } from "../support/store";
 import { startReceiver, startSender, syncStores } from "../support/sync";
 import { advanceUntilSettled, connectAsSender, HELLO, openStorePair, installFakeTimeouts } from "./support";
 
@@ -138,13 +138,29 @@ describe("the first frames", () => {
         });
     });
 
-    test("refuse another protocol version", async () => {
+    test("tell a protocol 1 peer that the versions differ", async () => {
         const receiver = startReceiver(second, network);
         const { channel } = await connectAsSender(network, await receiver.code);
 
-        await channel.sendMessage({ ...HELLO, protocolVersion: 3, now: START_TIME, futureField: true });
+        await channel.sendMessage({ ...HELLO, protocolVersion: 1 });
 
-        expect(await waitForFinalState(receiver)).toMatchObject({ reason: "version-differs" });
+        expect(await channel.receiveMessage("hello")).toMatchObject({ protocolVersion: 2 });
+        await expect(channel.receiveMessage("request")).rejects.toMatchObject({ reason: "version-differs" });
+    });
+
+    test.each([
+        [1, "Update the app there"],
+        [3, "Update the app here"],
+    ])("refuse protocol %i, and say: %s", async (protocolVersion, advice) => {
+        const receiver = startReceiver(second, network);
+        const { channel } = await connectAsSender(network, await receiver.code);
+
+        await channel.sendMessage({ ...HELLO, protocolVersion, futureField: true });
+
+        expect(await waitForFinalState(receiver)).toMatchObject({
+            reason: "version-differs",
+            message: expect.stringContaining(advice),
+        });
     });
 });
 

@@ -14,9 +14,10 @@ import { openNodeDatabase } from "../../dev/node/database";
 import { nodeCrypto } from "../../dev/node/store";
 import { createRandom, pickValue } from "../../dev/seeded-items";
 import { applyToWrite, createFakeNetwork, dropAfterBytes } from "../support/fake-network";
+import { importContent } from "../support/import";
 import { createTestClock, listItems } from "../support/store";
 import { readAllConflicts, readAllDeletedEntries, syncStores } from "../support/sync";
-import { importText, readExportText } from "./support";
+import { readExportText } from "./support";
 
 const TAGS = ["a", "b", "Café", "CAFÉ", "__proto__", "due:2027-01", "due:2027-06"];
 const CLOCK_OFFSETS_MS = [-55_000, 0, 55_000];
@@ -158,7 +159,7 @@ export const ACTIONS = {
     },
     async import({ random, exportTexts }, { store }) {
         if (exportTexts.length > 0) {
-            await importText(store, pickValue(random, exportTexts));
+            await importContent(store, pickValue(random, exportTexts));
         }
     },
     async sync(simulation, device) {

@@ -1,7 +1,4 @@
-import { buildEntryItem } from "@/export/export-entry";
 import { buildExportFile } from "@/export/export-file";
-import { iterateExportEntries } from "@/export/export-reader";
-import { planRestore, writeRestore } from "@/export/restore";
 import { encryptText } from "@/lock/cipher";
 import { buildItem, formatTimestamp } from "@/models/item";
 import { editItem } from "@/storage/item-actions";
@@ -30,20 +27,6 @@ export function storeItems(store, items) {
 
 export function readExportText(store) {
     return readOutputFile(buildExportFile(store));
-}
-
-export function importText(store, text) {
-    return store.write(async (transaction) => {
-        const plan = await planRestore(transaction, [...iterateExportEntries(text)], {
-            ...transaction,
-            takesOlder: false,
-        });
-        await writeRestore(transaction, plan);
-        await writeItems(
-            transaction,
-            plan.unknownEntries.map((entry) => buildEntryItem(entry, null, null)),
-        );
-    });
 }
 
 export const TEST_KEY = {

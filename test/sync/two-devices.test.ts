@@ -6,9 +6,10 @@ import { setItemDone } from "@/storage/item-tag-actions";
 import { addTagToItems, renameTag } from "@/storage/tag-actions";
 
 import { decryptItems } from "../lock/keys";
+import { importContent } from "../support/import";
 import { addItem, listItems } from "../support/store";
 import { readAllConflicts, readAllDeletedEntries, readEarlierVersions, syncStores } from "../support/sync";
-import { importText, lockItem, openStorePair, readExportText, storeItems } from "./support";
+import { lockItem, openStorePair, readExportText, storeItems } from "./support";
 
 const BOOKMARKS =
     '<!DOCTYPE NETSCAPE-Bookmark-file-1><DL><DT><A HREF="https://a.example/">A</A><DT><A HREF="https://b.example/">B</A></DL>';
@@ -31,8 +32,8 @@ async function runInOrder(...changes) {
 
 async function exchangeExports() {
     const [textOfA, textOfB] = [await readExportText(deviceA), await readExportText(deviceB)];
-    await importText(deviceA, textOfB);
-    await importText(deviceB, textOfA);
+    await importContent(deviceA, textOfB);
+    await importContent(deviceB, textOfA);
 }
 
 const listConflictItems = async (store) => (await readAllConflicts(store)).map((conflict) => conflict.item);
@@ -161,7 +162,7 @@ describe("when A locks a note and then deletes it", () => {
     });
 
     test("an import of B's export brings it back locked", async () => {
-        await importText(deviceA, await readExportText(deviceB));
+        await importContent(deviceA, await readExportText(deviceB));
         expect(await listItems(deviceA)).toMatchObject([{ id: item.id, locked: true }]);
     });
 });
@@ -171,8 +172,8 @@ test.each([
     ["an import of each other's export", exchangeExports],
 ])("bookmarks that both devices imported exist once after %s", async (_, exchangeChanges) => {
     await runInOrder(
-        () => importText(deviceA, BOOKMARKS),
-        () => importText(deviceB, BOOKMARKS),
+        () => importContent(deviceA, BOOKMARKS),
+        () => importContent(deviceB, BOOKMARKS),
     );
     await exchangeChanges();
     for (const store of [deviceA, deviceB]) {

@@ -20,10 +20,7 @@ export function SyncStep({ title, message, renderSquare, children }: PropsWithCh
     return (
         <ScrollContent>
             <View className="items-center gap-2 pt-8">
-                <View
-                    className="mb-4 overflow-hidden rounded-xl border border-border bg-card"
-                    style={{ width: size + 2, height: size + 2 }}
-                >
+                <View className="mb-4 overflow-hidden rounded-xl bg-card" style={{ width: size + 2, height: size + 2 }}>
                     {renderSquare(size)}
                 </View>
                 <Text variant="title" role="heading" className="text-center">

@@ -20,6 +20,11 @@ export const SYNC_SCENES = {
         (page) => syncWithSecondTab(page, SAMPLE),
         (page) => waitForText(page, "Both devices are in sync"),
     ],
+    "sync-summary-conflicts": [
+        { seed: "history" },
+        (page) => syncWithSecondTab(page, {}),
+        (page) => waitForText(page, "Both devices are in sync"),
+    ],
     "sync-clocks-differ": [
         {},
         (page) => syncWithSecondTab(page, { now: "2027-01-10T12:00" }),
