@@ -21,6 +21,16 @@ export interface Resolution {
     encryptText?(text: string): Promise<string>;
 }
 
+/** A side of a conflict that was not chosen, with what its item became. */
+interface UnchosenVersion {
+    version: Item;
+    result: Item;
+}
+
+function lockVersion(version: Item, cipher: string): Item {
+    return { ...version, text: "", locked: true, cipher };
+}
+
 /** Returns the item with `content`, as an edit that follows both sides of `conflict`. */
 function buildResolvedItem({ currentItem, item }: Conflict, content: ItemContent, transaction: Transaction): Item {
     const base =
@@ -29,10 +39,7 @@ function buildResolvedItem({ currentItem, item }: Conflict, content: ItemContent
 }
 
 /** Keeps the versions that were not chosen, under their item or in Recently deleted. Plaintext of a locked item goes. */
-async function storeUnchosenVersions(
-    transaction: Transaction,
-    pairs: readonly { version: Item; result: Item }[],
-): Promise<void> {
+async function storeUnchosenVersions(transaction: Transaction, pairs: readonly UnchosenVersion[]): Promise<void> {
     const keptPairs = pairs.filter(({ version, result }) => version.locked || !result.locked);
     const earlierVersions = keptPairs.filter(({ result }) => result.deletedAt === null).map(({ version }) => version);
     const deletedVersions = keptPairs.filter(({ result }) => result.deletedAt !== null).map(({ version }) => version);
@@ -60,23 +67,25 @@ export function resolveConflict(
         const result = isChanged ? buildResolvedItem(conflict, preparedContent, transaction) : currentItem;
         await removeHistoryEntries(transaction, [entryId]);
         if (isChanged) {
-            await writeItems(transaction, [result], { keepsVersion: false });
+            // A live version in use is stored below. A deleted one is in Recently deleted, and `writeItems` moves it.
+            await writeItems(transaction, [result], { keepsVersion: currentItem.deletedAt !== null });
         }
 
-        const pairs = [];
-        for (const version of [currentItem, otherItem]) {
-            if (version.deletedAt !== null || isSameContent(version, result)) {
-                continue;
-            }
-            if (result.locked && !version.locked && encryptText !== undefined) {
-                const cipher = await encryptText(version.text);
-                pairs.push({ version: { ...version, title: result.title, text: "", locked: true, cipher }, result });
-                await scheduleErasure(transaction);
-            } else {
-                pairs.push({ version, result });
-            }
+        const versions = [currentItem, otherItem].filter(
+            (item) => item.deletedAt === null && !isSameContent(item, result),
+        );
+        const pairs: UnchosenVersion[] = [];
+        for (const version of versions) {
+            const needsLock = result.locked && !version.locked && encryptText !== undefined;
+            pairs.push({
+                version: needsLock ? lockVersion(version, await encryptText(version.text)) : version,
+                result,
+            });
         }
         await storeUnchosenVersions(transaction, pairs);
+        if (result.locked && !otherItem.locked) {
+            await scheduleErasure(transaction);
+        }
         return isChanged;
     });
 }

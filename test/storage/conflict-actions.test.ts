@@ -2,7 +2,7 @@ import { encryptText } from "@/lock/cipher";
 import { findDisposition } from "@/models/history";
 import { dismissConflicts, resolveConflict } from "@/storage/conflict-actions";
 import { countConflicts } from "@/storage/history-queries";
-import { editItem } from "@/storage/item-actions";
+import { deleteItems, editItem } from "@/storage/item-actions";
 import { mergeIncomingItems } from "@/storage/merge-items";
 
 import { createForeignKey, decryptItems, lockItem } from "../lock/keys";
@@ -104,6 +104,13 @@ describe("between an edit and a deletion", () => {
             [],
             [{ item: { text: MY_TEXT } }],
         ]);
+    });
+
+    test("restoring the edit of a note that was then deleted here keeps the deleted text", async () => {
+        const conflict = await createConflict(editVersion(item, { text: "theirs" }, LATER_MS));
+        await deleteItems(store, [item.id]);
+        await resolveConflict(store, conflict.entryId, { content: conflict.item });
+        expect(await listVersionTexts()).toEqual(["theirs", "original"]);
     });
 
     test("the restored edit follows the tombstone", async () => {
