@@ -9,7 +9,7 @@ import { listDeletedEntries } from "@/storage/history-queries";
 import { searchItems } from "@/storage/search";
 import { readSetting } from "@/storage/settings";
 
-import { importContent } from "./backup/import-support";
+import { importContent } from "./support/import";
 import { listItems, openTestStore } from "./support/store";
 
 const FIXTURE_DIRECTORY = join(__dirname, "fixtures/1.0.0");

@@ -3,6 +3,7 @@ import type { CoreServices } from "@/services/services";
 import { openStore, type StoreServices } from "@/storage/store";
 import { writeItems } from "@/storage/write-items";
 
+import { writeSampleHistory } from "../sample-history";
 import { writeSampleItems } from "../sample-items";
 import { writeSchema1Database } from "../schema-1-database";
 import { generateItems } from "../seeded-items";
@@ -32,6 +33,9 @@ async function seedDatabase(database: Database, seed: string, services: StoreSer
         await store.write((transaction) => writeItems(transaction, generateLargeItems()));
     } else {
         await writeSampleItems(store);
+    }
+    if (seed === "history") {
+        await writeSampleHistory(store);
     }
     await store.close();
 }

@@ -1,4 +1,4 @@
-import { processInBatches } from "@/models/batches";
+import { processInBatches, yieldToEventLoop } from "@/models/batches";
 import { buildSearchText } from "@/models/search-text";
 import { normalizeTagKey } from "@/models/tags";
 
@@ -6,13 +6,11 @@ import { IN_JSON_LIST } from "./bulk-sql";
 import { BATCH_SIZE } from "./item-rows";
 import type { Transaction } from "./transaction";
 
-/** A sort key is short, so a statement takes more of them than of rows. */
-const SORT_KEY_BATCH_SIZE = 10 * BATCH_SIZE;
+/** A pair is short, so a statement takes more of them than of rows. */
+const PAIR_BATCH_SIZE = 10 * BATCH_SIZE;
 
-/** Selects (tag id, sort key) from a JSON array of [tag id, sort keys]. */
-const SELECT_PAIRS = `
-    SELECT tag.value ->> 0, CAST(item.value AS INTEGER)
-    FROM json_each(?) AS tag CROSS JOIN json_each(tag.value -> 1) AS item`;
+/** Selects the columns of `item_tags` from a JSON array of [tag id, sort key]. */
+const SELECT_PAIRS = "SELECT value ->> 0, CAST(value ->> 1 AS INTEGER) FROM json_each(?)";
 
 /** The sort keys of the items that gain or lose each spelling in one write. */
 export interface TagIndexChanges {
@@ -102,19 +100,27 @@ async function updateTagCounts(
 }
 
 /** Runs `sql`, which reads `SELECT_PAIRS`, over every pair in `sortKeysByName`. */
-function runForPairs(
+async function runForPairs(
     transaction: Transaction,
     sql: string,
     sortKeysByName: ReadonlyMap<string, string[]>,
     tagIds: ReadonlyMap<string, number>,
 ): Promise<void> {
-    return processInBatches(
-        [...sortKeysByName],
-        SORT_KEY_BATCH_SIZE,
-        (batch) =>
-            transaction.run(sql, [JSON.stringify(batch.map(([name, sortKeys]) => [tagIds.get(name), sortKeys]))]),
-        ([, sortKeys]) => sortKeys.length,
-    );
+    let pairs: [tagId: number | undefined, sortKey: string][] = [];
+    for (const [name, sortKeys] of sortKeysByName) {
+        const tagId = tagIds.get(name);
+        for (const sortKey of sortKeys) {
+            pairs.push([tagId, sortKey]);
+            if (pairs.length === PAIR_BATCH_SIZE) {
+                await transaction.run(sql, [JSON.stringify(pairs)]);
+                await yieldToEventLoop();
+                pairs = [];
+            }
+        }
+    }
+    if (pairs.length > 0) {
+        await transaction.run(sql, [JSON.stringify(pairs)]);
+    }
 }
 
 /** Applies `changes` to `tags` and `item_tags`. A tag is named after its oldest spelling that is still in use. */

@@ -7,20 +7,32 @@ import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useShowToast } from "@/context/toast-context";
+import { useDateFormatter } from "@/context/today-context";
 import { useRepair } from "@/hooks/use-repair";
 import { useRunAction } from "@/hooks/use-run-action";
 import { DAMAGED_FILE_WARNING, describeRepair, hasLostItems } from "@/models/repair-report";
+import { formatCount } from "@/models/text";
 import { useStackNavigation } from "@/routing/routes";
 import type { StoredRepairReport } from "@/storage/repair/repair-settings";
 
-function RestoreRows(): ReactNode {
+function RestoreRows({ backup }: Pick<StoredRepairReport, "backup">): ReactNode {
     const navigation = useStackNavigation();
+    const dates = useDateFormatter();
+    const backupFile = backup ? { location: backup.location, name: backup.fileName } : undefined;
     return (
-        <RowGroup label="Get the rest back">
+        <RowGroup label="Get the rest back" footnote="You see what a backup would change before it is restored.">
+            {backup && (
+                <Row
+                    icon="refresh-outline"
+                    label="Restore the last backup"
+                    description={`${formatCount(backup.itemCount, "note")}, saved ${dates.formatDateTime(backup.writtenAt)}`}
+                    onPress={() => navigation.navigate("Import", { kind: "appFile", backupFile })}
+                />
+            )}
             <Row
                 icon="document-text-outline"
                 label="Choose a backup file"
-                onPress={() => navigation.navigate("Backup")}
+                onPress={() => navigation.navigate("Import", { kind: "appFile" })}
             />
             <Row icon="sync-outline" label="Sync with your other device" onPress={() => navigation.navigate("Sync")} />
         </RowGroup>
@@ -75,7 +87,7 @@ export function RepairReportView({ report }: { report: StoredRepairReport }): Re
                     ))}
                 </RowGroup>
             )}
-            {hasLoss && <RestoreRows />}
+            {hasLoss && <RestoreRows backup={report.backup} />}
             <RowGroup label="Damaged file" footnote={DAMAGED_FILE_WARNING}>
                 <Row icon="trash-outline" label="Delete the damaged file" onPress={() => runAction(confirmDeletion)} />
             </RowGroup>
