@@ -37,7 +37,7 @@ function buildPhoneProject(platform) {
             "\\.mjs$": ["babel-jest", { caller }],
         },
         transformIgnorePatterns: [
-            `/node_modules/(?!@?react-native|@?expo|@react-navigation|@shopify|nativewind|react-error-boundary|standard-navigation|${ES_MODULE_PACKAGES})`,
+            `/node_modules/(?!@?react-native|@?expo|@react-navigation|@shopify|nativewind|react-error-boundary|standard-navigation|yaml|${ES_MODULE_PACKAGES})`,
             "/node_modules/@react-native/babel-preset/",
         ],
     };

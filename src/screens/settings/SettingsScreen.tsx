@@ -11,12 +11,11 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Text } from "@/components/ui/Text";
 import { useTheme } from "@/context/theme-context";
-import { useToday } from "@/context/today-context";
+import { useDateFormatter } from "@/context/today-context";
 import { useDeletedEntryCount } from "@/hooks/use-deleted-entries";
 import { useRunAction } from "@/hooks/use-run-action";
 import { useSetting } from "@/hooks/use-setting";
 import { useTagActions } from "@/actions/use-tag-actions";
-import { formatDaysAgo } from "@/models/dates";
 import { formatNumber } from "@/models/text";
 import { useStackNavigation } from "@/routing/routes";
 
@@ -33,7 +32,7 @@ export function SettingsScreen(): ReactNode {
     const [isChoosingProject, setIsChoosingProject] = useState(false);
     const navigation = useStackNavigation();
     const theme = useTheme();
-    const today = useToday();
+    const dates = useDateFormatter();
     const runAction = useRunAction();
     const tagActions = useTagActions();
 
@@ -79,7 +78,7 @@ export function SettingsScreen(): ReactNode {
                     <Row
                         icon="sync-outline"
                         label="Sync"
-                        value={lastSyncAt ? formatDaysAgo(lastSyncAt, today) : undefined}
+                        value={lastSyncAt ? dates.formatDaysAgo(lastSyncAt) : undefined}
                         onPress={() => navigation.navigate("Sync")}
                     />
                     <Row icon="archive-outline" label="Backup & Import" onPress={() => navigation.navigate("Backup")} />
