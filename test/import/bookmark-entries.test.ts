@@ -83,7 +83,7 @@ describe("CSV", () => {
     });
 
     test("reads an export file whose note holds CSV text as an export file", async () => {
-        expect(await importTexts("# a\ntitle,url\n<!-- id=x -->")).toEqual(["title,url"]);
+        expect(await importTexts("# a\ntitle,url\n<!-- id=x created=2025-01-01T00:00Z -->")).toEqual(["title,url"]);
     });
 });
 

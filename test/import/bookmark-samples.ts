@@ -8,10 +8,18 @@ const SECONDS = 1714572000;
 const buildEntry = (attributes = "") => `<DT><A HREF="${LINK}" ADD_DATE="${SECONDS}" ${attributes}>Title</A>`;
 const buildDirectory = (name, body, attributes = "") =>
     `<DT><H3 ${attributes}>${name}</H3>\n<DL><p>\n${body}\n</DL><p>`;
-const toJson = (value) => JSON.stringify(value, null, 2);
+const formatJson = (value) => JSON.stringify(value, null, 2);
 
 /** `tags` and `note` are the expected ones. `isUndated` marks a format with no dates. */
 export const SAMPLE_FILES = [
+    {
+        sourceName: "XBEL bookmarks",
+        content: `<?xml version="1.0"?>\n<!DOCTYPE xbel>\n<xbel version="1.0"><folder><title>Bookmarks Bar</title>
+            <folder><title>Dev</title><separator/><bookmark href="${LINK.replace("&", "&amp;")}" added="${SAVED_AT}">
+            <title>Title</title><desc>Note</desc></bookmark></folder></folder></xbel>`,
+        tags: ["dev"],
+        note: "Note",
+    },
     {
         sourceName: "Browser bookmarks",
         content: buildNetscapeFile(
@@ -121,7 +129,7 @@ Title;${LINK};"<p>Article;\n\nbody</p>";"a, b";text/html;en;"01/05/2024 14:00:00
     },
     {
         sourceName: "Chrome",
-        content: toJson({
+        content: formatJson({
             roots: {
                 sync_transaction_version: "1",
                 other: {
@@ -136,7 +144,7 @@ Title;${LINK};"<p>Article;\n\nbody</p>";"a, b";text/html;en;"01/05/2024 14:00:00
     },
     {
         sourceName: "Firefox",
-        content: toJson({
+        content: formatJson({
             type: "text/x-moz-place-container",
             children: [
                 { root: "tagsFolder", children: [{ title: "a", children: [{ uri: LINK }] }] },
@@ -162,20 +170,24 @@ Title;${LINK};"<p>Article;\n\nbody</p>";"a, b";text/html;en;"01/05/2024 14:00:00
     },
     {
         sourceName: "Pinboard",
-        content: toJson([{ href: LINK, description: "Title", extended: 'A "note"\\', time: SAVED_AT, tags: "a b" }]),
+        content: formatJson([
+            { href: LINK, description: "Title", extended: 'A "note"\\', time: SAVED_AT, tags: "a b" },
+        ]),
         tags: ["a", "b"],
         note: 'A "note"\\',
     },
     {
         sourceName: "Delicious",
-        content: toJson([{ url: LINK, title: "Title", tags: [""], created: String(SECONDS), others: 1, owner: "me" }]),
+        content: formatJson([
+            { url: LINK, title: "Title", tags: [""], created: String(SECONDS), others: 1, owner: "me" },
+        ]),
         tags: ["bookmarks"],
     },
     {
         sourceName: "wallabag",
-        content: toJson([
+        content: formatJson([
             {
-                is_archived: 0,
+                is_archived: 1,
                 url: LINK,
                 title: "Title",
                 content: "<p>Article</p>",
@@ -189,26 +201,28 @@ Title;${LINK};"<p>Article;\n\nbody</p>";"a, b";text/html;en;"01/05/2024 14:00:00
     },
     {
         sourceName: "wallabag",
-        content: toJson([{ 0: "1", is_read: "0", is_fav: "0", url: LINK, title: "Title", tags: "a,b" }]),
+        content: formatJson([{ 0: "1", is_read: "1", is_fav: "0", url: LINK, title: "Title", tags: "a,b" }]),
         tags: ["a", "b"],
         isUndated: true,
     },
     {
         sourceName: "Omnivore",
-        content: toJson([
+        content: formatJson([
             { slug: "s", url: LINK, title: "Title", description: null, labels: ["A"], savedAt: SAVED_AT },
         ]),
         tags: ["a"],
     },
     {
         sourceName: "GoodLinks",
-        content: toJson([{ url: LINK, title: "Title", summary: "Note", tags: [], addedAt: SECONDS, starred: false }]),
+        content: formatJson([
+            { url: LINK, title: "Title", summary: "Note", tags: [], addedAt: SECONDS, starred: false },
+        ]),
         tags: ["bookmarks"],
         note: "Note",
     },
     {
         sourceName: "Linkwarden",
-        content: toJson({
+        content: formatJson({
             pinnedLinks: [{ url: LINK }],
             collections: [
                 { id: 1, name: "Dev", parentId: null, links: [] },
@@ -232,7 +246,7 @@ Title;${LINK};"<p>Article;\n\nbody</p>";"a, b";text/html;en;"01/05/2024 14:00:00
     },
     {
         sourceName: "Karakeep",
-        content: toJson({
+        content: formatJson({
             lists: [
                 { id: "x", name: "Dev", parentId: null },
                 { id: "y", name: "Web", parentId: "x" },

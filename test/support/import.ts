@@ -9,7 +9,7 @@ import { listItems, openTestStore } from "./store";
 
 /** Reads text or bytes as a picked file. `request` is an `ImportRequest` with an optional `fileName`. */
 export function readContent(store, content, request = {}) {
-    return readImportFile(createMemoryFile(content, request.fileName), store.clock.getNow());
+    return readImportFile(createMemoryFile(content, request.fileName), store.clock.getNow(), request.onProgress);
 }
 
 /** Returns the preview of `content`. */

@@ -57,8 +57,12 @@ export function findCsvHeader(text: string, fileName: string): CsvHeader | null 
             maximumCount = count;
         }
     }
-    const isCertain = maximumCount > 1 || CSV_NAME_PATTERN.test(fileName);
-    return header !== null && (isCertain || hasLinkBelow(text, header)) ? header : null;
+    if (header === null || CSV_NAME_PATTERN.test(fileName)) {
+        return header;
+    }
+    // A sentence can list "name, address" too, but with spaces.
+    const minimumCount = header.line.includes(`${header.delimiter} `) ? 4 : 2;
+    return maximumCount >= minimumCount || hasLinkBelow(text, header) ? header : null;
 }
 
 /** Returns whether `text` is a table rather than a note: its first lines have equally many unspaced delimiters. */

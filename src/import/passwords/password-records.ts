@@ -1,12 +1,19 @@
 import { parseEmbeddedJson } from "../readers/json";
 import { formatValue, getFlag, getText, isObject, normalizeFieldName, type SourceRecord } from "../readers/records";
 import { buildSourceEntry, type SourceEntry } from "../source-file";
-import { buildLoginEntry, formatLabel, listFieldLines } from "./login";
+import { buildLoginEntry, formatField, formatLabel, listFieldLines } from "./login";
 import { findPasswordField, isKnownField, type PasswordSource } from "./password-sources";
 
 type LoginRole = "title" | "url" | "username" | "notes";
 
 const LOGIN_ROLES: readonly LoginRole[] = ["title", "url", "username", "notes"];
+
+const TYPED_NOTE_PREFIX = "NoteType:";
+
+interface Notes {
+    lines: string[];
+    text: string;
+}
 
 /** No normalized field name has a hyphen. */
 const NO_FIELD = "-";
@@ -47,8 +54,18 @@ function readDirectoryPath(record: SourceRecord, source: PasswordSource): string
     return source.hasRootDirectory ? path.slice(1) : path;
 }
 
+/** Parses a card or another form of LastPass: `key:value` lines, and then `Notes:` with free text. */
+function parseTypedNote(text: string): Notes {
+    const [fieldText = "", ...noteParts] = text.split("\nNotes:");
+    const lines = fieldText.split(/\r?\n/).map((line) => {
+        const [, label, value = ""] = /^([^:]+):(.*)$/.exec(line.replace(/\r$/, "")) ?? [];
+        return label === undefined ? line : formatField(label === "NoteType" ? "Note type" : label, value);
+    });
+    return { lines, text: noteParts.join("\nNotes:") };
+}
+
 /** Splits the notes of an entry into labelled lines and free text. */
-function readNotes(record: SourceRecord, source: PasswordSource, cell: string): { lines: string[]; text: string } {
+function readNotes(record: SourceRecord, source: PasswordSource, cell: string): Notes {
     const hasJsonNotes = source.jsonNoteTypes?.includes(normalizeFieldName(getText(record, "type")));
     const fields = hasJsonNotes ? parseEmbeddedJson(cell) : undefined;
     if (isObject(fields)) {
@@ -56,7 +73,8 @@ function readNotes(record: SourceRecord, source: PasswordSource, cell: string): 
         return { lines: listFieldLines("", otherFields), text: formatValue(note) };
     }
     // LastPass writes CR CR LF for one line end.
-    return { lines: [], text: cell.replaceAll("\r\r\n", "\n") };
+    const text = cell.replaceAll("\r\r\n", "\n");
+    return text.startsWith(TYPED_NOTE_PREFIX) ? parseTypedNote(text) : { lines: [], text };
 }
 
 function convertRecord(record: SourceRecord, source: PasswordSource, layout: FieldLayout): SourceEntry {

@@ -16,6 +16,7 @@ const ROWS_PER_ENTRY = 4;
 const ROWS_PER_REPORT = 250;
 
 export interface CsvHeader {
+    line: string;
     delimiter: string;
     /** The column names as the file spells them. */
     labels: string[];
@@ -47,7 +48,7 @@ export function listHeaderCandidates(text: string): CsvHeader[] {
         for (const delimiter of DELIMITERS) {
             const labels = splitHeaderLine(line, delimiter);
             const columnNames = listColumnNames(labels);
-            candidates.push({ delimiter, labels, columnNames, endOffset: index + line.length });
+            candidates.push({ line, delimiter, labels, columnNames, endOffset: index + line.length });
         }
     }
     return candidates;
