@@ -40,7 +40,7 @@ test("removes the notes that the import added, and no others", async () => {
 
 test("moves them to Recently deleted", async () => {
     await undoImport(store, (await importContent(store, buildLinksCsv(2))).importId);
-    const page = await store.read((reader) => listDeletedEntries(reader, null, store.clock.getNow()));
+    const page = await store.read((reader) => listDeletedEntries(reader, null));
     expect(page.values).toHaveLength(2);
 });
 
