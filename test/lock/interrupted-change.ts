@@ -33,7 +33,7 @@ async function changeUntilKilled(path, fatalSql) {
         if (hasWrittenBatch && sql.includes(fatalSql)) {
             process.kill(process.pid, "SIGKILL");
         }
-        hasWrittenBatch ||= sql.includes("INSERT INTO items");
+        hasWrittenBatch ||= sql.includes("UPDATE items SET");
     });
     // A small cache makes SQLite write uncommitted pages to the log.
     await store.read((reader) => reader.execute("PRAGMA cache_size = 5"));

@@ -66,7 +66,7 @@ test("a failure at any database call leaves every cipher under the password that
 });
 
 test.each([
-    ["between two batches", "INSERT INTO items", { old: 1101, new: 0 }],
+    ["between two batches", "UPDATE items SET", { old: 1101, new: 0 }],
     ["before the commit", "COMMIT", { old: 1101, new: 0 }],
     ["before the erasure", "VACUUM", { old: 0, new: 1101 }],
 ])("a process killed %s leaves every cipher under one password", async (_, fatalSql, expected) => {
