@@ -35,15 +35,24 @@ export async function insertRows(
     );
 }
 
-/** Updates rows in one statement. The first key of each of `rows` selects the row, and the others are assigned. */
-export async function updateRows(transaction: Transaction, table: string, rows: readonly SqlRow[]): Promise<void> {
+/**
+ * Updates rows in one statement. The first key of each of `rows` selects the row, and the others are assigned.
+ * Returns `resultColumns` of the updated rows, in no defined order.
+ */
+export async function updateRows<Result>(
+    transaction: Transaction,
+    table: string,
+    rows: readonly SqlRow[],
+    resultColumns = "NULL",
+): Promise<Result[]> {
     if (rows[0] === undefined) {
-        return;
+        return [];
     }
     const [condition, ...assignments] = Object.keys(rows[0]).map((column, index) => `${column} = fields ->> ${index}`);
-    await transaction.run(`${SOURCE_ROWS} UPDATE ${table} SET ${assignments.join()} FROM source WHERE ${condition}`, [
-        serializeRows(rows),
-    ]);
+    return transaction.query<Result>(
+        `${SOURCE_ROWS} UPDATE ${table} SET ${assignments.join()} FROM source WHERE ${condition} RETURNING ${resultColumns}`,
+        [serializeRows(rows)],
+    );
 }
 
 /** A table to scan. `columns` must select the unique column `key` under the name `cursor`. */

@@ -113,14 +113,28 @@ export function buildTombstoneRow(item: Item, crypto: Crypto): TombstoneRow {
     };
 }
 
-/** Converts a live item to a row of `items`, which also has derived columns. The caller adds `sort_key`. */
-export function buildStoredItemRow(item: Item, crypto: Crypto): Record<string, SqlValue> {
+/** Returns the id of a live item, then the columns of `items` that can change while its text and dates stay. */
+export function buildMutableColumns(item: Item, crypto: Crypto): Record<string, SqlValue> {
     return {
-        ...buildItemRow(item),
+        id: item.id,
+        tags: item.tags.join(" "),
+        cipher: item.cipher,
+        done_at: item.doneAt,
+        done_changed_at: item.doneChangedAt,
+        revisions: item.revisions.join(" "),
+        tag_changes: JSON.stringify(item.tagChanges),
         due_month: findDueMonth(item.tags),
         key_created_at: getKeyCreatedAt(item.cipher),
         hash: computeItemHash(item, crypto),
     };
+}
+
+/** Converts a live item to a row of `items`. */
+export function buildStoredItemRow(sortKey: string, item: Item, crypto: Crypto): Record<string, SqlValue> {
+    const { title, text, createdAt, updatedAt } = item;
+    const fixedColumns = { sort_key: sortKey, title, text, created_at: createdAt, updated_at: updatedAt };
+    // In bulk writes, Object.assign is several times faster than a spread.
+    return Object.assign(buildMutableColumns(item, crypto), fixedColumns);
 }
 
 /** Builds a page from the rows of a query whose limit is `PAGE_SIZE + 1`. */

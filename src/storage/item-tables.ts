@@ -3,7 +3,7 @@ import type { Item } from "@/models/item";
 
 import { IN_JSON_LIST, insertRows, updateRows } from "./bulk-sql";
 import { getTextWeight, indexTexts, unindexTexts } from "./item-indexes";
-import { BATCH_SIZE, buildStoredItemRow, buildTombstoneRow, CURSOR_COLUMN } from "./item-rows";
+import { BATCH_SIZE, buildMutableColumns, buildStoredItemRow, buildTombstoneRow, CURSOR_COLUMN } from "./item-rows";
 import { allocateSortKeys } from "./sort-keys";
 import {
     createTagIndexChanges,
@@ -26,7 +26,9 @@ interface RowWriter {
     tagChanges: TagIndexChanges;
 }
 
-type KeyRow = { id: string; cursor: string; tags: string };
+type Replacement = ItemChange & { previous: Item };
+
+type KeyRow = { id: string; cursor: string };
 
 function serializeIds(items: readonly Item[]): string {
     return JSON.stringify(items.map((item) => item.id));
@@ -41,19 +43,21 @@ function isTombstone(item: Item): boolean {
 }
 
 /** Returns whether a change keeps the sort key and the indexed text, as a tag change and a key change do. */
-function canUpdateInPlace({ previous, next }: ItemChange): boolean {
+function canUpdateInPlace(change: ItemChange): change is Replacement {
+    const { previous, next } = change;
     if (previous === undefined || isTombstone(previous) || isTombstone(next)) {
         return false;
     }
-    return previous.updatedAt === next.updatedAt && previous.text === next.text && previous.title === next.title;
+    const hasSameDates = previous.updatedAt === next.updatedAt && previous.createdAt === next.createdAt;
+    return hasSameDates && previous.text === next.text && previous.title === next.title;
 }
 
 async function deleteLiveItems({ transaction, tagChanges }: RowWriter, items: readonly Item[]): Promise<void> {
     if (items.length === 0) {
         return;
     }
-    const rows = await transaction.query<KeyRow>(
-        `DELETE FROM items WHERE id ${IN_JSON_LIST} RETURNING id, ${CURSOR_COLUMN}, tags`,
+    const rows = await transaction.query<{ cursor: string; tags: string }>(
+        `DELETE FROM items WHERE id ${IN_JSON_LIST} RETURNING ${CURSOR_COLUMN}, tags`,
         [serializeIds(items)],
     );
     rows.forEach((row) => recordTags(tagChanges.removed, row.tags.split(" "), row.cursor));
@@ -68,10 +72,7 @@ async function insertLiveItems({ transaction, tagChanges }: RowWriter, items: re
         return;
     }
     const entries = await allocateSortKeys(transaction, items);
-    const rows = entries.map(({ sortKey, item }) => ({
-        sort_key: sortKey,
-        ...buildStoredItemRow(item, transaction.crypto),
-    }));
+    const rows = entries.map(({ sortKey, item }) => buildStoredItemRow(sortKey, item, transaction.crypto));
     await insertRows(transaction, "items", rows);
     await indexTexts(
         transaction,
@@ -80,23 +81,13 @@ async function insertLiveItems({ transaction, tagChanges }: RowWriter, items: re
     entries.forEach(({ sortKey, item }) => recordTags(tagChanges.added, item.tags, sortKey));
 }
 
-async function updateLiveItems({ transaction, tagChanges }: RowWriter, items: readonly Item[]): Promise<void> {
-    if (items.length === 0) {
-        return;
+async function updateLiveItems({ transaction, tagChanges }: RowWriter, changes: readonly Replacement[]): Promise<void> {
+    const rows = changes.map(({ next }) => buildMutableColumns(next, transaction.crypto));
+    const keyRows = await updateRows<KeyRow>(transaction, "items", rows, `id, ${CURSOR_COLUMN}`);
+    const sortKeys = new Map(keyRows.map((row) => [row.id, row.cursor]));
+    for (const { previous, next } of changes) {
+        recordTagDifference(tagChanges, sortKeys.get(next.id) as string, previous.tags, next.tags);
     }
-    const rows = await transaction.query<KeyRow>(
-        `SELECT id, ${CURSOR_COLUMN}, tags FROM items WHERE id ${IN_JSON_LIST}`,
-        [serializeIds(items)],
-    );
-    const tagsById = new Map(items.map((item) => [item.id, item.tags]));
-    for (const row of rows) {
-        recordTagDifference(tagChanges, row.cursor, row.tags.split(" "), tagsById.get(row.id) ?? []);
-    }
-    await updateRows(
-        transaction,
-        "items",
-        items.map((item) => buildStoredItemRow(item, transaction.crypto)),
-    );
 }
 
 async function replaceTombstones(transaction: Transaction, previousItems: Item[], nextItems: Item[]): Promise<void> {
@@ -108,12 +99,12 @@ async function replaceTombstones(transaction: Transaction, previousItems: Item[]
 }
 
 async function writeBatch(writer: RowWriter, changes: readonly ItemChange[]): Promise<void> {
-    const updatedItems: Item[] = [];
+    const updates: Replacement[] = [];
     const removedItems: Item[] = [];
     const insertedItems: Item[] = [];
     for (const change of changes) {
         if (canUpdateInPlace(change)) {
-            updatedItems.push(change.next);
+            updates.push(change);
             continue;
         }
         insertedItems.push(change.next);
@@ -121,7 +112,7 @@ async function writeBatch(writer: RowWriter, changes: readonly ItemChange[]): Pr
             removedItems.push(change.previous);
         }
     }
-    await updateLiveItems(writer, updatedItems);
+    await updateLiveItems(writer, updates);
     await deleteLiveItems(writer, removedItems.filter(isLive));
     await insertLiveItems(writer, insertedItems.filter(isLive));
     await replaceTombstones(writer.transaction, removedItems.filter(isTombstone), insertedItems.filter(isTombstone));

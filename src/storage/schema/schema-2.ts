@@ -115,10 +115,9 @@ async function copyItems(transaction: Transaction, totalCount: number, onProgres
         transaction,
         { table: "schema_1_items", columns, key: "sort_key" },
         async (batch) => {
-            const rows = batch.map((row) => ({
-                sort_key: row.cursor,
-                ...buildStoredItemRow(convertSchema1Item(row), transaction.crypto),
-            }));
+            const rows = batch.map((row) =>
+                buildStoredItemRow(row.cursor, convertSchema1Item(row), transaction.crypto),
+            );
             await insertRows(transaction, "items", rows);
             completedCount += rows.length;
             onProgress(completedCount, totalCount);
