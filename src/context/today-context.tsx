@@ -18,12 +18,6 @@ const [DateFormatterContext, useDateFormatter] = createRequiredContext<DateForma
 
 export { useDateFormatter };
 
-/** Returns the first instant of the local day, in ms. */
-export function useToday(): number {
-    const dates = useDateFormatter();
-    return dates.getDayStart(dates.today);
-}
-
 function readDateState({ clock, region }: CoreServices): DateState {
     const settings = region.getSettings();
     const formatter = createDateFormatter(settings, clock.getNow());

@@ -35,14 +35,14 @@ export function FirstRun(): ReactNode {
                         tileTone="accent"
                         label="Import"
                         description="Bookmarks, notes or passwords"
-                        onPress={() => navigation.navigate("Backup")}
+                        onPress={() => navigation.navigate("Import", { kind: "notes" })}
                     />
                     <Row
                         icon="refresh-outline"
                         tileTone="success"
                         label="Restore a backup"
                         description="From a Tagleaf file"
-                        onPress={() => navigation.navigate("Backup")}
+                        onPress={() => navigation.navigate("Import", { kind: "appFile" })}
                     />
                     <Row
                         icon="sync-outline"
