@@ -53,6 +53,24 @@ type Groups = typeof SHORTCUT_GROUPS;
 
 export type ShortcutName = { [Group in keyof Groups]: keyof Groups[Group] }[keyof Groups];
 
+/** The shortcuts that the exported page has too. */
+export const READ_ONLY_SHORTCUTS: ReadonlySet<string> = new Set<ShortcutName>([
+    "focusSearch",
+    "focusTags",
+    "goBack",
+    "showKeys",
+    "showNotes",
+    "showDue",
+    "showTimeline",
+    "selectNext",
+    "selectPrevious",
+    "openNote",
+    "copyNote",
+    "openLink",
+    "toggleReveal",
+    "showMenu",
+]);
+
 const SHORTCUTS: Record<ShortcutName, Shortcut> = Object.assign({}, ...Object.values(SHORTCUT_GROUPS));
 
 const KEY_LABELS: Record<string, string> = { ArrowDown: "↓", ArrowUp: "↑", Escape: "Esc", Backspace: "⌫" };

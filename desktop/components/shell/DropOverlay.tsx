@@ -1,16 +1,26 @@
 import { useState, type ReactNode } from "react";
 
+import type { PickedFile } from "@/services/file-system";
+
 import { useDocumentEvent } from "../../hooks/use-document-event";
+import { isWorkspaceCovered } from "../../hooks/use-shortcuts";
+import { wrapFile } from "../../services/web-files";
 import { EmptyState } from "../ui/EmptyState";
 
+interface DropOverlayProps {
+    title: string;
+    onDropFile: (file: PickedFile) => void;
+}
+
 /** Accepts a file dropped anywhere on the page, and covers the page while one is dragged over it. */
-export function DropOverlay({ onDropFile }: { onDropFile: (file: File) => void }): ReactNode {
+export function DropOverlay({ title, onDropFile }: DropOverlayProps): ReactNode {
     const [isDragging, setIsDragging] = useState(false);
 
+    // Under a dialog the drop is swallowed too: by default, the browser would leave the page for the file.
     useDocumentEvent("dragover", (event) => {
         if (event.dataTransfer?.types.includes("Files")) {
             event.preventDefault();
-            setIsDragging(true);
+            setIsDragging(!isWorkspaceCovered());
         }
     });
     useDocumentEvent("drop", (event) => {
@@ -18,14 +28,16 @@ export function DropOverlay({ onDropFile }: { onDropFile: (file: File) => void }
         setIsDragging(false);
         if (file !== undefined) {
             event.preventDefault();
-            onDropFile(file);
+        }
+        if (file !== undefined && !isWorkspaceCovered()) {
+            onDropFile(wrapFile(file));
         }
     });
 
     return (
         isDragging && (
             <div className="drop-overlay" onDragLeave={() => setIsDragging(false)}>
-                <EmptyState icon="file" title="Drop to open" message="The file stays on this computer." />
+                <EmptyState icon="import" title={title} message="One file at a time. It stays on this computer." />
             </div>
         )
     );

@@ -1,26 +1,23 @@
 import type { ReactNode } from "react";
 
-import { BrandBar } from "../ui/BrandBar";
+import { UNREADABLE_TITLE, UnreadableFileError } from "@/export/unreadable-file-error";
+import { describeError } from "@/models/user-error";
+
 import { Button } from "../ui/Button";
 import { Icon, IconTile } from "../ui/Icon";
+import { StartLayout } from "./StartLayout";
 
-function StartLayout({ children }: { children: ReactNode }): ReactNode {
-    return (
-        <div className="start">
-            <BrandBar />
-            <main>{children}</main>
-            <footer>
-                <Icon name="shield" />
-                Works offline. Nothing is uploaded or stored.
-            </footer>
-        </div>
-    );
-}
+const PRIVACY_NOTE = (
+    <>
+        <Icon name="backup" />
+        Works offline. Nothing is uploaded or stored.
+    </>
+);
 
 /** Shown until a file is opened. */
 export function WelcomeScreen({ onChooseFile }: { onChooseFile: () => void }): ReactNode {
     return (
-        <StartLayout>
+        <StartLayout footer={PRIVACY_NOTE}>
             <div className="drop-zone">
                 <IconTile name="tags" isLarge />
                 <h1>Your notes, on the big screen</h1>
@@ -46,8 +43,7 @@ export function WelcomeScreen({ onChooseFile }: { onChooseFile: () => void }): R
 
 interface UnreadableFileScreenProps {
     fileName: string;
-    /** A title, and optionally its cause on a second line. */
-    message: string;
+    error: unknown;
     onChooseFile: () => void;
     /** Null when no other file is open. */
     onBack: (() => void) | null;
@@ -56,18 +52,17 @@ interface UnreadableFileScreenProps {
 /** Says why a file did not open. */
 export function UnreadableFileScreen({
     fileName,
-    message,
+    error,
     onChooseFile,
     onBack,
 }: UnreadableFileScreenProps): ReactNode {
-    const [title, cause] = message.split("\n");
     return (
-        <StartLayout>
+        <StartLayout footer={PRIVACY_NOTE}>
             <div className="drop-zone" role="alert">
-                <IconTile name="alert" isLarge />
-                <h1>{title}</h1>
+                <IconTile name="alert" tone="error" isLarge />
+                <h1>{UNREADABLE_TITLE}</h1>
                 <code>{fileName}</code>
-                <p>{cause}</p>
+                <p>{error instanceof UnreadableFileError ? error.explanation : describeError(error)}</p>
                 <Button variant="primary" icon="file" autoFocus onClick={onChooseFile}>
                     Choose another file
                 </Button>

@@ -1,0 +1,18 @@
+import type { CoreServices } from "@/services/services";
+
+import { openMemoryDatabase } from "./memory-database";
+import { PAGE_SERVICES } from "./page-services";
+import { pickFile } from "./web-files";
+
+async function refuseCall(): Promise<never> {
+    throw new Error("The exported page has no network and writes no file.");
+}
+
+/** The services of the exported page: a store in memory, and nothing that outlasts the tab. */
+export const EXPORT_PAGE_SERVICES: CoreServices = {
+    ...PAGE_SERVICES,
+    openDatabase: openMemoryDatabase,
+    fileSystem: { pickFile, saveFile: refuseCall, readDesktopPage: refuseCall },
+    network: { getWifiAddress: refuseCall, listen: refuseCall, connect: refuseCall },
+    preferences: { readValue: async () => null, writeValue: refuseCall },
+};
