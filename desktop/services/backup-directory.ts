@@ -1,16 +1,21 @@
 import { toByteArray } from "base64-js";
 
-import { DirectoryAccessError, DirectoryMissingError, type BackupDirectory } from "@/services/backup-directory";
+import { UserError } from "@/models/user-error";
+import { DirectoryAccessError, DirectoryFullError, DirectoryMissingError, type BackupDirectory } from "@/services/backup-directory";
 import type { OutputFile, PickedFile } from "@/services/file-system";
 
 import type { BackupFunctions } from "../protocol";
 
 const MISSING_CODES = ["ENOENT", "ENOTDIR"];
 const DENIED_CODES = ["EACCES", "EPERM", "EROFS"];
+const FULL_CODES = ["ENOSPC", "EDQUOT"];
 
 function throwDirectoryError(error: Error & { code?: string }): never {
     if (MISSING_CODES.includes(error.code ?? "")) {
         throw new DirectoryMissingError();
+    }
+    if (FULL_CODES.includes(error.code ?? "")) {
+        throw new DirectoryFullError();
     }
     throw DENIED_CODES.includes(error.code ?? "") ? new DirectoryAccessError() : error;
 }
@@ -35,7 +40,7 @@ async function openFile(host: BackupFunctions, directory: string, name: string):
 }
 
 /** Implements `BackupDirectory` on the host's files. A location's `reference` is an absolute path. */
-export function createBackupDirectory(host: BackupFunctions): Omit<BackupDirectory, "pickLocation"> {
+export function createBackupDirectory(host: BackupFunctions): BackupDirectory {
     return {
         listFileNames: ({ reference }) => host.listFileNames(reference).catch(throwDirectoryError),
         writeFile: ({ reference }, file) => writeFile(host, reference, file).catch(throwDirectoryError),
@@ -44,4 +49,13 @@ export function createBackupDirectory(host: BackupFunctions): Omit<BackupDirecto
             host.renameFile(reference, name, newName).catch(throwDirectoryError),
         deleteFile: ({ reference }, name) => host.deleteFile(reference, name).catch(throwDirectoryError),
     };
+}
+
+/** Creates the directory at `typedPath` if it is missing, and returns its absolute path. Throws `UserError`. */
+export async function prepareBackupDirectory(host: BackupFunctions, typedPath: string): Promise<string> {
+    try {
+        return await host.prepareDirectory(typedPath.trim());
+    } catch (error) {
+        throw new UserError("backup-directory-unusable", `Tagleaf cannot use this folder. ${(error as Error).message}`);
+    }
 }

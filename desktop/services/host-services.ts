@@ -1,6 +1,7 @@
 import type { SqlValue } from "@/services/database";
 import type { CoreServices } from "@/services/services";
 
+import { createBackupDirectory } from "./backup-directory";
 import type { HostConnection } from "./host-connection";
 import { PAGE_SERVICES } from "./page-services";
 import { downloadFile, pickFile } from "./web-files";
@@ -10,6 +11,7 @@ export function createHostServices({ host, network }: HostConnection): CoreServi
     return {
         ...PAGE_SERVICES,
         network,
+        backupDirectory: createBackupDirectory(host),
         async openDatabase() {
             await host.openDatabase();
             return {

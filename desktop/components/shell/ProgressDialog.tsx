@@ -13,7 +13,7 @@ export function ProgressView({ progress }: { progress: Progress }): ReactNode {
     return (
         <div className="progress-view">
             <ProgressBar {...progress} />
-            <p className="hint">
+            <p className="hint" hidden={totalCount === 0}>
                 {countsItems ? `${formatNumber(completedCount)} of ${formatNumber(totalCount)}` : `${percentage}%`}
             </p>
         </div>
