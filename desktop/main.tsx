@@ -1,5 +1,16 @@
 import { createRoot } from "react-dom/client";
 
-import { LoadingScreen } from "./components/start/LoadingScreen";
+import { App } from "./App";
+import { createHostConnection } from "./services/host-connection";
+import { createHostServices } from "./services/host-services";
+import { readToken, shareToken } from "./services/token";
 
-createRoot(document.getElementById("root") as HTMLElement).render(<LoadingScreen />);
+const connection = createHostConnection(readToken);
+const root = createRoot(document.getElementById("root") as HTMLElement);
+
+shareToken();
+// The theme is read over the connection, so it comes first. Opening the store tries again, and shows a failure.
+void connection
+    .connect()
+    .catch(() => undefined)
+    .then(() => root.render(<App connection={connection} services={createHostServices(connection)} />));

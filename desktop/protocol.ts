@@ -1,6 +1,7 @@
 import type { ChannelOptions } from "birpc";
 
 import type { SqlValue } from "@/services/database";
+import type { DatabaseFiles } from "@/services/database-files";
 import type { WifiAddress } from "@/services/network";
 
 export const TOKEN_PARAMETER = "token";
@@ -20,6 +21,11 @@ export interface DatabaseFunctions {
     run(sql: string, parameters?: readonly SqlValue[]): Promise<void>;
     query(sql: string, parameters?: readonly SqlValue[]): Promise<unknown[]>;
     closeDatabase(): Promise<void>;
+    listDatabaseFiles: DatabaseFiles["listFiles"];
+    /** Returns base64. */
+    readDatabaseRange(suffix: string, offset: number, byteCount: number): Promise<string>;
+    renameDatabaseFile: DatabaseFiles["renameFile"];
+    deleteDatabaseFile: DatabaseFiles["deleteFile"];
 }
 
 /** The page chooses the id of each listener and outgoing connection. Bytes travel as base64. */

@@ -4,13 +4,15 @@ import type { Database } from "@/services/database";
 
 import type { DatabaseFunctions } from "../protocol";
 import { openNodeDatabase } from "./database";
+import { createDatabaseFiles } from "./database-files";
 import { ensurePrivateFile } from "./private-files";
 
-export const DATABASE_FILE_NAME = "tagleaf.db";
+const DATABASE_FILE_NAME = "tagleaf.db";
 
 /** The SQLite connection of one tab. Closing it rolls back an open transaction. */
 export function createDatabaseFunctions(dataDirectory: string): DatabaseFunctions {
     const path = join(dataDirectory, DATABASE_FILE_NAME);
+    const files = createDatabaseFiles(path);
     let database: Database | null = null;
 
     function getDatabase(): Database {
@@ -34,6 +36,10 @@ export function createDatabaseFunctions(dataDirectory: string): DatabaseFunction
             ensurePrivateFile(path);
             database = openNodeDatabase(path);
         },
+        listDatabaseFiles: files.listFiles,
+        readDatabaseRange: async (...range) => Buffer.from(await files.readRange(...range)).toString("base64"),
+        renameDatabaseFile: files.renameFile,
+        deleteDatabaseFile: files.deleteFile,
         execute: (sql) => getDatabase().execute(sql),
         run: (sql, parameters) => getDatabase().run(sql, parameters ?? []),
         query: (sql, parameters) => getDatabase().query(sql, parameters ?? []),

@@ -13,50 +13,80 @@ import {
 } from "../protocol";
 import { createHostNetwork, type HostNetwork } from "./host-network";
 
-export type DisconnectReason = "taken-over" | "stopped";
-
-export type RemoteHost = BirpcReturn<HostFunctions, PageEvents>;
+export type ConnectionStatus = "connected" | "taken-over" | "stopped";
 
 export interface HostConnection {
-    host: RemoteHost;
+    /** While the status is not `connected`, every call rejects. */
+    host: BirpcReturn<HostFunctions, PageEvents>;
     network: HostNetwork;
-    /** Resolves when the WebSocket closes. Every pending and later call then rejects. */
-    disconnection: Promise<DisconnectReason>;
+    /** Opens the WebSocket unless it is open, which takes the store from any other tab. */
+    connect(): Promise<void>;
+    getStatus(): ConnectionStatus;
+    /** Returns the unsubscribe function. */
+    subscribe(listener: () => void): () => void;
 }
 
 function createDisconnectedError(): UserError {
-    return new UserError("host-disconnected", "This tab is no longer connected to Tagleaf.");
+    return new UserError("host-disconnected", "This tab is not connected to Tagleaf.");
 }
 
-/** Opens the WebSocket of the host at `origin`, which gives this tab the store. Rejects when the host refuses it. */
-export async function connectToHost(origin: string, token: string): Promise<HostConnection> {
-    const url = new URL(SOCKET_PATH, origin.replace("http:", "ws:"));
-    url.searchParams.set(TOKEN_PARAMETER, token);
-    const socket = new WebSocket(url);
-    await new Promise((resolve, reject) => {
-        socket.onopen = resolve;
-        socket.onerror = () => reject(createDisconnectedError());
+function openSocket(token: string): Promise<WebSocket> {
+    const socket = new WebSocket(`ws://${location.host}${SOCKET_PATH}?${TOKEN_PARAMETER}=${token}`);
+    return new Promise((resolve, reject) => {
+        socket.onopen = () => resolve(socket);
+        socket.onerror = () => {
+            const advice = "Run “npm run desktop:start” and open the address that it prints, then try again here.";
+            reject(new UserError("host-unreachable", `Tagleaf did not answer. ${advice}`));
+        };
     });
+}
+
+/** Creates the link to the host that served this page. It outlives each WebSocket, so an open draft does too. */
+export function createHostConnection(getToken: () => string): HostConnection {
+    const listeners = new Set<() => void>();
+    let receiveMessage: (text: string) => void;
+    let socket: WebSocket | null = null;
+    let status: ConnectionStatus = "stopped";
 
     const { network, events, dropConnections } = createHostNetwork(() => host);
-    const host: RemoteHost = createBirpc<HostFunctions, PageEvents>(events, {
+    const host: HostConnection["host"] = createBirpc<HostFunctions, PageEvents>(events, {
         ...JSON_CHANNEL,
         timeout: NO_TIMEOUT,
-        on: (listener) => socket.addEventListener("message", (event) => listener(event.data)),
+        on: (listener) => (receiveMessage = listener),
         post(text) {
-            if (socket.readyState !== WebSocket.OPEN) {
+            if (socket?.readyState !== WebSocket.OPEN) {
                 throw createDisconnectedError();
             }
             socket.send(text);
         },
     });
 
-    const disconnection = new Promise<DisconnectReason>((resolve) => {
-        socket.onclose = ({ code }) => {
-            resolve(code === TAKEN_OVER_CODE ? "taken-over" : "stopped");
-            host.$rejectPendingCalls(({ reject }) => reject(createDisconnectedError()));
-            dropConnections();
-        };
-    });
-    return { host, network, disconnection };
+    function setStatus(nextStatus: ConnectionStatus): void {
+        status = nextStatus;
+        listeners.forEach((listener) => listener());
+    }
+
+    function handleClose({ code }: CloseEvent): void {
+        setStatus(code === TAKEN_OVER_CODE ? "taken-over" : "stopped");
+        host.$rejectPendingCalls(({ reject }) => reject(createDisconnectedError()));
+        dropConnections();
+    }
+
+    return {
+        host,
+        network,
+        getStatus: () => status,
+        async connect() {
+            if (status !== "connected") {
+                socket = await openSocket(getToken());
+                socket.onmessage = ({ data }) => receiveMessage(data);
+                socket.onclose = handleClose;
+                setStatus("connected");
+            }
+        },
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+    };
 }

@@ -1,8 +1,12 @@
 @import "./base.css";
 @import "./controls.css";
+@import "./forms.css";
+@import "./overlays.css";
 @import "./start.css";
 @import "./sidebar.css";
 @import "./list-header.css";
 @import "./list.css";
 @import "./note.css";
+@import "./editor.css";
+@import "./pages.css";
 @import "./layout.css";

@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 
-import { classifyCharacters, MAX_CLASSIFIED_LENGTH } from "@/models/character-classes";
+import { classifyCharacters } from "@/models/character-classes";
 import { formatChecklistProgress, getChecklistProgress } from "@/models/checklist";
 import { splitTextAtLinks } from "@/models/links";
-import { buildNoteLayout, isSecretBlock, isValueBlock, type NoteBlock, type ValueBlock } from "@/models/note-blocks";
+import { buildNoteLayout, canShowInLargeType, isProseField, isValueBlock, type CheckboxBlock, type NoteBlock, type ValueBlock } from "@/models/note-blocks";
 
 import { IconButton } from "../ui/Button";
 import { ProgressBar } from "../ui/Loading";
-
-export type CheckboxBlock = Extract<NoteBlock, { kind: "checkbox" }>;
 
 /** A block with no handler is shown without its control. */
 export interface BlockHandlers {
@@ -40,8 +38,8 @@ export function ClassifiedText({ value }: { value: string }): ReactNode {
 
 function ValueRow({ block, onCopyValue, onEnlargeValue }: BlockHandlers & { block: ValueBlock }): ReactNode {
     const name = block.kind === "field" ? block.label : block.kind;
-    const isClassified = isSecretBlock(block) && block.value.length <= MAX_CLASSIFIED_LENGTH;
-    const isProse = block.kind === "field" && block.role === null;
+    const isClassified = canShowInLargeType(block);
+    const isProse = isProseField(block);
     let value: ReactNode = block.value;
     if (isClassified) {
         value = <ClassifiedText value={block.value} />;
