@@ -25,7 +25,7 @@ interface WorkspaceProps {
 /** The sidebar, with either a list and its open note or a page. The app and the exported page both show it. */
 export function Workspace({ notices, sidebarFooter, page }: WorkspaceProps): ReactNode {
     const { view } = useNavigationState();
-    const { showView } = useNavigation();
+    const { showView, openItem } = useNavigation();
     const openDialog = useOpenDialog();
     const search = useSearch();
 
@@ -37,6 +37,7 @@ export function Workspace({ notices, sidebarFooter, page }: WorkspaceProps): Rea
 
     function changeQuery(query: string): void {
         if (view.name === "search") {
+            openItem(null);
             search.setQuery(query);
         } else {
             showView({ name: "search", search: { query } });

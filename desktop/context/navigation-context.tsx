@@ -53,8 +53,11 @@ export function NavigationProvider({ children }: PropsWithChildren): ReactNode {
 
     function openItem(openedItemId: string | null): void {
         setState((current) => {
+            if (openedItemId === null) {
+                return current.openedItemId === null ? current : { ...current, openedItemId };
+            }
             const view = isListView(current.view) && current.view.name !== "deleted" ? current.view : INITIAL_STATE.view;
-            return { ...current, openedItemId, view: openedItemId === null ? current.view : view };
+            return { ...current, openedItemId, view };
         });
     }
 

@@ -35,9 +35,7 @@ export function useActiveRow(rowKeys: readonly string[], listKey: string): Activ
         activeIndex: findActiveIndex(),
         activateIndex(index) {
             setChosenRow({ listKey, key: rowKeys[index] ?? "", index });
-            if (openedItemId !== null) {
-                openItem(null);
-            }
+            openItem(null);
         },
     };
 }

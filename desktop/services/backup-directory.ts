@@ -36,7 +36,7 @@ async function openFile(host: BackupFunctions, directory: string, name: string):
     const byteCount = await host.countBytes(directory, name);
     const readRange = (offset: number, length: number): Promise<Uint8Array> =>
         host.readRange(directory, name, offset, length).then(toByteArray, throwDirectoryError);
-    return { name, byteCount, readRange, readBytes: () => readRange(0, byteCount), dispose: async () => undefined };
+    return { name, byteCount, readRange, dispose: async () => undefined };
 }
 
 /** Implements `BackupDirectory` on the host's files. A location's `reference` is an absolute path. */

@@ -14,7 +14,6 @@ export function wrapFile(file: File): PickedFile {
         name: file.name,
         byteCount: file.size,
         readRange,
-        readBytes: () => readRange(0, file.size),
         dispose: async () => undefined,
     };
 }

@@ -212,3 +212,10 @@ option {
     align-items: center;
     gap: 0.5rem;
 }
+
+.prompt-choices {
+    align-content: start;
+    height: 4.5rem;
+    padding: 0.125rem;
+    overflow-y: auto;
+}

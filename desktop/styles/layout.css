@@ -5,7 +5,10 @@
     main {
         display: grid;
         flex: 1;
-        grid-template: 100% / clamp(21rem, 31vw, 30rem) 1fr;
+        grid-template: auto minmax(0, 1fr) / var(--list-width) 1fr;
+    }
+    [role="search"] {
+        grid-area: 1 / 1;
     }
 }
 
@@ -16,7 +19,18 @@
 }
 
 .list-pane {
-    border-right: var(--hairline);
+    grid-area: 2 / 1;
+}
+
+.note-pane {
+    grid-area: 1 / 2 / -1;
+    min-height: 0;
+    border-left: var(--hairline);
+}
+
+.note-pane.page {
+    grid-column: 1 / -1;
+    border: 0;
 }
 
 @media (width >= 64rem) {
@@ -32,6 +46,9 @@
 
 /* The sidebar becomes a drawer. */
 @media (width < 64rem) {
+    :root {
+        --list-width: 22rem;
+    }
     .sidebar {
         display: none;
         inset: 0 auto 0 0;
@@ -42,8 +59,8 @@
     .sidebar::backdrop {
         background: var(--color-backdrop);
     }
-    .workspace main {
-        grid-template-columns: 23rem 1fr;
+    .editor {
+        width: calc(100% - var(--list-width));
     }
 }
 
@@ -52,12 +69,15 @@
     .workspace main {
         grid-template-columns: 100%;
     }
-    .list-pane,
     .note-pane {
-        grid-area: 1 / 1;
+        grid-column: 1;
         border: 0;
     }
-    .list-pane[inert] {
+    .list-pane[inert],
+    [role="search"]:has(~ .list-pane[inert]) {
         visibility: hidden;
+    }
+    .editor {
+        width: 100%;
     }
 }

@@ -23,8 +23,24 @@
     }
 }
 
+.search-bar [data-primary] {
+    width: 2.5rem;
+    height: 2.5rem;
+    background: var(--color-accent);
+    color: var(--color-on-accent);
+
+    &:hover {
+        background: color-mix(in srgb, var(--color-accent) 88%, var(--color-foreground));
+    }
+}
+
 .list-header .section-header {
+    flex-wrap: wrap;
     padding: 0 0.75rem 0.125rem 1.25rem;
+
+    h1 {
+        flex: 1 1 auto;
+    }
 }
 
 .day-range {

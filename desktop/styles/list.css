@@ -16,6 +16,15 @@
 .list-pane > .empty-state {
     flex: 1;
     overflow-y: auto;
+
+    .row-group {
+        width: 100%;
+        padding-top: 1rem;
+    }
+}
+
+.list-pane > .skeleton-rows {
+    padding-inline: 1rem;
 }
 
 .note-row {
@@ -27,6 +36,7 @@
     border-radius: var(--radius);
     background: var(--color-card);
     cursor: pointer;
+    user-select: none;
 
     &:hover {
         box-shadow: inset 0 0 0 1px var(--color-border);
@@ -43,6 +53,20 @@
         outline: 2px solid var(--color-accent);
         outline-offset: -2px;
     }
+    &[aria-checked]::before {
+        content: "";
+        flex: none;
+        align-self: center;
+        width: 1.125rem;
+        height: 1.125rem;
+        border: 1.5px solid var(--color-muted);
+        border-radius: 50%;
+    }
+    &[aria-checked="true"]::before {
+        border-color: var(--color-accent);
+        background: var(--color-accent);
+        box-shadow: inset 0 0 0 0.1875rem var(--color-background);
+    }
     mark {
         border-radius: 0.1875rem;
         background: color-mix(in srgb, var(--color-due) 18%, var(--color-due-soft));
@@ -58,7 +82,6 @@
     font: var(--font-meta);
 }
 
-.row-title,
 .row-subtitle,
 .row-tags {
     overflow: hidden;
@@ -67,6 +90,11 @@
 }
 
 .row-title {
+    display: -webkit-box;
+    overflow: hidden;
+    overflow-wrap: anywhere;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
     color: var(--color-foreground);
     font: 600 var(--font-small);
 
@@ -90,26 +118,24 @@
     bdi {
         margin-right: 0.25rem;
     }
-    .due-tag {
-        color: var(--color-due);
-    }
-    .done-tag {
-        color: var(--color-secondary);
-    }
 }
 
-.key-hints {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 0.25rem 0.875rem;
-    padding: 0.625rem 1rem;
-    border-top: var(--hairline);
-    color: var(--color-muted);
-    font: var(--font-label);
+.row-badge {
+    flex: none;
+    margin-right: -0.25rem;
+    padding: 0 0.375rem;
+    border-radius: 0.375rem;
+    background: var(--tone-soft);
+    color: var(--tone);
+    font-weight: 600;
+}
 
-    span {
-        display: flex;
-        align-items: center;
-        gap: 0.25rem;
+.selection-bar {
+    padding: 0.25rem 1rem 0.75rem;
+    border-top: var(--hairline);
+
+    .button-row .button {
+        flex: 1 1 auto;
+        padding-inline: 0.5rem;
     }
 }

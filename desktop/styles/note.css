@@ -57,7 +57,8 @@
     overflow-y: auto;
     outline-offset: -2px;
 
-    h2:not(.section-label) {
+    > h2,
+    .note-text h2 {
         font: 600 var(--font-title);
         letter-spacing: -0.015em;
         overflow-wrap: anywhere;
@@ -179,9 +180,6 @@
 }
 
 .note-dates {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 0.25rem 1.5rem;
     padding-top: 1rem;
     border-top: var(--hairline);
     color: var(--color-muted);

@@ -1,7 +1,3 @@
-.page {
-    grid-column: 1 / -1;
-}
-
 .page-content {
     display: grid;
     flex: 1;
@@ -141,4 +137,18 @@
     width: 100%;
     color: var(--color-muted);
     font: var(--font-meta);
+}
+
+.file-heading {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 0.75rem;
+
+    .row-label {
+        flex-basis: 10rem;
+    }
+    h2 {
+        font: 600 var(--font-header);
+    }
 }

@@ -1,12 +1,13 @@
 .sidebar {
     flex-direction: column;
-    width: 15.5rem;
+    width: var(--sidebar-width);
     height: 100dvh;
     padding: 0;
     border: 0;
     border-right: var(--hairline);
     background: var(--color-card);
     color: inherit;
+    overflow-y: auto;
 
     nav {
         padding: 0 0.625rem;
@@ -18,7 +19,7 @@
     align-items: center;
     gap: 0.625rem;
     width: 100%;
-    min-height: 2.25rem;
+    min-height: 2.125rem;
     padding: 0 0.625rem;
     border-radius: 0.5rem;
     outline-offset: -2px;
@@ -100,4 +101,29 @@
         text-overflow: ellipsis;
         white-space: nowrap;
     }
+}
+
+/* The tools button takes the place of the count. */
+.tag-row {
+    position: relative;
+
+    .icon-button {
+        --icon-size: 1rem;
+        position: absolute;
+        inset: 0.125rem 0.125rem auto auto;
+        width: 1.75rem;
+        height: 1.75rem;
+        opacity: 0;
+    }
+    &:is(:hover, :has(:focus-visible)) .icon-button {
+        opacity: 1;
+    }
+    &:is(:hover, :has(:focus-visible)):has(.icon-button) .count {
+        opacity: 0;
+    }
+}
+
+.sidebar .sidebar-tools {
+    padding-block: 0.5rem;
+    border-top: var(--hairline);
 }

@@ -9,6 +9,9 @@
         margin: 0 auto;
         padding: 0 1rem 2rem;
     }
+    .progress-view {
+        max-width: 18rem;
+    }
     footer {
         display: flex;
         justify-content: center;
@@ -91,21 +94,18 @@
     }
 }
 
-.loading-title {
-    flex: none;
-    padding: 0 1.25rem;
-    overflow: hidden;
-    color: var(--color-muted);
-    font: var(--font-small);
-    line-height: var(--bar-height);
-    text-overflow: ellipsis;
-    white-space: nowrap;
+.loading :is(.sidebar, .list-pane) {
+    padding: var(--bar-height) 0.625rem 0;
+}
+
+.loading .list-pane {
+    grid-row: 1 / -1;
 }
 
 .skeleton-rows {
     display: grid;
     gap: 0.5rem;
-    padding: 0 1rem;
+    align-content: start;
     overflow: hidden;
     animation: pulse 0.8s ease-in-out infinite alternate;
 
