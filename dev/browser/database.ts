@@ -11,6 +11,9 @@ import "../../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js
 
 type Sqlite = Awaited<ReturnType<typeof initializeSqlite>>;
 
+/** The module can be initialized only once. */
+let sqlitePromise: Promise<Sqlite> | undefined;
+
 async function loadSqlite(): Promise<Sqlite> {
     const response = await fetch(Asset.fromModule(wasmAsset).uri);
     const { sqlite3InitModule } = globalThis as unknown as { sqlite3InitModule(options: object): Promise<Sqlite> };
@@ -21,7 +24,7 @@ async function loadSqlite(): Promise<Sqlite> {
 
 /** Opens SQLite in memory, from and to a snapshot named `fileName` in the origin's private file system. */
 export async function openBrowserDatabase(fileName: string): Promise<Database> {
-    const { oo1, capi, wasm } = await loadSqlite();
+    const { oo1, capi, wasm } = await (sqlitePromise ??= loadSqlite());
     const connection = new oo1.DB(":memory:");
     const snapshot = await readOriginFile(fileName);
     if (snapshot.length > 0) {

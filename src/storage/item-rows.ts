@@ -2,9 +2,10 @@ import { getKeyCreatedAt } from "@/models/cipher-layout";
 import { DatabaseDamagedError } from "@/models/damage";
 import { findDueMonth } from "@/models/due";
 import { buildTombstone, type Item, type TagChange } from "@/models/item";
-import { computeItemHash } from "@/models/item-merge";
 import type { Crypto } from "@/services/crypto";
 import type { SqlValue } from "@/services/database";
+
+import { computeItemHash } from "./item-hash";
 
 export const PAGE_SIZE = 50;
 

@@ -1,7 +1,7 @@
-import { computeItemHash } from "@/models/item-merge";
 import { reviseItem } from "@/models/item-changes";
 import { eraseDeletedEntries, eraseEntry, eraseExpiredEntries } from "@/storage/history";
 import { deleteItems, editItem } from "@/storage/item-actions";
+import { computeItemHash, HASH_HALF_LENGTH } from "@/storage/item-hash";
 import { readItemsById } from "@/storage/item-queries";
 import { mergeIncomingItems } from "@/storage/merge-items";
 import { openStore } from "@/storage/store";
@@ -77,7 +77,7 @@ describe("erasure", () => {
             versions.push(await editItem(store, versions.at(-1).id, { text: buildText(2) }));
             items.push(versions.at(-1));
         }
-        const digests = versions.map((item) => computeItemHash(item, nodeCrypto));
+        const digests = versions.map((item) => computeItemHash(item, nodeCrypto).slice(0, HASH_HALF_LENGTH));
         expect(files.readAll()).toContain(digests.at(-1));
 
         await deleteItems(

@@ -2,6 +2,7 @@ import { readFileSync, truncateSync, writeFileSync } from "node:fs";
 
 import { describeError } from "@/models/user-error";
 import { editItem } from "@/storage/item-actions";
+import { computeItemHash } from "@/storage/item-hash";
 import { countItems } from "@/storage/item-queries";
 import { addTagToItems } from "@/storage/tag-actions";
 
@@ -168,4 +169,13 @@ test("a tag change keeps the item in its position and does not write the text in
     await addTagToItems(store, [older.id], "b");
     expect(await searchTexts(store, "")).toEqual(["newer", "older"]);
     expect(events[0].writtenResources).not.toContain("item_texts");
+});
+
+test("a bulk tag change stores the hash that a whole write of the item would", async () => {
+    const store = await openTestStore();
+    const { id } = await addItem(store, "text", "a");
+    await addTagToItems(store, [id], "due:2027-03");
+    const [item] = await listItems(store);
+    const rows = await store.read((reader) => reader.query("SELECT hash FROM items"));
+    expect(rows).toEqual([{ hash: computeItemHash(item, store.crypto) }]);
 });

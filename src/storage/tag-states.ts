@@ -1,0 +1,97 @@
+import { processInBatches, type ProgressListener } from "@/models/batches";
+import { findDueMonth } from "@/models/due";
+import type { TagChange } from "@/models/item";
+import type { TagState } from "@/models/item-changes";
+
+import { IN_JSON_LIST, updateRows } from "./bulk-sql";
+import { logChangedIds } from "./change-log";
+import { computeTagStateHash, HASH_HALF_LENGTH } from "./item-hash";
+import { BATCH_SIZE, CURSOR_COLUMN, type CursorRow } from "./item-rows";
+import { createTagIndexChanges, recordTagDifference, updateTagIndex } from "./tag-index";
+import type { Reader, Transaction } from "./transaction";
+
+/** The live items of a bulk tag change: those among `ids`, or those that carry the tag whose key is `tagKey`. */
+export type ItemSelection = { ids: readonly string[] } | { tagKey: string };
+
+/** What a bulk tag change reads of an item. Leaving the text out halves its time. */
+export interface StoredTagState {
+    id: string;
+    sortKey: string;
+    hash: string;
+    state: TagState;
+}
+
+type TagStateRow = Pick<CursorRow, "cursor" | "id" | "tags" | "tag_changes" | "done_at" | "done_changed_at"> & {
+    hash: string;
+};
+
+function convertTagStateRow(row: TagStateRow): StoredTagState {
+    const state = {
+        tags: row.tags.split(" "),
+        tagChanges: JSON.parse(row.tag_changes) as TagChange[],
+        doneAt: row.done_at,
+        doneChangedAt: row.done_changed_at,
+    };
+    return { id: row.id, sortKey: row.cursor, hash: row.hash, state };
+}
+
+async function listSortKeys(reader: Reader, selection: ItemSelection): Promise<string[]> {
+    const [source, parameter] =
+        "ids" in selection
+            ? [`items WHERE id ${IN_JSON_LIST}`, JSON.stringify(selection.ids)]
+            : ["item_tags WHERE tag_id = (SELECT id FROM tags WHERE key = ?)", selection.tagKey];
+    const rows = await reader.query<{ cursor: string }>(`SELECT ${CURSOR_COLUMN} FROM ${source} ORDER BY sort_key`, [
+        parameter,
+    ]);
+    return rows.map((row) => row.cursor);
+}
+
+/** Passes the tag states of `selection` to `processBatch`, oldest first. `processBatch` may change them. */
+export async function scanTagStates(
+    reader: Reader,
+    selection: ItemSelection,
+    processBatch: (batch: StoredTagState[]) => Promise<void> | void,
+    onProgress?: ProgressListener,
+): Promise<void> {
+    const sortKeys = await listSortKeys(reader, selection);
+    onProgress?.(0, sortKeys.length);
+    await processInBatches(sortKeys, BATCH_SIZE, async (batch, startIndex) => {
+        const rows = await reader.query<TagStateRow>(
+            `SELECT ${CURSOR_COLUMN}, id, hash, tags, tag_changes, done_at, done_changed_at FROM items
+             WHERE sort_key ${IN_JSON_LIST}`,
+            [JSON.stringify(batch)],
+        );
+        await processBatch(rows.map(convertTagStateRow));
+        onProgress?.(startIndex + batch.length, sortKeys.length);
+    });
+}
+
+/** Stores one batch of tag changes in place: no item moves, and the text and link indexes are not written. */
+export async function writeTagStates(
+    transaction: Transaction,
+    changes: readonly { stored: StoredTagState; next: TagState }[],
+): Promise<void> {
+    if (changes.length === 0) {
+        return;
+    }
+    const rows = changes.map(({ stored, next }) => ({
+        sort_key: stored.sortKey,
+        tags: next.tags.join(" "),
+        tag_changes: JSON.stringify(next.tagChanges),
+        done_at: next.doneAt,
+        done_changed_at: next.doneChangedAt,
+        due_month: findDueMonth(next.tags),
+        hash: stored.hash.slice(0, HASH_HALF_LENGTH) + computeTagStateHash(next, transaction.crypto),
+    }));
+    await updateRows(transaction, "items", rows);
+
+    const indexChanges = createTagIndexChanges();
+    for (const { stored, next } of changes) {
+        recordTagDifference(indexChanges, stored.sortKey, stored.state.tags, next.tags);
+    }
+    await updateTagIndex(transaction, indexChanges);
+    await logChangedIds(
+        transaction,
+        changes.map(({ stored }) => stored.id),
+    );
+}
