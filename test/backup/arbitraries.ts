@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 
 import { encodeCipher } from "@/models/cipher-layout";
 import { buildItem, formatTimestamp, MAX_TIMESTAMP } from "@/models/item";
+import { indexTagChanges, sortTagChanges } from "@/models/item-changes";
 import { getTagsValidationError, parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 
@@ -13,7 +14,24 @@ export function buildCipher(keyCreatedAt = 1, fillByte = 0) {
 
 export const CIPHER = buildCipher();
 
-const SYNTAX_FRAGMENTS = ["\n", "\n", " ", "\\", "---", "#", "locked:", "<!-- id=x", " -->", "\u2028", "\uFEFF"];
+const SYNTAX_FRAGMENTS = [
+    "\n",
+    "\n",
+    " ",
+    "\\",
+    "---",
+    "#",
+    "locked:",
+    "<!-- id=x",
+    " -->",
+    "<!-- end -->",
+    "<!-- tagleaf format=2 -->",
+    "%3E",
+    "@",
+    "=",
+    "\u2028",
+    "\uFEFF",
+];
 const fragmentArbitrary = fc.oneof(
     { arbitrary: fc.constantFrom(...SYNTAX_FRAGMENTS), weight: 4 },
     { arbitrary: fc.string({ unit: "binary", maxLength: 4 }), weight: 1 },
@@ -25,25 +43,40 @@ export const textArbitrary = fc
     .map(normalizeText)
     .filter((text) => text.trim() !== "");
 
+const tagsArbitrary = fc
+    .string({ unit: fragmentArbitrary })
+    .map(parseTags)
+    .filter((tags) => getTagsValidationError(tags) === null);
+
+const tagChangeArbitrary = fc.record(
+    { name: tagsArbitrary.map(([name]) => name), isPresent: fc.boolean(), changedAt: timestampArbitrary },
+    { noNullPrototype: true },
+);
+
+const bodyArbitrary = fc.oneof(
+    { arbitrary: textArbitrary.map((text) => ({ text, cipher: null })), weight: 3 },
+    {
+        arbitrary: fc
+            .string({ unit: fragmentArbitrary, maxLength: 3 })
+            .map((text) => ({ title: normalizeText(text).replaceAll("\n", ""), text: "", cipher: CIPHER })),
+        weight: 1,
+    },
+);
+
 const itemArbitrary = fc
     .record({
         id: fc.uuid(),
-        text: textArbitrary,
-        tags: fc
-            .string({ unit: fragmentArbitrary })
-            .map(parseTags)
-            .filter((tags) => getTagsValidationError(tags) === null),
-        cipher: fc.constantFrom(null, null, null, CIPHER),
+        body: bodyArbitrary,
+        tags: tagsArbitrary,
         createdAt: timestampArbitrary,
         // Storage orders items only from 1970 on.
         updatedAt: timestampArbitrary.filter((timestamp) => timestamp >= "1970"),
         doneAt: fc.option(timestampArbitrary),
+        doneChangedAt: fc.option(timestampArbitrary),
+        revisions: fc.array(fc.stringMatching(/^[0-9a-f]{10}$/), { minLength: 1, maxLength: 3 }),
+        tagChanges: fc.array(tagChangeArbitrary, { maxLength: 3 }).map(indexTagChanges).map(sortTagChanges),
     })
-    .map(({ id, text, tags, cipher, createdAt, updatedAt, doneAt }) => ({
-        ...buildItem(id, { text: cipher === null ? text : "", tags, cipher }, updatedAt),
-        createdAt,
-        doneAt,
-    }));
+    .map(({ id, body, tags, ...fields }) => ({ ...buildItem(id, { ...body, tags }, fields.createdAt), ...fields }));
 
 /** Valid live items with distinct ids, whose text and tags are full of export syntax. */
 export const itemsArbitrary = fc.uniqueArray(itemArbitrary, { selector: (item) => item.id, minLength: 1 });

@@ -1,0 +1,231 @@
+import { readBackupStatus } from "@/backup/backup-status";
+import { encryptText } from "@/lock/cipher";
+import { changePassword, setPassword } from "@/lock/password";
+import { buildItem, buildTombstone, formatTimestamp } from "@/models/item";
+import { createItem, deleteItems, editItem } from "@/storage/item-actions";
+import { writeItems } from "@/storage/write-items";
+
+import { createMemoryBackupDirectory } from "../../dev/memory-backup-directory";
+import { addItem, openTestStore, START_TIME } from "../support/store";
+import { buildCipher } from "./arbitraries";
+import { backUpStore, DAY_MS, listBackupTexts } from "./backup-support";
+
+const LOCKED_CONTENT = { text: "", cipher: buildCipher(1) };
+
+let store;
+let directory;
+
+beforeEach(async () => {
+    store = await openTestStore();
+    directory = createMemoryBackupDirectory();
+});
+afterEach(() => store.close());
+
+const storeItems = (items) => store.write((transaction) => writeItems(transaction, items));
+const listDays = () =>
+    [...directory.files.keys()].map((name) => name.slice("tagleaf-backup-".length).slice(0, 10)).sort();
+
+async function backUpAt(localTime) {
+    store.clock.setNow(localTime);
+    return backUpStore(store, directory);
+}
+
+/** Backs up, makes `change`, and backs up again a day later. */
+async function backUpAroundChange(change) {
+    await backUpStore(store, directory);
+    store.clock.advance(DAY_MS);
+    await change();
+    await backUpStore(store, directory);
+}
+
+test("a backup is one complete export, with its name and counts in the result", async () => {
+    await addItem(store, "Soup", "recipe");
+    const record = await backUpAt("2027-01-11T09:41:05");
+    expect(await listBackupTexts(directory)).toEqual([["Soup"]]);
+    expect(record).toMatchObject({ fileName: [...directory.files.keys()][0], itemCount: 1, copyCount: 1 });
+    expect(record.fileName).toMatch(/^tagleaf-backup-2027-01-11-094105-[0-9a-f]{8}-0\.txt$/);
+});
+
+test("a second backup in the same second does not overwrite the first", async () => {
+    const first = await backUpStore(store, directory);
+    const second = await backUpStore(store, directory);
+    expect(second.fileName).not.toBe(first.fileName);
+});
+
+describe("retention", () => {
+    test("keeps the last copy of a day", async () => {
+        await backUpAt("2027-01-11T09:00");
+        const { fileName } = await backUpAt("2027-01-11T18:00");
+        expect([...directory.files.keys()]).toEqual([fileName]);
+    });
+
+    test("keeps 7 days, and the last day of 4 weeks", async () => {
+        let record;
+        for (let day = 0; day < 48; day += 1) {
+            record = await backUpAt(new Date(2027, 0, 1 + day, 12));
+        }
+        const sundays = ["2027-01-31", "2027-02-07"];
+        expect(listDays()).toEqual([...sundays, ...[11, 12, 13, 14, 15, 16, 17].map((day) => `2027-02-${day}`)]);
+        expect(record.copyCount).toBe(9);
+    });
+
+    test("deletes nothing for its age alone", async () => {
+        await backUpAt("2027-01-11T12:00");
+        await backUpAt("2028-01-11T12:00");
+        expect(listDays()).toEqual(["2027-01-11", "2028-01-11"]);
+    });
+
+    test("keeps the new copy when the clock was set back", async () => {
+        await backUpAt("2027-01-11T18:00");
+        const { fileName } = await backUpAt("2027-01-11T09:00");
+        expect([...directory.files.keys()]).toEqual([fileName]);
+    });
+
+    test("deletes no file of the user's or of another device's", async () => {
+        const { fileName } = await backUpStore(store, directory);
+        const otherDeviceName = fileName.replace(/-[0-9a-f]{8}-0\.txt/, "-00000000-0.txt");
+        const foreignNames = [
+            "notes.txt",
+            `${fileName}.bak`,
+            `my-${fileName}`,
+            otherDeviceName,
+            `${otherDeviceName}.partial`,
+        ];
+        foreignNames.forEach((name) => directory.files.set(name, "foreign"));
+        await backUpStore(store, directory);
+        expect([...directory.files.keys()]).toEqual(expect.arrayContaining(foreignNames));
+    });
+});
+
+describe("the next copy replaces the earlier ones", () => {
+    test("after a note is locked", async () => {
+        const { id } = await addItem(store, "secret", "a");
+        await backUpAroundChange(() => editItem(store, id, LOCKED_CONTENT));
+        expect(await listBackupTexts(directory)).toEqual([[""]]);
+    });
+
+    test("after a note that was locked and deleted elsewhere arrives", async () => {
+        const item = await addItem(store, "secret", "a");
+        const tombstone = buildTombstone({ ...item, locked: true }, formatTimestamp(START_TIME + 1));
+        await backUpAroundChange(() => storeItems([tombstone]));
+        expect(await listBackupTexts(directory)).toEqual([[]]);
+    });
+
+    test("after another device's password change arrives", async () => {
+        const item = await createItem(store, { ...LOCKED_CONTENT, tags: ["a"] });
+        await backUpAroundChange(() => storeItems([{ ...item, cipher: buildCipher(2) }]));
+        expect(directory.files.size).toBe(1);
+    });
+
+    test("after a password change, even when only a deleted note was locked", async () => {
+        const cipher = await encryptText(store.crypto, await setPassword(store, "old password"), "secret");
+        const { id } = await createItem(store, { text: "", cipher, tags: ["a"] });
+        await backUpAroundChange(async () => {
+            await deleteItems(store, [id]);
+            await changePassword(store, "old password", "new password");
+        });
+        expect(directory.files.size).toBe(1);
+    });
+
+    test("when a note was locked while the earlier copy was written", async () => {
+        const { id } = await addItem(store, "secret", "a");
+        const lockOnce = jest
+            .fn(async () => undefined)
+            .mockImplementationOnce(() => editItem(store, id, LOCKED_CONTENT));
+        await backUpStore(store, directory, lockOnce);
+        await backUpAt(START_TIME + DAY_MS);
+        expect(await listBackupTexts(directory)).toEqual([[""]]);
+    });
+});
+
+describe("the earlier copies stay", () => {
+    test("after a new note is saved locked", async () => {
+        await backUpAroundChange(() => createItem(store, { ...LOCKED_CONTENT, tags: ["a"] }));
+        expect(directory.files.size).toBe(2);
+    });
+
+    test.each([
+        ["edited", (id) => editItem(store, id, { cipher: buildCipher(1, 7) })],
+        ["deleted", (id) => deleteItems(store, [id])],
+    ])("after a locked note is %s", async (_, changeItem) => {
+        const { id } = await createItem(store, { ...LOCKED_CONTENT, tags: ["a"] });
+        await backUpAroundChange(() => changeItem(id));
+        expect(directory.files.size).toBe(2);
+    });
+
+    test("after an unlocked note is edited", async () => {
+        const { id } = await addItem(store, "first", "a");
+        await backUpAroundChange(() => editItem(store, id, { text: "second" }));
+        expect(await listBackupTexts(directory)).toEqual([["first"], ["second"]]);
+    });
+});
+
+describe.each([
+    ["missing", "backup-directory-missing"],
+    ["denied", "backup-directory-denied"],
+    ["full", "backup-directory-full"],
+    ["corrupt", "backup-mismatch"],
+])("a directory that is %s", (fault, code) => {
+    beforeEach(async () => {
+        const { id } = await addItem(store, "first", "a");
+        await backUpStore(store, directory);
+        await editItem(store, id, LOCKED_CONTENT);
+        directory.fault = fault;
+    });
+
+    test("fails the backup, and holds only the earlier copy", async () => {
+        await expect(backUpStore(store, directory)).rejects.toMatchObject({ code });
+        expect(await listBackupTexts(directory)).toEqual([["first"]]);
+    });
+
+    test("leaves the change pending", async () => {
+        await backUpStore(store, directory).catch(() => undefined);
+        expect(await store.read(readBackupStatus)).toMatchObject({ changedCount: 1, hasExposingCopies: true });
+    });
+});
+
+test.each([
+    ["shorter", (text) => text.slice(0, -1)],
+    ["longer", (text) => `${text}\n`],
+])("a copy that reads back %s is refused", async (_, changeText) => {
+    const { writeFile } = directory;
+    directory.writeFile = async (location, file) => {
+        await writeFile(location, file);
+        directory.files.set(file.name, changeText(directory.files.get(file.name)));
+    };
+    await expect(backUpStore(store, directory)).rejects.toMatchObject({ code: "backup-mismatch" });
+});
+
+test("the file that was read back is disposed of", async () => {
+    const [{ openFile }, dispose] = [directory, jest.fn()];
+    directory.openFile = async (location, name) => ({ ...(await openFile(location, name)), dispose });
+    await backUpStore(store, directory);
+    expect(dispose).toHaveBeenCalledTimes(1);
+});
+
+describe("a save during a backup", () => {
+    test("completes before the backup has read all notes", async () => {
+        const content = { text: "body", tags: ["a"], cipher: null };
+        await storeItems(
+            Array.from({ length: 3000 }, (_, index) => buildItem(`id${index}`, content, formatTimestamp(index))),
+        );
+        const events = [];
+        async function saveOrRecord() {
+            if (events.length === 0) {
+                await addItem(store, "new", "a");
+            }
+            events.push([...directory.files.values()][0].includes("<!-- end -->") ? "read back" : "written");
+        }
+        await backUpStore(store, directory, saveOrRecord);
+        expect(new Set(events)).toEqual(new Set(["written", "read back"]));
+    });
+
+    test("stays pending", async () => {
+        const { id } = await addItem(store, "first", "a");
+        const editOnce = jest
+            .fn(async () => undefined)
+            .mockImplementationOnce(() => editItem(store, id, { text: "second" }));
+        await backUpStore(store, directory, editOnce);
+        expect(await store.read(readBackupStatus)).toMatchObject({ changedCount: 1 });
+    });
+});
