@@ -73,7 +73,6 @@ export function createMemoryBackupDirectory(fault: DirectoryFault | null = null)
             return {
                 name,
                 byteCount: bytes.length,
-                readBytes: async () => bytes,
                 readRange: async (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
                 dispose: async () => undefined,
             };

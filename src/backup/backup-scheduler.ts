@@ -59,7 +59,7 @@ export function createBackupScheduler(
 
     async function runBackup(): Promise<void> {
         const location = await store.read((reader) => readSetting(reader, "backupLocation"));
-        if (location === null) {
+        if (location === null || store.isDamaged()) {
             return;
         }
         const target = { directory, location, yieldControl };

@@ -69,7 +69,11 @@ export async function writeBackup(store: Store, target: BackupTarget): Promise<B
     const itemCount = await writeCopy(store, target, fileName);
 
     const [newFile] = listSeriesFiles([fileName], seriesId) as [BackupFile];
-    const obsoleteFiles = selectObsoleteFiles(newFile, earlierFiles);
+    // The backup that a repair offers may hold the only copy of the notes that could not be read.
+    const repairReport = await store.read((reader) => readSetting(reader, "repairReport"));
+    const obsoleteFiles = selectObsoleteFiles(newFile, earlierFiles).filter(
+        (file) => file.name !== repairReport?.backup?.fileName,
+    );
     await deleteFiles(target, obsoleteFiles);
 
     return store.write(async (transaction) => {

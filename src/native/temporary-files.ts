@@ -81,7 +81,6 @@ export async function copyToTemporaryFile(
     return {
         name,
         byteCount: file.size,
-        readBytes: () => file.bytes(),
         readRange: (offset, byteCount) => readRange(file, offset, byteCount),
         dispose: async () => deleteTemporaryDirectory(directory),
     };

@@ -8,7 +8,6 @@ export interface ReadableFile {
 
 /** A file that the user chose. */
 export interface PickedFile extends ReadableFile {
-    readBytes(): Promise<Uint8Array>;
     /** Deletes the cached copy, if the platform made one. */
     dispose(): Promise<void>;
 }

@@ -8,8 +8,8 @@ test("exported notes return with their tags after they are all deleted", async (
         ["Crème brûlée", "Café"],
     );
     await app.openSetting("Backup & Import");
-    await app.press(/^Export, /);
-    await app.expectText(/^Last export: today/);
+    await app.press("Export");
+    await app.expectText("All 3 notes exported");
     const [{ content }] = app.device.sharedFiles;
     expect(content).toContain("# server work\nssh deploy@host\n");
 

@@ -6,7 +6,7 @@ import { join } from "node:path";
 import { readBackupStatus } from "@/backup/backup-status";
 
 import { addItem, openTestStore } from "../support/store";
-import { readBackupTexts } from "./backup-support";
+import { parseBackupTexts } from "./backup-support";
 import { backUpToDisk } from "./backup-until-killed";
 
 const PREVIOUS_COPY = ["first"];
@@ -22,7 +22,7 @@ async function withStore(task) {
 }
 
 function readCopies(names) {
-    return Promise.all(names.sort().map((name) => readBackupTexts(readFileSync(join(directoryPath, name)))));
+    return names.sort().map((name) => parseBackupTexts(readFileSync(join(directoryPath, name), "utf8")));
 }
 
 beforeEach(async () => {
@@ -52,10 +52,10 @@ test.each([
         expect(spawnSync(process.execPath, childArguments).signal).toBe("SIGKILL");
 
         const finalNames = readdirSync(directoryPath).filter((name) => name.endsWith(".txt"));
-        expect(await readCopies(finalNames)).toEqual(expectedCopies);
+        expect(readCopies(finalNames)).toEqual(expectedCopies);
         expect(await withStore((store) => store.read(readBackupStatus))).toMatchObject({ changedCount: 1 });
 
         await backUpToDisk(databasePath, directoryPath);
-        expect(await readCopies(readdirSync(directoryPath))).toEqual([NEW_COPY]);
+        expect(readCopies(readdirSync(directoryPath))).toEqual([NEW_COPY]);
     },
 );

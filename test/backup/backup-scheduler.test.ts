@@ -54,7 +54,7 @@ test("nothing is written while backup is off", async () => {
 test("turning it on writes the first copy at once", async () => {
     void scheduler.setLocation(MEMORY_LOCATION);
     await passTime(0);
-    expect(await listBackupTexts(directory)).toEqual([["first"]]);
+    expect(listBackupTexts(directory)).toEqual([["first"]]);
 });
 
 test("two requests at once write one copy", async () => {
@@ -73,24 +73,24 @@ describe("after a change", () => {
 
     test("no copy is written before the store is idle", async () => {
         await passTime(IDLE_MS / 2);
-        expect(await listBackupTexts(directory)).toEqual([["first"]]);
+        expect(listBackupTexts(directory)).toEqual([["first"]]);
     });
 
     test("a copy is written when the store is idle", async () => {
         await passTime(IDLE_MS);
-        expect(await listBackupTexts(directory)).toEqual([["second", "first"]]);
+        expect(listBackupTexts(directory)).toEqual([["second", "first"]]);
     });
 
     test("a copy is written in the background, where timers do not run", async () => {
         jest.advanceTimersByTime(1000);
         visibilityListener("background");
         await scheduler.backUpIfNeeded();
-        expect(await listBackupTexts(directory)).toEqual([["second", "first"]]);
+        expect(listBackupTexts(directory)).toEqual([["second", "first"]]);
     });
 
     test("going to the background starts the copy", async () => {
         await setVisibility("background");
-        expect(await listBackupTexts(directory)).toEqual([["second", "first"]]);
+        expect(listBackupTexts(directory)).toEqual([["second", "first"]]);
     });
 
     test("the system is asked for time until the copy is written", async () => {
@@ -101,10 +101,16 @@ describe("after a change", () => {
         expect(fileCounts).toEqual([1, 2]);
     });
 
+    test("a damaged database is not backed up", async () => {
+        await store.read(() => Promise.reject(new Error("database disk image is malformed"))).catch(() => undefined);
+        await setVisibility("background");
+        expect(directory.writeFile).toHaveBeenCalledTimes(1);
+    });
+
     test("a stopped scheduler writes nothing", async () => {
         stopScheduler();
         await passTime(IDLE_MS);
-        expect(await listBackupTexts(directory)).toEqual([["first"]]);
+        expect(listBackupTexts(directory)).toEqual([["first"]]);
     });
 
     test("subscribers see the writing start and end", async () => {
@@ -132,7 +138,7 @@ describe("with no change", () => {
     test("a copy that was deleted is written again on return to the app", async () => {
         directory.files.clear();
         await setVisibility("foreground");
-        expect(await listBackupTexts(directory)).toEqual([["first"]]);
+        expect(listBackupTexts(directory)).toEqual([["first"]]);
     });
 
     test("turning it off deletes no copy", async () => {

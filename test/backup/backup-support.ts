@@ -1,8 +1,7 @@
 import { writeBackup } from "@/backup/write-backup";
-import { readExportFile } from "@/export/export-reader";
+import { iterateExportEntries } from "@/export/export-reader";
 
 import { MEMORY_LOCATION } from "../../dev/memory-backup-directory";
-import { createMemoryFile } from "../support/memory-file";
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -12,14 +11,13 @@ export function backUpStore(store, directory, yieldControl = async () => undefin
 }
 
 /** Returns the texts in the backup `content`. Throws unless the file is complete. */
-export async function readBackupTexts(content) {
-    const { entries, ending } = await readExportFile(createMemoryFile(content));
-    expect(ending).toBe("complete");
-    return entries.map((entry) => entry.text);
+export function parseBackupTexts(content) {
+    expect(content.endsWith("\n<!-- end -->\n")).toBe(true);
+    return Array.from(iterateExportEntries(content), (entry) => entry.text);
 }
 
 /** Returns the texts in each file of a memory directory, oldest file first. */
 export function listBackupTexts(directory) {
     const names = [...directory.files.keys()].sort();
-    return Promise.all(names.map((name) => readBackupTexts(directory.files.get(name))));
+    return names.map((name) => parseBackupTexts(directory.files.get(name)));
 }

@@ -3,6 +3,7 @@ import { encryptText } from "@/lock/cipher";
 import { changePassword, setPassword } from "@/lock/password";
 import { buildItem, buildTombstone, formatTimestamp } from "@/models/item";
 import { createItem, deleteItems, editItem } from "@/storage/item-actions";
+import { writeSetting } from "@/storage/settings";
 import { writeItems } from "@/storage/write-items";
 
 import { createMemoryBackupDirectory } from "../../dev/memory-backup-directory";
@@ -41,7 +42,7 @@ async function backUpAroundChange(change) {
 test("a backup is one complete export, with its name and counts in the result", async () => {
     await addItem(store, "Soup", "recipe");
     const record = await backUpAt("2027-01-11T09:41:05");
-    expect(await listBackupTexts(directory)).toEqual([["Soup"]]);
+    expect(listBackupTexts(directory)).toEqual([["Soup"]]);
     expect(record).toMatchObject({ fileName: [...directory.files.keys()][0], itemCount: 1, copyCount: 1 });
     expect(record.fileName).toMatch(/^tagleaf-backup-2027-01-11-094105-[0-9a-f]{8}-0\.txt$/);
 });
@@ -81,6 +82,13 @@ describe("retention", () => {
         expect([...directory.files.keys()]).toEqual([fileName]);
     });
 
+    test("keeps the copy that a repair offers", async () => {
+        const backup = await backUpAt("2027-01-11T09:00");
+        await store.write((transaction) => writeSetting(transaction, "repairReport", { backup }));
+        const { fileName } = await backUpAt("2027-01-11T18:00");
+        expect([...directory.files.keys()]).toEqual([backup.fileName, fileName]);
+    });
+
     test("deletes no file of the user's or of another device's", async () => {
         const { fileName } = await backUpStore(store, directory);
         const otherDeviceName = fileName.replace(/-[0-9a-f]{8}-0\.txt/, "-00000000-0.txt");
@@ -101,14 +109,14 @@ describe("the next copy replaces the earlier ones", () => {
     test("after a note is locked", async () => {
         const { id } = await addItem(store, "secret", "a");
         await backUpAroundChange(() => editItem(store, id, LOCKED_CONTENT));
-        expect(await listBackupTexts(directory)).toEqual([[""]]);
+        expect(listBackupTexts(directory)).toEqual([[""]]);
     });
 
     test("after a note that was locked and deleted elsewhere arrives", async () => {
         const item = await addItem(store, "secret", "a");
         const tombstone = buildTombstone({ ...item, locked: true }, formatTimestamp(START_TIME + 1));
         await backUpAroundChange(() => storeItems([tombstone]));
-        expect(await listBackupTexts(directory)).toEqual([[]]);
+        expect(listBackupTexts(directory)).toEqual([[]]);
     });
 
     test("after another device's password change arrives", async () => {
@@ -134,7 +142,7 @@ describe("the next copy replaces the earlier ones", () => {
             .mockImplementationOnce(() => editItem(store, id, LOCKED_CONTENT));
         await backUpStore(store, directory, lockOnce);
         await backUpAt(START_TIME + DAY_MS);
-        expect(await listBackupTexts(directory)).toEqual([[""]]);
+        expect(listBackupTexts(directory)).toEqual([[""]]);
     });
 });
 
@@ -156,7 +164,7 @@ describe("the earlier copies stay", () => {
     test("after an unlocked note is edited", async () => {
         const { id } = await addItem(store, "first", "a");
         await backUpAroundChange(() => editItem(store, id, { text: "second" }));
-        expect(await listBackupTexts(directory)).toEqual([["first"], ["second"]]);
+        expect(listBackupTexts(directory)).toEqual([["first"], ["second"]]);
     });
 });
 
@@ -175,7 +183,7 @@ describe.each([
 
     test("fails the backup, and holds only the earlier copy", async () => {
         await expect(backUpStore(store, directory)).rejects.toMatchObject({ code });
-        expect(await listBackupTexts(directory)).toEqual([["first"]]);
+        expect(listBackupTexts(directory)).toEqual([["first"]]);
     });
 
     test("leaves the change pending", async () => {

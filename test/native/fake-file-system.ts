@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 export const files = new Map();
 
 export const Paths = { cache: "cache" };
-export const FileMode = { WriteOnly: "w" };
+export const FileMode = { ReadOnly: "r", WriteOnly: "w" };
 
 const joinUri = (parts) => parts.map((part) => part.uri ?? part).join("/");
 
@@ -51,23 +51,34 @@ export class File {
     }
 
     open() {
-        return { writeBytes: (bytes) => files.set(this.uri, Buffer.concat([files.get(this.uri), bytes])), close() {} };
+        const { uri } = this;
+        return {
+            offset: 0,
+            readBytes(length) {
+                return files.get(uri).subarray(this.offset, this.offset + length);
+            },
+            writeBytes: (bytes) => files.set(uri, Buffer.concat([files.get(uri), bytes])),
+            close() {},
+        };
     }
 
-    async bytes() {
-        return files.get(this.uri);
+    getDestinationUri(destination) {
+        return destination instanceof Directory ? joinUri([destination, this.name]) : destination.uri;
     }
 
-    async copy(directory) {
-        const uri = joinUri([directory, this.name]);
+    async copy(destination) {
+        const uri = this.getDestinationUri(destination);
+        if (!this.exists) {
+            throw createCodedError("ERR_UNABLE_TO_COPY");
+        }
         if (files.has(uri)) {
             throw createCodedError(Platform.OS === "android" ? "ERR_DESTINATION_ALREADY_EXISTS" : "ERR_UNEXPECTED");
         }
         files.set(uri, files.get(this.uri));
     }
 
-    async move(directory) {
-        this.relocate(joinUri([directory, this.name]));
+    async move(destination) {
+        this.relocate(this.getDestinationUri(destination));
     }
 
     rename(name) {
@@ -79,4 +90,23 @@ export class File {
         files.delete(this.uri);
         this.uri = uri;
     }
+}
+
+/** Returns the text of every file, by URI. */
+export function readAllFiles() {
+    return Object.fromEntries([...files].map(([uri, bytes]) => [uri, bytes.toString()]));
+}
+
+/** Returns an `OutputFile` of `chunks`, which then throws `error` if there is one. */
+export function createOutputFile(chunks, error = undefined) {
+    return {
+        name: "notes.txt",
+        mimeType: "text/plain",
+        async writeContent(appendText) {
+            chunks.forEach((text) => appendText(text));
+            if (error !== undefined) {
+                throw error;
+            }
+        },
+    };
 }

@@ -4,7 +4,6 @@ export function createMemoryFile(content, name = "picked-file") {
     return {
         name,
         byteCount: bytes.length,
-        readBytes: async () => bytes,
         readRange: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
         dispose: async () => undefined,
     };

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { ImportRows } from "@/components/import/ImportRows";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
@@ -21,6 +22,7 @@ export function BackupScreen(): ReactNode {
             <ScrollContent>
                 <AutomaticBackup overview={overview} backUpNow={backUpNow} setLocation={setLocation} />
                 <ExportRows hasItems={overview.itemCount > 0} />
+                <ImportRows />
             </ScrollContent>
         );
     }

@@ -1,1 +1,0 @@
-export { parseIsoDate } from "@/models/iso-date";
