@@ -88,6 +88,9 @@ function takeOlderVersion(fileItem: Item, stored: Item, context: EditContext): I
 /** Decides what `entry` does to the live item `stored`. */
 export function restoreOverLiveItem(entry: ExportEntry, stored: Item, options: RestoreOptions): LiveRestore {
     const fileItem = buildFileItem(entry, stored);
+    if (isSameItem(fileItem, stored)) {
+        return { outcome: "unchanged" };
+    }
     if (isEditedByHand(fileItem, stored)) {
         return { outcome: "updated", item: applyHandEdit(fileItem, stored, options) };
     }

@@ -39,11 +39,21 @@ export async function logItemChanges(
     previousItems: ReadonlyMap<string, Item>,
 ): Promise<void> {
     const startsEpoch = items.some((item) => isExposedByBackup(previousItems.get(item.id), item));
+    const ids = items.map((item) => item.id);
+    await logChangedIds(transaction, ids, startsEpoch);
+}
+
+/** Logs a change of the items in `ids`. */
+export async function logChangedIds(
+    transaction: Transaction,
+    ids: readonly string[],
+    startsEpoch = false,
+): Promise<void> {
     const { changeNumber } = await advanceCounters(transaction, startsEpoch);
     await transaction.run(
         `INSERT INTO item_changes (id, change_number, first_changed_at) SELECT value, ?, ? FROM json_each(?) WHERE true
          ON CONFLICT (id) DO UPDATE SET change_number = excluded.change_number`,
-        [changeNumber, transaction.now, JSON.stringify(items.map((item) => item.id))],
+        [changeNumber, transaction.now, JSON.stringify(ids)],
     );
 }
 
