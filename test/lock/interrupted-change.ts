@@ -3,7 +3,7 @@ import { createHash } from "node:crypto";
 import { changePassword } from "@/lock/password";
 import { openStore } from "@/storage/store";
 
-import { openNodeDatabase } from "../../dev/node/database";
+import { openNodeDatabase } from "../../desktop/host/database";
 import { nodeCrypto } from "../../dev/node/store";
 import { createTestClock } from "../support/store";
 

@@ -159,7 +159,7 @@ test("an existing note that loses its last tag is not moved into the project", a
 
 test("a saved note that the list does not show can be opened from a toast", async () => {
     const app = await startAppWithNotes(["Night train", "travel"]);
-    await app.typeText("Search", "travel");
+    await app.typeText("Search notes", "travel");
     await app.saveNote("Passport", "admin");
 
     await app.press("Open");
