@@ -18,6 +18,9 @@ export interface EditContext {
     crypto: { createUuid(): string };
 }
 
+/** The fields of an item that a tag change reads and writes. */
+export type TagState = Pick<Item, "tags" | "tagChanges" | "doneAt" | "doneChangedAt">;
+
 /** Returns the entries of `tagChanges` by tag key. */
 export function indexTagChanges(tagChanges: readonly TagChange[]): Map<string, TagChange> {
     return new Map(tagChanges.map((change) => [normalizeTagKey(change.name), change]));
@@ -29,7 +32,7 @@ export function sortTagChanges(changesByKey: ReadonlyMap<string, TagChange>): Ta
 }
 
 /** Returns `item.tagChanges` with a new entry for each of `names` whose entry does not describe `tags`. */
-function recordTagChanges(item: Item, names: readonly string[], tags: readonly string[], now: number): TagChange[] {
+function recordTagChanges(item: TagState, names: readonly string[], tags: readonly string[], now: number): TagChange[] {
     const changesByKey = indexTagChanges(item.tagChanges);
     const tagsByKey = new Map(tags.map((tag) => [normalizeTagKey(tag), tag]));
     for (const name of [...item.tagChanges.map((change) => change.name), ...names]) {
@@ -44,19 +47,19 @@ function recordTagChanges(item: Item, names: readonly string[], tags: readonly s
 }
 
 /** Returns `item` marked done, or reopened. */
-export function changeDone(item: Item, isDone: boolean, now: number): Item {
+export function changeDone<State extends TagState>(item: State, isDone: boolean, now: number): State {
     const doneChangedAt = getNextTimestamp(item.doneChangedAt, now);
     return { ...item, doneAt: isDone ? doneChangedAt : null, doneChangedAt };
 }
 
 /** Stamps an open reminder too, so that an earlier Mark done on another device cannot complete the new month. */
-function reopenIfRescheduled(item: Item, tags: readonly string[], now: number): Item {
+function reopenIfRescheduled<State extends TagState>(item: State, tags: readonly string[], now: number): State {
     const isRescheduled = listDueMonths(tags).join() !== listDueMonths(item.tags).join();
     return isRescheduled ? changeDone(item, false, now) : item;
 }
 
 /** Returns `item` after a tag change, which leaves `updatedAt` and `revisions` unchanged. */
-export function changeTags(item: Item, tags: string[], now: number): Item {
+export function changeTags<State extends TagState>(item: State, tags: string[], now: number): State {
     const removedTags = item.tags.filter((tag) => !tags.includes(tag));
     const addedTags = tags.filter((tag) => !item.tags.includes(tag));
     const tagChanges = recordTagChanges(item, [...removedTags, ...addedTags], tags, now);

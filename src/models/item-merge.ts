@@ -4,8 +4,6 @@ import { indexTagChanges, sortTagChanges } from "./item-changes";
 import { MAX_TAG_COUNT, normalizeTagKey } from "./tags";
 import { compareStrings } from "./text";
 
-const HASH_LENGTH = 16;
-
 function getRevision(item: Item): string {
     return item.revisions[0] ?? "";
 }
@@ -111,9 +109,4 @@ function serializeItem(item: Item): string {
 /** Returns whether two versions of one item are equal in every field. */
 export function isSameItem(first: Item, second: Item): boolean {
     return serializeItem(first) === serializeItem(second);
-}
-
-/** Returns the hash by which a sync finds the items that differ. It covers every field. */
-export function computeItemHash(item: Item, hasher: { computeSha256(text: string): string }): string {
-    return hasher.computeSha256(serializeItem(item)).slice(0, HASH_LENGTH);
 }

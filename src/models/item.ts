@@ -54,9 +54,15 @@ export interface Item {
 /** The fields that the user edits. `text` is empty when `cipher` is set, and an omitted `title` is empty. */
 export type ItemContent = Pick<Item, "text" | "tags" | "cipher"> & Partial<Pick<Item, "title">>;
 
+/** A bulk change formats the same time for every item, which would take a tenth of its duration. */
+let lastFormatted = { time: NaN, timestamp: "" };
+
 /** Formats `time`, in ms, as an item timestamp. */
 export function formatTimestamp(time: number): string {
-    return new Date(time).toISOString();
+    if (time !== lastFormatted.time) {
+        lastFormatted = { time, timestamp: new Date(time).toISOString() };
+    }
+    return lastFormatted.timestamp;
 }
 
 /** Returns `max(now, previous + 1 ms)`, limited to `MAX_TIMESTAMP`. `now` is in ms. */

@@ -1,15 +1,12 @@
-import { processInBatches, type ProgressListener } from "@/models/batches";
-import type { Item } from "@/models/item";
+import type { ProgressListener } from "@/models/batches";
 import { changeTags } from "@/models/item-changes";
 import { isSameTag, MAX_TAG_COUNT, normalizeTagKey, removeDuplicateTags, requireSingleTag } from "@/models/tags";
 
-import { readLiveItems, readTaggedItems } from "./item-queries";
-import { BATCH_SIZE } from "./item-rows";
 import { readSetting, writeSetting } from "./settings";
 import type { Store } from "./store";
 import { readTagsByKey } from "./tag-queries";
+import { scanTagStates, writeTagStates, type ItemSelection, type StoredTagState } from "./tag-states";
 import type { Reader, Transaction } from "./transaction";
-import { writeItemRows } from "./write-items";
 
 /** What a bulk change did, or would do. */
 export interface BulkResult {
@@ -22,42 +19,55 @@ export interface BulkResult {
 
 type TagTransform = (tags: string[]) => string[];
 
-/** Passes each item that `transform` changes, with its new tags, to `onChange`. */
-async function planTagChanges(
-    items: readonly Item[],
+function createEmptyResult(): BulkResult {
+    return { changedCount: 0, lastTagCount: 0, tagLimitCount: 0 };
+}
+
+/** Returns the items of `batch` that `transform` changes, with their new tags. Adds the batch to `result`. */
+function planTagChanges(
+    batch: readonly StoredTagState[],
     transform: TagTransform,
-    onChange?: (item: Item, tags: string[]) => void,
-): Promise<BulkResult> {
-    const result: BulkResult = { changedCount: 0, lastTagCount: 0, tagLimitCount: 0 };
-    function planItem(item: Item): void {
-        const tags = removeDuplicateTags(transform(item.tags));
+    result: BulkResult,
+): { stored: StoredTagState; tags: string[] }[] {
+    const changes = [];
+    for (const stored of batch) {
+        const tags = removeDuplicateTags(transform(stored.state.tags));
         if (tags.length === 0) {
             result.lastTagCount += 1;
         } else if (tags.length > MAX_TAG_COUNT) {
             result.tagLimitCount += 1;
-        } else if (tags.join() !== item.tags.join()) {
+        } else if (tags.join() !== stored.state.tags.join()) {
             result.changedCount += 1;
-            onChange?.(item, tags);
+            changes.push({ stored, tags });
         }
     }
-    await processInBatches(items, BATCH_SIZE, (batch) => batch.forEach(planItem));
+    return changes;
+}
+
+async function previewTagChanges(
+    reader: Reader,
+    selection: ItemSelection,
+    transform: TagTransform,
+): Promise<BulkResult> {
+    const result = createEmptyResult();
+    await scanTagStates(reader, selection, (batch) => void planTagChanges(batch, transform, result));
     return result;
 }
 
 async function writeTagChanges(
     transaction: Transaction,
-    items: readonly Item[],
+    selection: ItemSelection,
     transform: TagTransform,
     onProgress: ProgressListener | undefined,
 ): Promise<BulkResult> {
-    const storedItems = new Map<string, Item>();
-    const changedItems: Item[] = [];
-    const result = await planTagChanges(items, transform, (item, tags) => {
-        storedItems.set(item.id, item);
-        changedItems.push(changeTags(item, tags, transaction.now));
-    });
-    onProgress?.(0, changedItems.length);
-    await writeItemRows(transaction, changedItems, storedItems, onProgress);
+    const result = createEmptyResult();
+    function writeBatch(batch: StoredTagState[]): Promise<void> {
+        const changes = planTagChanges(batch, transform, result).map(({ stored, tags }) => {
+            return { stored, next: changeTags(stored.state, tags, transaction.now) };
+        });
+        return writeTagStates(transaction, changes);
+    }
+    await scanTagStates(transaction, selection, writeBatch, onProgress);
     return result;
 }
 
@@ -87,7 +97,7 @@ export function setProject(store: Store, name: string | null): Promise<void> {
 
 /** Returns what `addTagToItems` would do. */
 export async function previewTagAddition(reader: Reader, ids: readonly string[], name: string): Promise<BulkResult> {
-    return planTagChanges(await readLiveItems(reader, ids), createTagAdder(name));
+    return previewTagChanges(reader, { ids }, createTagAdder(name));
 }
 
 /** Returns what `removeTagFromItems` would do, or `removeTag` when `ids` is null. */
@@ -96,8 +106,8 @@ export async function previewTagRemoval(
     ids: readonly string[] | null,
     name: string,
 ): Promise<BulkResult> {
-    const items = await (ids === null ? readTaggedItems(reader, normalizeTagKey(name)) : readLiveItems(reader, ids));
-    return planTagChanges(items, createTagRemover(name));
+    const selection = ids === null ? { tagKey: normalizeTagKey(name) } : { ids };
+    return previewTagChanges(reader, selection, createTagRemover(name));
 }
 
 /** Adds one tag to the items in `ids`. */
@@ -107,9 +117,7 @@ export function addTagToItems(
     name: string,
     onProgress?: ProgressListener,
 ): Promise<BulkResult> {
-    return store.write(async (transaction) =>
-        writeTagChanges(transaction, await readLiveItems(transaction, ids), createTagAdder(name), onProgress),
-    );
+    return store.write(async (transaction) => writeTagChanges(transaction, { ids }, createTagAdder(name), onProgress));
 }
 
 /** Removes one tag from the items in `ids`. */
@@ -120,15 +128,15 @@ export function removeTagFromItems(
     onProgress?: ProgressListener,
 ): Promise<BulkResult> {
     return store.write(async (transaction) =>
-        writeTagChanges(transaction, await readLiveItems(transaction, ids), createTagRemover(name), onProgress),
+        writeTagChanges(transaction, { ids }, createTagRemover(name), onProgress),
     );
 }
 
 /** Removes `tag` from every item that has another tag. Clears the project if it is that tag and any item lost it. */
 export function removeTag(store: Store, tag: string, onProgress?: ProgressListener): Promise<BulkResult> {
     return store.write(async (transaction) => {
-        const items = await readTaggedItems(transaction, normalizeTagKey(tag));
-        const result = await writeTagChanges(transaction, items, createTagRemover(tag), onProgress);
+        const selection = { tagKey: normalizeTagKey(tag) };
+        const result = await writeTagChanges(transaction, selection, createTagRemover(tag), onProgress);
         if (result.changedCount > 0) {
             await replaceProject(transaction, tag, null);
         }
@@ -151,7 +159,7 @@ export function renameTag(
         await replaceProject(transaction, tag, newTag);
         return writeTagChanges(
             transaction,
-            await readTaggedItems(transaction, key),
+            { tagKey: key },
             (tags) => tags.map((name) => (normalizeTagKey(name) === key ? newTag : name)),
             onProgress,
         );

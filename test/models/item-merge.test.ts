@@ -1,6 +1,7 @@
 import { formatTimestamp, MAX_TIMESTAMP } from "@/models/item";
 import { changeDone } from "@/models/item-changes";
-import { computeItemHash, mergeItems } from "@/models/item-merge";
+import { mergeItems } from "@/models/item-merge";
+import { computeItemHash } from "@/storage/item-hash";
 
 import { nodeCrypto } from "../../dev/node/store";
 import { START_TIME } from "../support/store";

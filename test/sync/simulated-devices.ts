@@ -10,7 +10,7 @@ import { setItemDone, setItemTag } from "@/storage/item-tag-actions";
 import { openStore } from "@/storage/store";
 import { renameTag } from "@/storage/tag-actions";
 
-import { openNodeDatabase } from "../../dev/node/database";
+import { openNodeDatabase } from "../../desktop/host/database";
 import { nodeCrypto } from "../../dev/node/store";
 import { createRandom, pickValue } from "../../dev/seeded-items";
 import { applyToWrite, createFakeNetwork, dropAfterBytes } from "../support/fake-network";
@@ -49,7 +49,7 @@ export async function openSimulation(directory, seed) {
         exportTexts: [],
         /** The id of the item that each text was typed in. */
         typedTexts: new Map(),
-        /** The texts that a user saw and then replaced. */
+        /** The texts that a user saw and then replaced or deleted. */
         discardedTexts: new Set(),
     };
     for (const [index, offsetMs] of CLOCK_OFFSETS_MS.entries()) {
@@ -109,7 +109,7 @@ function syncWithRandomPeer({ random, devices }, device, network) {
     return syncStores(device.store, pickValue(random, peers).store, network);
 }
 
-/** What the user does on one device. Only `edit` and `review` discard a text on purpose. */
+/** What the user does on one device. Only `edit`, `delete` and `review` discard a text on purpose. */
 export const ACTIONS = {
     async create(simulation, { store }) {
         const { id, text } = await createItem(store, { text: createText(simulation), tags: ["a"], cipher: null });
@@ -132,7 +132,10 @@ export const ACTIONS = {
     ),
     renameTag: ({ random }, { store }) => renameTag(store, pickValue(random, TAGS), pickValue(random, TAGS)),
     toggleDone: withRandomItem((_, { store }, item) => setItemDone(store, item.id, item.doneAt === null)),
-    delete: withRandomItem((_, { store }, item) => deleteItems(store, [item.id])),
+    delete: withRandomItem(async (simulation, { store }, item) => {
+        simulation.discardedTexts.add(await readText(simulation, item));
+        await deleteItems(store, [item.id]);
+    }),
     async restore({ random }, { store }) {
         const entry = pickValue(random, await readAllDeletedEntries(store));
         await restoreEntries(store, entry === undefined ? [] : [entry.entryId]);
