@@ -11,7 +11,9 @@ import { openBrowserDatabase } from "./database";
 import { createBrowserDatabaseFiles, readOriginFile, writeOriginFile } from "./database-files";
 
 const LARGE_ITEM_COUNT = 50_000;
+const SCHEMA_1_ITEM_COUNTS: Record<string, number> = { "1.0.0": 5000, "large-1.0.0": LARGE_ITEM_COUNT };
 const PAGE_SIZE = 4096;
+const PAUSED_BATCH_NUMBER = 3;
 
 /** The page that each value of the `damage` parameter zeroes. */
 const DAMAGED_PAGE_QUERIES: Record<string, string> = {
@@ -21,16 +23,22 @@ const DAMAGED_PAGE_QUERIES: Record<string, string> = {
 };
 
 async function seedDatabase(database: Database, seed: string, services: StoreServices): Promise<void> {
-    const generateLargeItems = () =>
-        generateItems({ itemCount: LARGE_ITEM_COUNT, seed: 1, now: services.clock.getNow() });
-    if (seed === "large-1.0.0") {
-        await writeSchema1Database(database, services, generateLargeItems());
+    const generateSeededItems = (itemCount: number) =>
+        generateItems({ itemCount, seed: 1, now: services.clock.getNow() });
+    if (seed === "newer-version") {
+        await database.execute("PRAGMA user_version = 999; CREATE TABLE unknown AS SELECT 1; DELETE FROM unknown;");
+        await database.close();
+        return;
+    }
+    const schema1ItemCount = SCHEMA_1_ITEM_COUNTS[seed];
+    if (schema1ItemCount !== undefined) {
+        await writeSchema1Database(database, services, generateSeededItems(schema1ItemCount));
         await database.close();
         return;
     }
     const store = await openStore(database, services);
     if (seed === "large") {
-        await store.write((transaction) => writeItems(transaction, generateLargeItems()));
+        await store.write((transaction) => writeItems(transaction, generateSeededItems(LARGE_ITEM_COUNT)));
     } else {
         await writeSampleItems(store);
     }
@@ -46,6 +54,18 @@ async function zeroPage(fileName: string, pageQuery: string): Promise<void> {
     await database.close();
     const bytes = await readOriginFile(fileName);
     await writeOriginFile(fileName, bytes.fill(0, (pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE));
+}
+
+/** Returns `database` with a migration that stops for good after its first batches, so that its screen stays. */
+function pauseMigration(database: Database): Database {
+    let batchNumber = 0;
+    return {
+        ...database,
+        run(sql, parameters) {
+            batchNumber += 1;
+            return batchNumber === PAUSED_BATCH_NUMBER ? new Promise(() => undefined) : database.run(sql, parameters);
+        },
+    };
 }
 
 /**
@@ -69,7 +89,8 @@ export function createDatabaseServices(
                 await zeroPage(fileName, pageQuery);
             }
         }
-        return openBrowserDatabase(fileName);
+        const database = await openBrowserDatabase(fileName);
+        return parameters.get("migration") === "paused" ? pauseMigration(database) : database;
     }
     return { openDatabase, databaseFiles };
 }
