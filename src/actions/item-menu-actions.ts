@@ -5,7 +5,7 @@ import type { MenuAction } from "./use-action-menu";
 import type { ItemActions } from "./use-item-actions";
 
 /** Returns Pin or Unpin, whichever applies to `item`. */
-export function buildPinAction(item: Item, actions: ItemActions): Required<Omit<MenuAction, "isDestructive">> {
+export function buildPinAction(item: Item, actions: ItemActions): MenuAction {
     return isPinned(item)
         ? { label: "Unpin", icon: "pushpin", onSelect: () => actions.setPinned(item, false) }
         : { label: "Pin", icon: "pushpin-outline", onSelect: () => actions.setPinned(item, true) };

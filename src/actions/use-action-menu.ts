@@ -3,7 +3,7 @@ import type { IconName } from "@/styles/icon-names";
 
 export interface MenuAction {
     label: string;
-    icon?: IconName;
+    icon: IconName;
     isDestructive?: boolean;
     onSelect(): void;
 }

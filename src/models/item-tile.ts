@@ -25,12 +25,14 @@ export const KIND_TONES: Record<ItemKind, TileTone> = {
 /** Subdomains that name a language or a device, not the site. */
 const GENERIC_SUBDOMAIN_PATTERN = /^(?:(?:[a-z]{1,2}|mobile)\.)+(?=[^.]{4,}\.)/;
 
+const HASH_MODULUS = 65_521;
+
 function chooseSiteTone(site: string): TileTone {
-    let checksum = 0;
+    let hash = 0;
     for (const character of site) {
-        checksum += character.charCodeAt(0);
+        hash = (hash * 31 + character.charCodeAt(0)) % HASH_MODULUS;
     }
-    return SITE_TONES[checksum % SITE_TONES.length] ?? "accent";
+    return SITE_TONES[hash % SITE_TONES.length] ?? "accent";
 }
 
 /** Returns the tile of an item. Links to one site have the same initial and color. */

@@ -40,7 +40,7 @@ export function useSheetOptions(): (menu: Menu) => ActionSheetOptions {
         message,
         options: [...actions.map((action) => action.label), cancelLabel],
         icons: [
-            ...actions.map(({ label, icon = "ellipse-outline", isDestructive }) =>
+            ...actions.map(({ label, icon, isDestructive }) =>
                 renderIcon(label, icon, isDestructive ? "error" : "accent"),
             ),
             renderIcon(cancelLabel, "close-outline", "muted"),

@@ -17,13 +17,18 @@ interface ItemButtonsProps {
 /** The bar under an item. Its main button is Open for a link, and Copy for any other kind. */
 export function ItemButtons({ item, isLink, actions }: ItemButtonsProps): ReactNode {
     const { width, fontScale } = useWindowDimensions();
-    const isIconOnly = isLink || width / fontScale < MIN_LABELED_WIDTH;
+    const isNarrow = width / fontScale < MIN_LABELED_WIDTH;
     const mainProps = { className: "grow-8" };
-    const secondaryProps = { className: "grow", variant: "secondary", isIconOnly } as const;
+    const secondaryProps = { className: "grow", variant: "secondary", isIconOnly: isLink || isNarrow } as const;
     return (
         <>
             {isLink && (
-                <Button label="Open" icon="open-outline" {...mainProps} onPress={() => actions.openItemLink(item)} />
+                <Button
+                    label="Open"
+                    icon={isNarrow ? undefined : "open-outline"}
+                    {...mainProps}
+                    onPress={() => actions.openItemLink(item)}
+                />
             )}
             <Button
                 label="Copy"
