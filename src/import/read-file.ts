@@ -1,5 +1,5 @@
-import { detectExportKind, readExportFile, scanExportFile } from "@/export/export-reader";
-import { UnreadableFileError } from "@/export/unreadable-file-error";
+import { detectExportKind, scanExportFile } from "@/export/export-reader";
+import { TRUNCATED_FILE_MESSAGE, UnreadableFileError } from "@/export/unreadable-file-error";
 import { describeError, UserError } from "@/models/user-error";
 import type { ReadableFile } from "@/services/file-system";
 
@@ -32,8 +32,20 @@ interface ReadContext {
     onProgress: ImportProgressListener;
 }
 
-function buildAppFile(content: Pick<ImportFile, "entries" | "ending">): ImportFile {
-    return { kind: "appFile", sourceName: "Tagleaf export", counts: EMPTY_CONVERSION_COUNTS, ...content };
+/** The app must read back whatever it wrote, so only the notes that were typed, with no id, have a limit. */
+async function readAppFile(file: ReadableFile, { onProgress }: ReadContext): Promise<ImportFile> {
+    const entries: ImportEntry[] = [];
+    let typedCount = 0;
+    function addEntry(entry: ImportEntry): void {
+        entries.push(entry);
+        typedCount += Number(entry.id === null);
+        validateEntryCount(typedCount);
+    }
+    const ending = await scanExportFile(file, addEntry, bindPhase(onProgress, "reading"));
+    if (ending === "truncated" && entries.length === 0) {
+        throw new UnreadableFileError(TRUNCATED_FILE_MESSAGE);
+    }
+    return { kind: "appFile", sourceName: "Tagleaf export", entries, ending, counts: EMPTY_CONVERSION_COUNTS };
 }
 
 async function readHandWrittenExport(
@@ -41,14 +53,8 @@ async function readHandWrittenExport(
     asOneNote: ImportFile,
     context: ReadContext,
 ): Promise<ImportFile> {
-    const entries: ImportEntry[] = [];
-    function addEntry(entry: ImportEntry): void {
-        entries.push(entry);
-        validateEntryCount(entries.length);
-    }
     try {
-        const ending = await scanExportFile(file, addEntry, bindPhase(context.onProgress, "parsing"));
-        return { ...buildAppFile({ entries, ending }), sourceName: "Hand-written notes", asOneNote };
+        return { ...(await readAppFile(file, context)), sourceName: "Hand-written notes", asOneNote };
     } catch (error) {
         throw error instanceof UnreadableFileError ? new HandWrittenExportError(error.explanation, asOneNote) : error;
     }
@@ -63,7 +69,7 @@ async function readSingleFile(file: ReadableFile, start: Uint8Array, context: Re
     }
     const exportKind = await detectExportKind(file);
     if (exportKind === "export" || exportKind === "desktopPage") {
-        return buildAppFile(await readExportFile(file, bindPhase(onProgress, "reading")));
+        return readAppFile(file, context);
     }
     validateByteCount(file.byteCount);
     const text = await decodeText(await file.readRange(0, file.byteCount), bindPhase(onProgress, "reading"));

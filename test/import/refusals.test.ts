@@ -48,7 +48,7 @@ test.each([
     ["a password file cut in mid-row", "url,username,password,totp\na.com,me,hunt", "Line 2: It is cut short"],
     ["an unclosed CSV quote", 'url,title\na.com,A\nb.com,"B', "Line 3: A quotation mark is never closed."],
     ["a quote that spans rows", 'title,url\n"A,a.com\n"B",b.com', "Line 2: A quotation mark is not closed"],
-    ["a row of 20,000 cells", `url,title\n${",".repeat(20_000)}`, "Line 2: This row has too many columns."],
+    ["a row of 20,000 cells", `url,title\n${",".repeat(20_000)}`, "It has an entry with over 16,384 fields."],
     ["an ambiguous date", "url,date\ne.com,01/02/2024", "The date “01/02/2024” could have its day or its month"],
     ["a web page", '<html><ul><li><a href="/about">About</a></ul></html>', "It is a web page"],
     ["HTML with an open list", `<DL><p>${ENTRY}\n`, "It is cut short."],
@@ -80,6 +80,12 @@ test.each([
     ["a ZIP member smaller than declared", declareZipSize(1_000_000), "This ZIP file is cut short or damaged"],
     ["a ZIP member over the limit", declareZipSize(MAX_BYTE_COUNT + 1), "It is too large."],
     ["one entry over the limit", `[${"{},".repeat(MAX_ENTRY_COUNT)}{}]`, "It has too many entries."],
+    [
+        "too many typed notes in an export",
+        `<!-- tagleaf format=2 -->\n${"# a\nb\n---\n".repeat(MAX_ENTRY_COUNT + 1)}`,
+        "It has too many",
+    ],
+    ["a truncated export with no complete note", "<!-- tagleaf format=2 -->\n# a\nb", "It is cut short."],
     ["too many links in a list", "www.a\n".repeat(MAX_ENTRY_COUNT + 1), "It has too many entries."],
 ])("refuses %s", async (_, content, cause) => {
     await expect(readFile(content)).rejects.toThrow(`Could not read this file\n${cause}`);

@@ -13,7 +13,7 @@ import { RowGroup } from "../ui/RowGroup";
 import { Text } from "../ui/Text";
 
 /** The ways to start an import, and the recent imports with their Undo. */
-export function ImportRows({ disabled = false }: { disabled?: boolean }): ReactNode {
+export function ImportRows(): ReactNode {
     const navigation = useStackNavigation();
     const recentImports = useRecentImports();
     const undoImport = useUndoImport();
@@ -34,7 +34,6 @@ export function ImportRows({ disabled = false }: { disabled?: boolean }): ReactN
         return (
             <Touchable
                 aria-label={`Undo import: ${recentImport.label}`}
-                disabled={disabled}
                 onPress={() => runAction(() => confirmUndo(recentImport))}
                 className="items-end justify-center"
             >
@@ -48,24 +47,9 @@ export function ImportRows({ disabled = false }: { disabled?: boolean }): ReactN
     return (
         <>
             <RowGroup label="Import">
-                <Row
-                    icon="document-text-outline"
-                    label="Import app file"
-                    disabled={disabled}
-                    onPress={() => openImport("appFile")}
-                />
-                <Row
-                    icon="bookmarks-outline"
-                    label="Import bookmarks"
-                    disabled={disabled}
-                    onPress={() => openImport("bookmarks")}
-                />
-                <Row
-                    icon="key-outline"
-                    label="Import notes or passwords"
-                    disabled={disabled}
-                    onPress={() => openImport("notes")}
-                />
+                <Row icon="document-text-outline" label="Import app file" onPress={() => openImport("appFile")} />
+                <Row icon="bookmarks-outline" label="Import bookmarks" onPress={() => openImport("bookmarks")} />
+                <Row icon="key-outline" label="Import notes or passwords" onPress={() => openImport("notes")} />
             </RowGroup>
             {recentImports.length > 0 && (
                 <View className="pt-2">

@@ -1,7 +1,7 @@
 import { TRUNCATED_FILE_MESSAGE, UnreadableFileError } from "@/export/unreadable-file-error";
 import type { ProgressListener } from "@/models/batches";
 
-import { validateEntryCount, validateNestingDepth } from "../limits";
+import { MAX_LIST_LENGTH, validateEntryCount, validateNestingDepth } from "../limits";
 import { emitHtmlEvents, type Attributes, type HtmlHandler } from "../readers/html-events";
 import { buildSourceEntry, type SourceEntry, type SourceFile } from "../source-file";
 import { isMarkup, LINE_BREAK_ELEMENTS, type Field } from "./html-markup";
@@ -111,7 +111,9 @@ class BookmarkCollector implements HtmlHandler {
     private startBookmark(attributes: Attributes): void {
         this.field = "title";
         this.directoryName = null;
-        const tags = (attributes.get("tags")?.split(",") ?? []).filter((tag) => !STATUS_TAGS.includes(tag.trim()));
+        const tags = (attributes.get("tags")?.split(",", MAX_LIST_LENGTH) ?? []).filter(
+            (tag) => !STATUS_TAGS.includes(tag.trim()),
+        );
         this.bookmark = buildSourceEntry({
             url: attributes.get("href") ?? "",
             body: attributes.get("description") ?? "",

@@ -1,3 +1,4 @@
+import { MAX_LIST_LENGTH } from "../limits";
 import { decodeEntities } from "../readers/html-events";
 import { collectTexts, getText, type SourceRecord } from "../readers/records";
 import { buildSourceEntry, type SourceEntry } from "../source-file";
@@ -24,7 +25,7 @@ function parseTagField(value: unknown, separator: RegExp): string[] {
     if (typeof value !== "string") {
         return collectTexts(value);
     }
-    return LIST_LITERAL_PATTERN.test(value.trim()) ? parseListLiteral(value) : value.split(separator);
+    return LIST_LITERAL_PATTERN.test(value.trim()) ? parseListLiteral(value) : value.split(separator, MAX_LIST_LENGTH);
 }
 
 function removePlaceholders(values: readonly string[], placeholders?: readonly string[]): readonly string[] {
@@ -33,7 +34,9 @@ function removePlaceholders(values: readonly string[], placeholders?: readonly s
 
 function readDirectoryPath(record: SourceRecord, source: BookmarkSource): string[] {
     const directory = getText(record, ...source.directory);
-    return source.directorySeparator === undefined ? [directory] : directory.split(source.directorySeparator);
+    return source.directorySeparator === undefined
+        ? [directory]
+        : directory.split(source.directorySeparator, MAX_LIST_LENGTH);
 }
 
 function hasAnyValue(record: SourceRecord, fieldValues: FieldValues = {}): boolean {

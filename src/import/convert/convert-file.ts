@@ -1,4 +1,3 @@
-import { EMPTY_METADATA } from "@/export/export-entry";
 import { UnreadableFileError } from "@/export/unreadable-file-error";
 import type { ProgressListener } from "@/models/batches";
 import { formatTimestamp } from "@/models/item";
@@ -85,14 +84,19 @@ export async function convertSourceFile(
         const bareLink = kind === "bookmarks" && entry.body.trim() === "" ? formatLine(entry.url) : undefined;
         const { isSecret } = entry;
         for (const { title, text } of texts) {
+            // Spreading the empty metadata would double the time of the whole conversion.
             entries.push({
-                ...EMPTY_METADATA,
+                id: null,
                 title,
                 text,
                 tags,
                 cipher: null,
                 createdAt,
                 updatedAt,
+                doneAt: null,
+                doneChangedAt: null,
+                revisions: null,
+                tagChanges: null,
                 isSecret,
                 bareLink,
             });

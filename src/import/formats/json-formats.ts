@@ -3,7 +3,7 @@ import { convertBookmarkRecord } from "../bookmarks/record-bookmarks";
 import { countKnownFields, GENERIC_JSON_SOURCE, JSON_ARRAY_SOURCES } from "../bookmarks/record-sources";
 import { iterateKarakeepEntries, iterateLinkwardenEntries } from "../bookmarks/service-json";
 import { UnknownFormatError } from "../import-errors";
-import { validateEntryCount } from "../limits";
+import { validateEntryCount, validateFieldCount } from "../limits";
 import { convertKeepNote } from "../notes/keep";
 import { iterateSimplenoteEntries } from "../notes/simplenote";
 import { isStandardNotesBackup, readStandardNotesEntries } from "../notes/standard-notes";
@@ -82,6 +82,7 @@ function collectFieldLabels(values: readonly unknown[]): Map<string, string> {
     for (const value of values) {
         for (const label in isObject(value) ? value : {}) {
             labels.add(label);
+            validateFieldCount(labels.size);
         }
     }
     return new Map([...labels].map((label) => [normalizeFieldName(label), label]));

@@ -1,5 +1,6 @@
 import { TRUNCATED_FILE_MESSAGE, UnreadableFileError } from "@/export/unreadable-file-error";
 
+import { MAX_LIST_LENGTH } from "../limits";
 import { collectEntries } from "../readers/entries";
 import { buildSourceEntry, joinLines, type SourceEntry, type SourceFile } from "../source-file";
 
@@ -105,7 +106,7 @@ function* iterateEntries(text: string): Generator<SourceEntry> {
             originalDate = date;
         } else if (kind === "A") {
             const entry = buildSourceEntry({
-                tags: key.split(" "),
+                tags: key.split(" ", MAX_LIST_LENGTH),
                 createdDate: originalDate || date,
                 updatedDate: date,
             });

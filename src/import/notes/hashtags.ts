@@ -1,3 +1,5 @@
+import { MAX_LIST_LENGTH } from "../limits";
+
 const FENCE_PATTERN = /^\s*(?:```|~~~)/;
 const INLINE_CODE_PATTERN = /`[^`]*`/g;
 
@@ -11,16 +13,19 @@ const WORD_PATTERN = /[^\d\s_/-]/;
 
 /** Finds the inline tags of Markdown with LF line ends. Headings, code and link fragments hold none. */
 export function findHashtags(markdown: string): string[] {
-    const tags: string[] = [];
+    const tags = new Set<string>();
     let isInFence = false;
     for (const [line] of markdown.matchAll(/^.*(?:#|```|~~~).*$/gm)) {
         if (FENCE_PATTERN.test(line)) {
             isInFence = !isInFence;
         } else if (!isInFence) {
             for (const [, closedTag, tag] of line.replace(INLINE_CODE_PATTERN, "`").matchAll(HASHTAG_PATTERN)) {
-                tags.push(closedTag ?? tag ?? "");
+                const name = closedTag ?? tag ?? "";
+                if (tags.size < MAX_LIST_LENGTH && WORD_PATTERN.test(name)) {
+                    tags.add(name);
+                }
             }
         }
     }
-    return tags.filter((tag) => WORD_PATTERN.test(tag));
+    return [...tags];
 }

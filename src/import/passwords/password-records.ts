@@ -83,7 +83,10 @@ function convertRecord(record: SourceRecord, source: PasswordSource, layout: Fie
         return buildSourceEntry({ isSecret: true });
     }
     const notes = readNotes(record, source, getValue(layout.notes));
-    const labelledLines = [...layout.otherLabels].flatMap(([name, label]) => listFieldLines(label, record.get(name)));
+    const labelledLines = [...record].flatMap(([name, value]) => {
+        const label = layout.otherLabels.get(name);
+        return label === undefined ? [] : listFieldLines(label, value);
+    });
     const directoryPath = readDirectoryPath(record, source);
     const login = {
         name: getText(record, layout.title),

@@ -1,7 +1,5 @@
 import { createOffsetError } from "../import-errors";
-
-/** The most that a spreadsheet has. */
-const MAX_CELL_COUNT = 16_384;
+import { validateFieldCount } from "../limits";
 
 export interface CsvRow {
     cells: string[];
@@ -60,9 +58,7 @@ export function* parseCsvRows(text: string, delimiter: string, startOffset = 0):
         while (text[offset] === delimiter) {
             offset++;
             cells.push(readCell());
-            if (cells.length > MAX_CELL_COUNT) {
-                throw createOffsetError(text, rowOffset, "This row has too many columns.");
-            }
+            validateFieldCount(cells.length);
         }
         offset += text.startsWith("\r\n", offset) ? 2 : 1;
         yield { cells, startOffset: rowOffset, endOffset: Math.min(offset, text.length) };

@@ -1,4 +1,4 @@
-import { validateEntryCount, validateNestingDepth } from "../limits";
+import { validateEntryCount, validateFieldCount, validateNestingDepth } from "../limits";
 
 /** A CSV row or a JSON object. Its keys have passed through `normalizeFieldName`, and its values are unchanged. */
 export type SourceRecord = ReadonlyMap<string, unknown>;
@@ -22,7 +22,9 @@ export function isObject(value: unknown): value is Record<string, unknown> {
 export function buildRecord(value: unknown): SourceRecord {
     const record = new Map<string, unknown>();
     if (isObject(value)) {
-        for (const name of Object.keys(value)) {
+        const names = Object.keys(value);
+        validateFieldCount(names.length);
+        for (const name of names) {
             record.set(normalizeFieldName(name), value[name]);
         }
     }

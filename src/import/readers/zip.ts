@@ -1,4 +1,4 @@
-import { Inflate } from "fflate";
+import { Inflate, inflateSync } from "fflate";
 
 import { UnreadableFileError } from "@/export/unreadable-file-error";
 import { yieldToEventLoop } from "@/models/batches";
@@ -23,7 +23,7 @@ const MEMBERS_PER_ENTRY = 3;
 const MEMBERS_PER_BATCH = 250;
 
 /** Compressed bytes per step. Deflate can expand them a thousandfold. */
-const INFLATE_CHUNK_LENGTH = 2 * 1024;
+const INFLATE_CHUNK_LENGTH = 4 * 1024;
 
 export interface ZipMember {
     path: string;
@@ -135,7 +135,7 @@ export async function listZipMembers(file: ReadableFile): Promise<ZipMember[]> {
 }
 
 /** Stops past the declared `byteCount`, so that the size limit holds for a false declaration too. */
-async function inflateBytes(compressedBytes: Uint8Array, byteCount: number): Promise<Uint8Array> {
+async function inflateInChunks(compressedBytes: Uint8Array, byteCount: number): Promise<Uint8Array> {
     const bytes = new Uint8Array(byteCount);
     let inflatedCount = 0;
     const inflater = new Inflate((chunk) => {
@@ -144,14 +144,21 @@ async function inflateBytes(compressedBytes: Uint8Array, byteCount: number): Pro
     });
     for (let offset = 0; offset < compressedBytes.length; offset += INFLATE_CHUNK_LENGTH) {
         const endOffset = offset + INFLATE_CHUNK_LENGTH;
-        try {
-            inflater.push(compressedBytes.subarray(offset, endOffset), endOffset >= compressedBytes.length);
-        } catch {
-            throw createDamagedError();
-        }
+        inflater.push(compressedBytes.subarray(offset, endOffset), endOffset >= compressedBytes.length);
         await yieldToEventLoop();
     }
     return bytes.subarray(0, inflatedCount);
+}
+
+async function inflateBytes(compressedBytes: Uint8Array, byteCount: number): Promise<Uint8Array> {
+    try {
+        // A stream allocates 160 KB, too much for each small note. The spare byte reveals a false `byteCount`.
+        return compressedBytes.length <= INFLATE_CHUNK_LENGTH
+            ? inflateSync(compressedBytes, { out: new Uint8Array(byteCount + 1) })
+            : await inflateInChunks(compressedBytes, byteCount);
+    } catch {
+        throw createDamagedError();
+    }
 }
 
 /** Reads and unpacks one `member` of the ZIP `file`. */
@@ -160,6 +167,7 @@ export async function unpackZipMember(file: ReadableFile, member: ZipMember): Pr
         throw new UnreadableFileError("This ZIP file is protected by a password. Unzip it first.");
     }
     validateByteCount(member.byteCount);
+    await yieldToEventLoop();
     const header = await readView(file, member.headerOffset, LOCAL_HEADER.length);
     if (!hasRecord(header, 0, LOCAL_HEADER)) {
         throw createDamagedError();
