@@ -15,18 +15,27 @@ function isDesktopRun(): boolean {
     return values.project?.every((name) => String(name).startsWith("desktop")) ?? false;
 }
 
-const chromium = { launchOptions: { executablePath: findChromium() } };
+const chromium = { launchOptions: { executablePath: findChromium() }, permissions: ["clipboard-read", "clipboard-write"] };
+
+/** A stock Firefox, driven over WebDriver BiDi. */
+const firefox = {
+    browserName: "firefox",
+    channel: "moz-firefox",
+    launchOptions: {
+        executablePath: process.env.FIREFOX_PATH,
+        firefoxUserPrefs: { "dom.events.testing.asyncClipboard": true },
+    },
+} as const;
 
 const phone = {
     ...chromium,
     locale: "en-GB",
     baseURL: runningAppUrl ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
-    permissions: ["clipboard-read", "clipboard-write"],
     actionTimeout: 30_000,
 };
 
-const desktop = { timezoneId: "UTC", locale: "en-GB", actionTimeout: 30_000 };
+const desktop = { timezoneId: "UTC", locale: "en-GB", viewport: { width: 1280, height: 800 }, actionTimeout: 20_000 };
 
 const previewServer = {
     command: `npx expo export --platform web && npx expo serve --port ${PORT}`,
@@ -44,6 +53,8 @@ export default defineConfig({
     projects: [
         { name: "app", testMatch: "test/browser/*.spec.ts", use: phone },
         { name: "desktop", testMatch: "test/desktop/*.spec.ts", use: { ...desktop, ...chromium } },
+        { name: "desktop-firefox", testMatch: "test/desktop/*.spec.ts", use: { ...desktop, ...firefox } },
+        { name: "desktop-screenshots", testMatch: "test/desktop/screenshots.ts", use: { ...desktop, ...chromium } },
         { name: "screenshots", testMatch: "test/browser/screenshots.ts", use: { ...phone, deviceScaleFactor: 2 } },
         { name: "bench", testMatch: "bench/screens.ts", use: phone },
     ],

@@ -83,5 +83,9 @@ export function buildAppHtml(): Promise<string> {
 
 /** Builds the read-only page, without notes, as one HTML document. It can connect to nothing. */
 export function buildExportPageHtml(): Promise<string> {
-    return buildHtml({ entryPath: "desktop/export-page/main.tsx", connectSource: "'none'", trailingHtml: EMPTY_EXPORT_ELEMENT });
+    return buildHtml({
+        entryPath: "desktop/export-page/main.tsx",
+        connectSource: "'none'",
+        trailingHtml: EMPTY_EXPORT_ELEMENT,
+    });
 }

@@ -56,7 +56,8 @@ export function NavigationProvider({ children }: PropsWithChildren): ReactNode {
             if (openedItemId === null) {
                 return current.openedItemId === null ? current : { ...current, openedItemId };
             }
-            const view = isListView(current.view) && current.view.name !== "deleted" ? current.view : INITIAL_STATE.view;
+            const view =
+                isListView(current.view) && current.view.name !== "deleted" ? current.view : INITIAL_STATE.view;
             return { ...current, openedItemId, view };
         });
     }

@@ -39,7 +39,9 @@ export function ExportPage({ embeddedSource }: { embeddedSource: ExportSource | 
     let screen = <WelcomeScreen onChooseFile={chooseFile} />;
     if (source !== null && error !== null) {
         const goBack = readableSource && (() => openSource(readableSource));
-        screen = <UnreadableFileScreen fileName={source.name} error={error} onChooseFile={chooseFile} onBack={goBack} />;
+        screen = (
+            <UnreadableFileScreen fileName={source.name} error={error} onChooseFile={chooseFile} onBack={goBack} />
+        );
     } else if (source !== null) {
         screen = (
             <StoreApp key={source.id} services={EXPORT_PAGE_SERVICES}>

@@ -54,7 +54,8 @@ export function ExportViewer({ source, onChooseFile, onError }: ExportViewerProp
             const { text, exportedAt } = await source.read();
             const ending = await loadExport(store, text, {
                 signal,
-                onProgress: (loadedCount, totalCount) => setState({ exportedAt, loadedCount, totalCount, ending: null }),
+                onProgress: (loadedCount, totalCount) =>
+                    setState({ exportedAt, loadedCount, totalCount, ending: null }),
             });
             setState({ exportedAt, loadedCount: 0, totalCount: 0, ending });
         }

@@ -1,7 +1,12 @@
 import { toByteArray } from "base64-js";
 
 import { UserError } from "@/models/user-error";
-import { DirectoryAccessError, DirectoryFullError, DirectoryMissingError, type BackupDirectory } from "@/services/backup-directory";
+import {
+    DirectoryAccessError,
+    DirectoryFullError,
+    DirectoryMissingError,
+    type BackupDirectory,
+} from "@/services/backup-directory";
 import type { OutputFile, PickedFile } from "@/services/file-system";
 
 import type { BackupFunctions } from "../protocol";

@@ -12,7 +12,13 @@ async function refuseCall(): Promise<never> {
 export const EXPORT_PAGE_SERVICES: CoreServices = {
     ...PAGE_SERVICES,
     openDatabase: openMemoryDatabase,
-    backupDirectory: { listFileNames: refuseCall, writeFile: refuseCall, openFile: refuseCall, renameFile: refuseCall, deleteFile: refuseCall },
+    backupDirectory: {
+        listFileNames: refuseCall,
+        writeFile: refuseCall,
+        openFile: refuseCall,
+        renameFile: refuseCall,
+        deleteFile: refuseCall,
+    },
     databaseFiles: { listFiles: async () => [], readRange: refuseCall, renameFile: refuseCall, deleteFile: refuseCall },
     fileSystem: { pickFile, saveFile: refuseCall, readDesktopPage: refuseCall },
     network: { getWifiAddress: refuseCall, listen: refuseCall, connect: refuseCall },

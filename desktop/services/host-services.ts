@@ -23,7 +23,7 @@ export function createHostServices({ host, network, connect, getStatus }: HostCo
                 query: <Row>(sql: string, parameters?: readonly SqlValue[]) =>
                     host.query(sql, parameters) as Promise<Row[]>,
                 // The host closes the database of a tab that it has lost.
- close: async () => (getStatus() === "connected" ? host.closeDatabase() : undefined),
+                close: async () => (getStatus() === "connected" ? host.closeDatabase() : undefined),
             };
         },
         databaseFiles: {

@@ -17,7 +17,14 @@ function MaskedSourceDialog({ onReveal, onClose }: { onReveal: () => Promise<voi
         </Button>
     );
     return (
-        <Dialog title="This note is locked" icon="locked" tone="lock" actions={actions} onDismiss={onClose} onSubmit={() => runAction(onReveal)} />
+        <Dialog
+            title="This note is locked"
+            icon="locked"
+            tone="lock"
+            actions={actions}
+            onDismiss={onClose}
+            onSubmit={() => runAction(onReveal)}
+        />
     );
 }
 
@@ -38,4 +45,3 @@ export function EditorDialog({ request }: { request: EditorRequest }): ReactNode
     // It takes the keyboard at once, so that the first letters of a note never act as shortcuts.
     return <Modal className="editor" aria-label="Opening the editor" onDismiss={closeEditor} />;
 }
-

@@ -102,7 +102,12 @@ export function EditorForm({ source, isPasted }: { source: EditorSource; isPaste
                 />
             )}
             {isMasked ? (
-                <EmptyState icon="locked" tone="lock" title="Your draft is safe" message="It is hidden until you unlock it.">
+                <EmptyState
+                    icon="locked"
+                    tone="lock"
+                    title="Your draft is safe"
+                    message="It is hidden until you unlock it."
+                >
                     <Button variant="primary" autoFocus onClick={() => runAction(editor.requestAccess)}>
                         Unlock
                     </Button>
@@ -119,7 +124,10 @@ export function EditorForm({ source, isPasted }: { source: EditorSource; isPaste
                     onChange={handleChange}
                 />
             )}
-            <EditorNotices editor={editor} onOpenDuplicate={duplicateId === null ? null : () => void leaveEditor(duplicateId)} />
+            <EditorNotices
+                editor={editor}
+                onOpenDuplicate={duplicateId === null ? null : () => void leaveEditor(duplicateId)}
+            />
             <TagsField editor={editor} publicText={publicText} isAutofocused={isPasted} />
             <div className="editor-tools">
                 <IconButton
@@ -129,10 +137,18 @@ export function EditorForm({ source, isPasted }: { source: EditorSource; isPaste
                     disabled={isMasked}
                     onClick={() => editText(toggleChecklist)}
                 />
-                <IconButton icon="key" label="Generate a password" disabled={isMasked} onClick={() => runAction(generatePassword)} />
-                <Switch label="Lock" isOn={draft.isLocked} onChange={(isOn) => runAction(() => editor.changeLock(isOn))} />
+                <IconButton
+                    icon="key"
+                    label="Generate a password"
+                    disabled={isMasked}
+                    onClick={() => runAction(generatePassword)}
+                />
+                <Switch
+                    label="Lock"
+                    isOn={draft.isLocked}
+                    onChange={(isOn) => runAction(() => editor.changeLock(isOn))}
+                />
             </div>
         </Modal>
     );
 }
-

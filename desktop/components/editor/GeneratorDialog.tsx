@@ -23,7 +23,14 @@ export function GeneratorDialog({ onClose }: { onClose: (password: string | null
         </Button>
     );
     return (
-        <Dialog title="New password" icon="key" tone="lock" actions={actions} onDismiss={cancel} onSubmit={() => onClose(password)}>
+        <Dialog
+            title="New password"
+            icon="key"
+            tone="lock"
+            actions={actions}
+            onDismiss={cancel}
+            onSubmit={() => onClose(password)}
+        >
             <div className="value-row">
                 <div className="value-text">
                     <code>
@@ -33,8 +40,17 @@ export function GeneratorDialog({ onClose }: { onClose: (password: string | null
                 <IconButton icon="refresh" label="Generate another" isRepeatable onClick={() => regenerate()} />
             </div>
             <div className="section-header">
-                <Segments label="Length" options={LENGTH_OPTIONS} value={options.length} onChange={(length) => regenerate({ length })} />
-                <Switch label="Symbols" isOn={options.hasSymbols} onChange={(hasSymbols) => regenerate({ hasSymbols })} />
+                <Segments
+                    label="Length"
+                    options={LENGTH_OPTIONS}
+                    value={options.length}
+                    onChange={(length) => regenerate({ length })}
+                />
+                <Switch
+                    label="Symbols"
+                    isOn={options.hasSymbols}
+                    onChange={(hasSymbols) => regenerate({ hasSymbols })}
+                />
             </div>
         </Dialog>
     );

@@ -114,7 +114,11 @@ export function TagsField({ editor, publicText, isAutofocused }: TagsFieldProps)
                 <IconButton icon="calendar" label="Set a due month" onClick={() => setIsPickingMonth(true)} />
             </div>
             {isPickingMonth && (
-                <MonthDialog month={findDueMonth(getDraftTags(draft))} onChange={changeMonth} onClose={() => setIsPickingMonth(false)} />
+                <MonthDialog
+                    month={findDueMonth(getDraftTags(draft))}
+                    onChange={changeMonth}
+                    onClose={() => setIsPickingMonth(false)}
+                />
             )}
         </>
     );

@@ -65,7 +65,12 @@ function ConflictView({ conflict, queue }: { conflict: Conflict; queue: Conflict
                         label="Lock the note"
                         description="One of these was locked. With the lock on, no unlocked copy stays."
                     >
-                        <Switch label="Lock the note" hidesLabel isOn={review.locksResult} onChange={review.setLocksResult} />
+                        <Switch
+                            label="Lock the note"
+                            hidesLabel
+                            isOn={review.locksResult}
+                            onChange={review.setLocksResult}
+                        />
                     </Row>
                 </RowGroup>
             )}
@@ -80,7 +85,9 @@ function ConflictView({ conflict, queue }: { conflict: Conflict; queue: Conflict
                         Combine in the editor
                     </Button>
                 )}
-                <Button onClick={() => runAction(review.keepCurrent)}>{isDeleted ? "Keep deleted" : "Keep in use"}</Button>
+                <Button onClick={() => runAction(review.keepCurrent)}>
+                    {isDeleted ? "Keep deleted" : "Keep in use"}
+                </Button>
                 {versions !== null && (
                     <Button onClick={() => runAction(review.chooseOther)}>
                         {isDeleted ? "Restore the edit" : "Use other edit"}

@@ -74,7 +74,7 @@ export function SearchBox({ search, onChangeQuery }: SearchBoxProps): ReactNode 
                         aria-expanded={suggestions.length > 0}
                         aria-activedescendant={activeSuggestion && ACTIVE_SUGGESTION_ID}
                         placeholder="Search by tag"
-{...PLAIN_INPUT_PROPS}
+                        {...PLAIN_INPUT_PROPS}
                         value={query}
                         onChange={(event) => changeQuery(event.target.value)}
                         onKeyDown={handleKeyDown}
@@ -86,7 +86,15 @@ export function SearchBox({ search, onChangeQuery }: SearchBoxProps): ReactNode 
                         <IconButton icon="clear" label="Clear search" onClick={() => changeQuery("")} />
                     )}
                 </label>
-                {canEdit && <IconButton icon="add" label="New note" shortcut="createNote" data-primary onClick={() => openEditor({})} />}
+                {canEdit && (
+                    <IconButton
+                        icon="add"
+                        label="New note"
+                        shortcut="createNote"
+                        data-primary
+                        onClick={() => openEditor({})}
+                    />
+                )}
             </div>
             <div
                 key={query}

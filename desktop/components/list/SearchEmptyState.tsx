@@ -26,7 +26,12 @@ function FirstRun(): ReactNode {
         <EmptyState icon="tags" title="Nothing saved yet" message={message}>
             <NewButton />
             <RowGroup>
-                <Row icon="sync" label="Sync" description="With your phone" onClick={() => showView({ name: "sync" })} />
+                <Row
+                    icon="sync"
+                    label="Sync"
+                    description="With your phone"
+                    onClick={() => showView({ name: "sync" })}
+                />
                 <Row icon="import" label="Import" description="Bookmarks, notes or passwords" onClick={pickImport} />
                 <Row icon="refresh" label="Restore a backup" description="From a Tagleaf file" onClick={pickImport} />
             </RowGroup>

@@ -77,7 +77,11 @@ export function TimelineList(): ReactNode {
             action={clearButton}
             header={header}
             emptyState={
-                <EmptyState icon="timeline" title="Nothing saved in this range" message="Try other dates, or clear them." />
+                <EmptyState
+                    icon="timeline"
+                    title="Nothing saved in this range"
+                    message="Try other dates, or clear them."
+                />
             }
         />
     );

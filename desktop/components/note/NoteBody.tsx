@@ -3,7 +3,15 @@ import type { ReactNode } from "react";
 import { classifyCharacters } from "@/models/character-classes";
 import { formatChecklistProgress, getChecklistProgress } from "@/models/checklist";
 import { splitTextAtLinks } from "@/models/links";
-import { buildNoteLayout, canShowInLargeType, isProseField, isValueBlock, type CheckboxBlock, type NoteBlock, type ValueBlock } from "@/models/note-blocks";
+import {
+    buildNoteLayout,
+    canShowInLargeType,
+    isProseField,
+    isValueBlock,
+    type CheckboxBlock,
+    type NoteBlock,
+    type ValueBlock,
+} from "@/models/note-blocks";
 
 import { IconButton } from "../ui/Button";
 import { ProgressBar } from "../ui/Loading";

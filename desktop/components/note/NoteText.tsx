@@ -23,7 +23,12 @@ export function NoteText({ item, text, onReveal, ...handlers }: NoteTextProps): 
         return (
             <>
                 {title}
-                <EmptyState icon="locked" tone="lock" title="This note is locked" message="It shows after your password.">
+                <EmptyState
+                    icon="locked"
+                    tone="lock"
+                    title="This note is locked"
+                    message="It shows after your password."
+                >
                     <Button variant="primary" shortcut="toggleReveal" onClick={onReveal}>
                         Unlock
                     </Button>

@@ -78,8 +78,15 @@ export function NoteView({ item, backButton, hasShortcuts }: NoteViewProps): Rea
                 onSelect: () => setDialog({ name: "versions" }),
             },
             canEdit && item.locked && { label: "Remove lock", icon: "unlock", onSelect: toggleLock },
-            canEdit && !item.locked && { label: "Lock note", icon: "lock", shortcut: "toggleReveal", onSelect: toggleLock },
-            canEdit && { label: "Delete", icon: "delete", shortcut: "deleteNote", isDestructive: true, onSelect: deleteNote },
+            canEdit &&
+                !item.locked && { label: "Lock note", icon: "lock", shortcut: "toggleReveal", onSelect: toggleLock },
+            canEdit && {
+                label: "Delete",
+                icon: "delete",
+                shortcut: "deleteNote",
+                isDestructive: true,
+                onSelect: deleteNote,
+            },
         ]);
     }
 
@@ -108,7 +115,13 @@ export function NoteView({ item, backButton, hasShortcuts }: NoteViewProps): Rea
                     />
                 )}
                 {canEdit && <IconButton icon="edit" label="Edit" shortcut="editNote" onClick={editNote} />}
-                <IconButton ref={menuButtonRef} icon="more" label="More actions" shortcut="showMenu" onClick={showMenu} />
+                <IconButton
+                    ref={menuButtonRef}
+                    icon="more"
+                    label="More actions"
+                    shortcut="showMenu"
+                    onClick={showMenu}
+                />
                 {openLink && (
                     <Button icon="open" shortcut="openLink" onClick={openLink}>
                         Open

@@ -81,14 +81,19 @@ export function AutomaticBackup({ overview, backup }: { overview: BackupOverview
             >
                 {summary.remedy && (
                     <Button
-                        onClick={() => runAction(summary.remedy === "chooseDirectory" ? chooseDirectory : backup.backUpNow)}
+                        onClick={() =>
+                            runAction(summary.remedy === "chooseDirectory" ? chooseDirectory : backup.backUpNow)
+                        }
                     >
                         {REMEDY_LABELS[summary.remedy]}
                     </Button>
                 )}
             </Notice>
             {exposureWarning !== null && <Notice icon="unlock" tone="lock" message={exposureWarning} />}
-            <RowGroup label="Automatic backup" footnote={`Copies are written while this tab is open. ${RETENTION_MESSAGE}`}>
+            <RowGroup
+                label="Automatic backup"
+                footnote={`Copies are written while this tab is open. ${RETENTION_MESSAGE}`}
+            >
                 <Row label="Keep a copy in a folder" description={locationDescription}>
                     <Switch
                         label="Keep a copy in a folder"

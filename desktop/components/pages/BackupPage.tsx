@@ -74,10 +74,24 @@ function ImportRows(): ReactNode {
 
     return (
         <RowGroup label="Import" footnote="You can also drop a file anywhere on the page.">
-            <Row icon="import" label="Import a file" description="A Tagleaf export, bookmarks, notes or passwords" onClick={pickImport} />
-            <Row icon="info" label="Which files work?" onClick={() => openDialog((close) => <GuideDialog onClose={() => close(null)} />)} />
+            <Row
+                icon="import"
+                label="Import a file"
+                description="A Tagleaf export, bookmarks, notes or passwords"
+                onClick={pickImport}
+            />
+            <Row
+                icon="info"
+                label="Which files work?"
+                onClick={() => openDialog((close) => <GuideDialog onClose={() => close(null)} />)}
+            />
             {recentImports.map((recentImport) => (
-                <Row key={recentImport.id} icon="timeline" label={recentImport.label} description={recentImport.description}>
+                <Row
+                    key={recentImport.id}
+                    icon="timeline"
+                    label={recentImport.label}
+                    description={recentImport.description}
+                >
                     <Button
                         variant="plain"
                         aria-label={`Undo import: ${recentImport.label}`}

@@ -52,7 +52,10 @@ export function DuplicatesPage(): ReactNode {
                     </RowGroup>
                 ))}
                 {renderedCount < groups.length && (
-                    <ListEnd loadedCount={renderedCount} onReach={() => setRenderedCount(renderedCount + RENDER_BATCH_SIZE)} />
+                    <ListEnd
+                        loadedCount={renderedCount}
+                        onReach={() => setRenderedCount(renderedCount + RENDER_BATCH_SIZE)}
+                    />
                 )}
             </>
         );

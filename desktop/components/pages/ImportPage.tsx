@@ -16,7 +16,15 @@ import { ProgressBar, SkeletonRows } from "../ui/Loading";
 import { ImportDetails, ImportSummary } from "./ImportPreviewView";
 import { Page } from "./Page";
 
-function FileHeading({ title, fileName, children }: { title: string; fileName: string; children: ReactNode }): ReactNode {
+function FileHeading({
+    title,
+    fileName,
+    children,
+}: {
+    title: string;
+    fileName: string;
+    children: ReactNode;
+}): ReactNode {
     return (
         <div className="file-heading">
             <IconTile name="import" />
@@ -44,7 +52,11 @@ export function ImportPage({ file }: { file: PickedFile }): ReactNode {
     const cancelButton = <Button onClick={() => showView({ name: "backup" })}>Cancel</Button>;
 
     function renderOneNoteButton(asOneNote: ImportPreview["file"] | undefined): ReactNode {
-        return asOneNote && <Button onClick={() => runAction(() => flow.previewAsOneNote(asOneNote))}>Import as one note</Button>;
+        return (
+            asOneNote && (
+                <Button onClick={() => runAction(() => flow.previewAsOneNote(asOneNote))}>Import as one note</Button>
+            )
+        );
     }
 
     function renderPreview(fileName: string, preview: ImportPreview): ReactNode {

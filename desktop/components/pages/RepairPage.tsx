@@ -64,7 +64,12 @@ function ReportView({ report }: { report: Report }): ReactNode {
 
     return (
         <>
-            <Notice icon={hasLoss ? "alert" : "check"} tone={hasLoss ? "due" : "success"} title={title} message={message} />
+            <Notice
+                icon={hasLoss ? "alert" : "check"}
+                tone={hasLoss ? "due" : "success"}
+                title={title}
+                message={message}
+            />
             {details.length > 0 && (
                 <RowGroup label="Also affected">
                     {details.map((detail) => (
@@ -119,7 +124,9 @@ export function RepairPrompt(): ReactNode {
 
     const offerRepair = useEffectEvent(() =>
         runAction(async () => {
-            if (await confirm({ ...REPAIR_OFFER, confirmLabel: "Repair", cancelLabel: "Not now", isDestructive: false })) {
+            if (
+                await confirm({ ...REPAIR_OFFER, confirmLabel: "Repair", cancelLabel: "Not now", isDestructive: false })
+            ) {
                 await repair();
             }
         }),

@@ -34,7 +34,11 @@ export function SettingsPage(): ReactNode {
     const project = useSetting("activeProject");
 
     async function chooseProject(): Promise<void> {
-        const name = await promptTag({ title: "Set a project", message: PROJECT_EXPLANATION, submitLabel: "Set project" });
+        const name = await promptTag({
+            title: "Set a project",
+            message: PROJECT_EXPLANATION,
+            submitLabel: "Set project",
+        });
         if (name !== null) {
             await setProject(name);
         }
@@ -57,8 +61,15 @@ export function SettingsPage(): ReactNode {
             </RowGroup>
             <OtherPasswordsNotice />
             <RowGroup label="Project" footnote={PROJECT_EXPLANATION}>
-                <Row icon="project" label="Project" value={project ?? "None"} onClick={() => runAction(chooseProject)} />
-                {project && <Row icon="remove" label="Clear project" onClick={() => runAction(() => setProject(null))} />}
+                <Row
+                    icon="project"
+                    label="Project"
+                    value={project ?? "None"}
+                    onClick={() => runAction(chooseProject)}
+                />
+                {project && (
+                    <Row icon="remove" label="Clear project" onClick={() => runAction(() => setProject(null))} />
+                )}
             </RowGroup>
             <RowGroup label="Notes">
                 <Row

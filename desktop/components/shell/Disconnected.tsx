@@ -51,7 +51,12 @@ export function DisconnectedNotice(): ReactNode {
     const { icon, title, message, actionLabel } = TEXTS[status];
     return (
         <div role="alert">
-            <Notice icon={icon} tone="due" title={title} message={`Your draft is still here. ${reconnection.error ?? message}`}>
+            <Notice
+                icon={icon}
+                tone="due"
+                title={title}
+                message={`Your draft is still here. ${reconnection.error ?? message}`}
+            >
                 <Button onClick={() => reconnection.submit()}>{actionLabel}</Button>
             </Notice>
         </div>

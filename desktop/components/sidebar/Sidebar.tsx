@@ -35,7 +35,11 @@ interface ViewButtonProps {
     children?: ReactNode;
 }
 
-function ViewButton({ entry: { name, icon, label, shortcut }, isNarrowed = false, children }: ViewButtonProps): ReactNode {
+function ViewButton({
+    entry: { name, icon, label, shortcut },
+    isNarrowed = false,
+    children,
+}: ViewButtonProps): ReactNode {
     const { view } = useNavigationState();
     const { showView } = useNavigation();
 

@@ -45,14 +45,26 @@ function TagRow({ tag, isActive, isProject, isTabStop, onSelect, onShowMenu }: T
                 onContextMenu={showMenu}
                 onKeyDown={(event) => matchesShortcut(event, "showMenu") && showMenu(event)}
             >
-                {isProject ? <Icon name="project" /> : <span className="hash" aria-hidden>#</span>}
+                {isProject ? (
+                    <Icon name="project" />
+                ) : (
+                    <span className="hash" aria-hidden>
+                        #
+                    </span>
+                )}
                 <span className="name" title={tag.name}>
                     {tag.name}
                 </span>{" "}
                 <span className="count">{formatNumber(tag.itemCount)}</span>
             </button>
             {onShowMenu && (
-                <IconButton icon="more" label={`Tools for ${tag.name}`} shortcut="showMenu" tabIndex={-1} onClick={showMenu} />
+                <IconButton
+                    icon="more"
+                    label={`Tools for ${tag.name}`}
+                    shortcut="showMenu"
+                    tabIndex={-1}
+                    onClick={showMenu}
+                />
             )}
         </div>
     );
@@ -91,10 +103,19 @@ export function TagList({ activeTags, project }: { activeTags: string[]; project
 
     const isEmpty = tags.values.length === 0 && (tags.firstPage !== undefined || tags.error !== null);
     return (
-        <section className="tag-list" aria-label="Tags" onKeyDown={(event) => moveFocusByArrow(event, "input, .sidebar-row")}>
+        <section
+            className="tag-list"
+            aria-label="Tags"
+            onKeyDown={(event) => moveFocusByArrow(event, "input, .sidebar-row")}
+        >
             <div className="section-header">
                 <span className="section-label">Tags</span>
-                <Button variant="plain" icon="sort" isRepeatable onClick={() => setOrder(order === "count" ? "name" : "count")}>
+                <Button
+                    variant="plain"
+                    icon="sort"
+                    isRepeatable
+                    onClick={() => setOrder(order === "count" ? "name" : "count")}
+                >
                     {order === "count" ? "Most used" : "A to Z"}
                 </Button>
             </div>

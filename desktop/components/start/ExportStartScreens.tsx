@@ -50,12 +50,7 @@ interface UnreadableFileScreenProps {
 }
 
 /** Says why a file did not open. */
-export function UnreadableFileScreen({
-    fileName,
-    error,
-    onChooseFile,
-    onBack,
-}: UnreadableFileScreenProps): ReactNode {
+export function UnreadableFileScreen({ fileName, error, onChooseFile, onBack }: UnreadableFileScreenProps): ReactNode {
     return (
         <StartLayout footer={PRIVACY_NOTE}>
             <div className="drop-zone" role="alert">

@@ -88,7 +88,12 @@ function SyncSession({ pastedCode, onRestart }: { pastedCode: string | null; onR
         case "failed": {
             const advice = FIREWALL_REASONS.includes(state.reason) ? ` ${FIREWALL_ADVICE}` : "";
             return (
-                <EmptyState icon="sync" tone="due" title={getFailureTitle(state.reason)} message={state.message + advice}>
+                <EmptyState
+                    icon="sync"
+                    tone="due"
+                    title={getFailureTitle(state.reason)}
+                    message={state.message + advice}
+                >
                     <Button variant="primary" onClick={showOwnCode}>
                         Start again
                     </Button>

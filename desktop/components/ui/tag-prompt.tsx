@@ -19,7 +19,13 @@ interface TagQuestion {
     choices?: readonly TagSummary[];
 }
 
-function TagDialog({ question, onClose }: { question: TagQuestion; onClose: (name: string | null) => void }): ReactNode {
+function TagDialog({
+    question,
+    onClose,
+}: {
+    question: TagQuestion;
+    onClose: (name: string | null) => void;
+}): ReactNode {
     const { title, message, submitLabel, initialName = "", choices } = question;
     const [input, setInput] = useState(initialName);
     const [error, setError] = useState<string | null>(null);

@@ -1,0 +1,130 @@
+import { writeFileSync } from "node:fs";
+import { pathToFileURL } from "node:url";
+
+import { expect } from "@playwright/test";
+
+import { buildExportPageHtml } from "../../desktop/build/page-html";
+import { START_TIME } from "../support/store";
+import { test as hostTest } from "./host-fixtures";
+import { exportNotes, NOTES, withStoredNotes, writeNotes } from "./notes";
+
+export const test = hostTest.extend({
+    /** Its clock stands at `START_TIME`. The test fails on any uncaught error, and on any request to another machine. */
+    context: async ({ context }, provide) => {
+        const problems = [];
+        context.on("weberror", (webError) => problems.push(webError.error().message));
+        context.on("request", (request) => {
+            if (!/^(file:|data:|blob:|http:\/\/127\.0\.0\.1:)/.test(request.url())) {
+                problems.push(request.url());
+            }
+        });
+        await context.clock.setFixedTime(START_TIME);
+        await provide(context);
+        expect(problems).toEqual([]);
+    },
+
+    /** Opens the app on a real host, and returns that host. `notes` is a list, or a function that fills the store. */
+    openApp: ({ page, dataDirectory, startHost }, provide) =>
+        provide(async (notes = NOTES) => {
+            await withStoredNotes(dataDirectory, Array.isArray(notes) ? (store) => writeNotes(store, notes) : notes);
+            const host = await startHost();
+            await page.goto(host.url);
+            await waitForList(page);
+            return host;
+        }),
+
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
+    pageHtml: [async ({}, provide) => provide(await buildExportPageHtml()), { scope: "worker" }],
+
+    /** Opens `html` over file://. */
+    openHtml: ({ page }, provide, testInfo) =>
+        provide(async (html) => {
+            const path = testInfo.outputPath("tagleaf.html");
+            writeFileSync(path, html);
+            await page.goto(pathToFileURL(path).href);
+        }),
+
+    /** Opens the result of "Export for desktop" for `notes`. */
+    openExport: ({ page, pageHtml, openHtml }, provide) =>
+        provide(async (notes = NOTES) => {
+            await openHtml((await exportNotes(pageHtml, notes)).html);
+            await waitForList(page);
+        }),
+
+    searchBox: ({ page }, provide) => provide(page.getByRole("combobox", { name: "Search by tag" })),
+    rows: ({ page }, provide) => provide(getRows(page)),
+    note: ({ page }, provide) => provide(page.getByRole("region", { name: "Open note" })),
+    draft: ({ page }, provide) => provide(page.getByRole("textbox", { name: "Note text" })),
+    toast: ({ page }, provide) => provide(page.locator(".toast")),
+});
+
+export function getRows(page) {
+    return page.getByRole("listbox", { name: "Notes" }).getByRole("option");
+}
+
+export function waitForList(page) {
+    return page.locator(".list-pane > :is(.note-list, .empty-state)").waitFor();
+}
+
+export async function pressKeys(page, ...keys) {
+    for (const key of keys) {
+        await page.keyboard.press(key);
+    }
+}
+
+/** Clicks the button in the topmost dialog, or on the page when none is open. */
+export function clickButton(page, name) {
+    const scope = page.locator("dialog[open], body:not(:has(dialog[open]))").last();
+    return scope.getByRole("button", { name, exact: true }).click();
+}
+
+/** Opens the note whose row has `text`, and leaves the focus on the list. */
+export function selectRow(page, text) {
+    return getRows(page).filter({ hasText: text }).click();
+}
+
+/** Opens the editor on a new note and types into it, with the keyboard alone. */
+export async function typeDraft(page, text, tags = "") {
+    await page.keyboard.press("n");
+    await page.getByRole("textbox", { name: "Note text" }).pressSequentially(text);
+    await page.getByRole("combobox", { name: "Tags" }).pressSequentially(tags);
+}
+
+export async function saveDraft(page) {
+    await page.keyboard.press("Control+Enter");
+    await page.locator(".editor").waitFor({ state: "detached" });
+}
+
+export async function submitPassword(page, password) {
+    await page.getByLabel("Password", { exact: true }).fill(password);
+    await page.keyboard.press("Enter");
+}
+
+export async function dropFile(page, content, name = "notes.txt") {
+    const dataTransfer = await page.evaluateHandle(
+        ([base64, fileName]) => {
+            const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+            const transfer = new DataTransfer();
+            transfer.items.add(new File([bytes], fileName));
+            return transfer;
+        },
+        [Buffer.from(content).toString("base64"), name],
+    );
+    await page.dispatchEvent("body", "drop", { dataTransfer });
+}
+
+/** A headless tab is always visible, so this reports leaving it and coming back as the browser would. */
+export function switchTabs(page) {
+    return page.evaluate(() => {
+        for (const value of [true, false]) {
+            Object.defineProperty(document, "hidden", { value, configurable: true });
+            document.dispatchEvent(new Event("visibilitychange"));
+        }
+    });
+}
+
+export function readClipboard(page) {
+    return page.evaluate(() => navigator.clipboard.readText());
+}
+
+export { expect };
