@@ -15,7 +15,10 @@ function isDesktopRun(): boolean {
     return values.project?.every((name) => String(name).startsWith("desktop")) ?? false;
 }
 
-const chromium = { launchOptions: { executablePath: findChromium() }, permissions: ["clipboard-read", "clipboard-write"] };
+const chromium = {
+    launchOptions: { executablePath: findChromium() },
+    permissions: ["clipboard-read", "clipboard-write"],
+};
 
 /** A stock Firefox, driven over WebDriver BiDi. */
 const firefox = {

@@ -39,8 +39,6 @@ export const ICON_FILE_NAMES = {
     offline: "power-outline",
     open: "open-outline",
     path: "folder-outline",
-    pin: "pin-outline",
-    pinned: "pin",
     project: "briefcase-outline",
     qr: "qr-code-outline",
     read: "checkmark-done-outline",
@@ -63,4 +61,5 @@ export const ICON_FILE_NAMES = {
     unlocked: "lock-open",
 } as const;
 
-export type IconName = keyof typeof ICON_FILE_NAMES;
+/** Ionicons has no pushpin, so the build draws the phone's. */
+export type IconName = keyof typeof ICON_FILE_NAMES | "pin" | "pinned";

@@ -4,12 +4,22 @@ import { dirname, join } from "node:path";
 import { ICON_FILE_NAMES } from "../icons";
 
 const SVG_DIRECTORY = join(dirname(require.resolve("ionicons/package.json")), "dist/svg");
+const PUSHPIN_PATH = "M8 3h8M9.5 3v6.5L6 15h12l-3.5-5.5V3zM12 15v6.5";
+
+function buildPushpinSvg(fill: string): string {
+    const stroke = 'stroke="black" stroke-width="1.6" stroke-linecap="round" stroke-linejoin="round"';
+    return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path d="${PUSHPIN_PATH}" fill="${fill}" ${stroke}/></svg>`;
+}
+
+function buildIconRule(name: string, svg: string): string {
+    return `[data-icon=${name}]{mask-image:url(data:image/svg+xml;base64,${Buffer.from(svg).toString("base64")})}`;
+}
 
 /** Returns one CSS rule for each icon, with its picture inside. */
 export function buildIconCss(): string {
-    const rules = Object.entries(ICON_FILE_NAMES).map(([name, fileName]) => {
-        const base64 = readFileSync(join(SVG_DIRECTORY, `${fileName}.svg`), "base64");
-        return `[data-icon=${name}]{mask-image:url(data:image/svg+xml;base64,${base64})}`;
-    });
+    const rules = Object.entries(ICON_FILE_NAMES).map(([name, fileName]) =>
+        buildIconRule(name, readFileSync(join(SVG_DIRECTORY, `${fileName}.svg`), "utf8")),
+    );
+    rules.push(buildIconRule("pin", buildPushpinSvg("none")), buildIconRule("pinned", buildPushpinSvg("black")));
     return rules.join("");
 }

@@ -1,6 +1,8 @@
 import { useEffect, type ReactNode } from "react";
 
 import { useInitialStoredDrafts } from "@/hooks/use-stored-draft";
+import { normalizeText } from "@/models/text";
+import { isPairingCode } from "@/sync/pairing-code";
 
 import { useNavigation, useNavigationState, type View } from "../context/navigation-context";
 import { useDocumentEvent } from "../hooks/use-document-event";
@@ -68,9 +70,11 @@ export function EditableWorkspace(): ReactNode {
 
     useDocumentEvent("paste", (event) => {
         const text = event.clipboardData?.getData("text/plain") ?? "";
-        if (text.trim() !== "" && !isTextField(event.target) && !isWorkspaceCovered()) {
+        // The Sync page takes a pasted code itself.
+        const isNoteText = text.trim() !== "" && !(view.name === "sync" && isPairingCode(text.trim()));
+        if (isNoteText && !isTextField(event.target) && !isWorkspaceCovered()) {
             event.preventDefault();
-            openEditor({ initialChanges: { text: text.replace(/\r\n?/g, "\n") } });
+            openEditor({ initialChanges: { text: normalizeText(text) } });
         }
     });
 

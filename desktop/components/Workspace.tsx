@@ -15,7 +15,7 @@ import { KeysDialog } from "./shell/KeysDialog";
 import { Sidebar } from "./sidebar/Sidebar";
 
 interface WorkspaceProps {
-    /** Shown above the results. */
+    /** Shown above Recent, and on the exported page above every result. */
     notices: ReactNode;
     sidebarFooter?: ReactNode;
     /** Shown in place of the list and the note while the view is a page. */

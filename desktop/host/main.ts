@@ -15,6 +15,7 @@ async function openBrowser(url: string, { opensBrowser }: HostOptions): Promise<
 }
 
 async function runHost(options: HostOptions, releaseLock: () => void): Promise<void> {
+    console.log("Building the page…");
     const pageHtml = await buildAppHtml();
     const host = await startHost({ ...options, pageHtml, readDesktopPage: buildExportPageHtml });
     for (const signal of STOP_SIGNALS) {

@@ -144,6 +144,12 @@ option {
         --icon-size: 1rem;
         color: var(--color-muted);
     }
+    &:has(.segments) {
+        flex-wrap: wrap;
+    }
+    &:has(.segments) .row-label {
+        flex-basis: 4rem;
+    }
     .segments {
         flex: none;
         background: var(--color-background);

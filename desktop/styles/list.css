@@ -65,7 +65,10 @@
     &[aria-checked="true"]::before {
         border-color: var(--color-accent);
         background: var(--color-accent);
-        box-shadow: inset 0 0 0 0.1875rem var(--color-background);
+        color: var(--color-on-accent);
+        font: 600 0.6875rem / 1rem var(--family-sans);
+        text-align: center;
+        content: "✓" / "";
     }
     mark {
         border-radius: 0.1875rem;

@@ -51,7 +51,7 @@
     display: grid;
     flex: 1;
     grid-template-columns: minmax(0, 46rem);
-    align-content: start;
+    grid-auto-rows: max-content;
     gap: 1.25rem;
     padding: 1.75rem var(--gutter);
     overflow-y: auto;

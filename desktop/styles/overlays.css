@@ -24,6 +24,7 @@ dialog {
     }
     > form {
         display: grid;
+        grid-template-columns: 100%;
         gap: 0.875rem;
         padding: 1.25rem;
     }

@@ -3,7 +3,8 @@ import { pathToFileURL } from "node:url";
 
 import { expect } from "@playwright/test";
 
-import { buildExportPageHtml } from "../../desktop/build/page-html";
+import { buildAppHtml, buildExportPageHtml } from "../../desktop/build/page-html";
+import { startHost } from "../../desktop/host/host";
 import { START_TIME } from "../support/store";
 import { test as hostTest } from "./host-fixtures";
 import { exportNotes, NOTES, withStoredNotes, writeNotes } from "./notes";
@@ -23,15 +24,31 @@ export const test = hostTest.extend({
         expect(problems).toEqual([]);
     },
 
-    /** Opens the app on a real host, and returns that host. `notes` is a list, or a function that fills the store. */
-    openApp: ({ page, dataDirectory, startHost }, provide) =>
-        provide(async (notes = NOTES) => {
-            await withStoredNotes(dataDirectory, Array.isArray(notes) ? (store) => writeNotes(store, notes) : notes);
-            const host = await startHost();
-            await page.goto(host.url);
-            await waitForList(page);
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
+    appHtml: [async ({}, provide) => provide(await buildAppHtml()), { scope: "worker" }],
+
+    /**
+     * Opens the app, and returns its host. `notes` is a list, or a function that fills the store. The host runs in
+     * this process, which saves the start of a new one; `startHost` is for tests that stop or kill it.
+     */
+    openApp: async ({ page, dataDirectory, appHtml, pageHtml }, provide) => {
+        const hosts = [];
+        await provide(async (notes = NOTES, { tab = page, directory = dataDirectory } = {}) => {
+            await withStoredNotes(directory, Array.isArray(notes) ? (store) => writeNotes(store, notes) : notes);
+            const host = await startHost({
+                dataDirectory: directory,
+                port: 0,
+                syncAddress: "127.0.0.1",
+                pageHtml: appHtml,
+                readDesktopPage: async () => pageHtml,
+            });
+            hosts.push(host);
+            await tab.goto(host.url);
+            await waitForList(tab);
             return host;
-        }),
+        });
+        hosts.forEach((host) => host.stop());
+    },
 
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
     pageHtml: [async ({}, provide) => provide(await buildExportPageHtml()), { scope: "worker" }],

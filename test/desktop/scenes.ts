@@ -11,10 +11,11 @@ export async function writeSamples(store) {
     await writeSampleHistory(store);
 }
 
-/** In a narrow window, Enter shows the note over the list. */
 async function openNote(page, text) {
     await selectRow(page, text);
     await page.getByRole("article").getByText(text).first().waitFor();
+    // In a narrow window, the note then covers the list.
+    await page.keyboard.press("Enter");
 }
 
 async function showPage(page, key, text) {
@@ -25,7 +26,7 @@ async function showPage(page, key, text) {
 async function search(page, query) {
     await page.keyboard.press("/");
     await page.keyboard.type(query);
-    await page.getByRole("heading", { name: "Pinned" }).waitFor({ state: "detached" });
+    await page.getByRole("heading", { name: "Notes", exact: true }).waitFor({ state: "detached" });
 }
 
 async function revealLogin(page) {
@@ -52,7 +53,6 @@ export const SCENES = {
     async project(page) {
         await pressKeys(page, "t", "ArrowDown", "m", "Enter");
         await page.getByText("Project set to").waitFor();
-        await page.keyboard.press("Escape");
     },
     async menu(page) {
         await openNote(page, "Plum cake");
@@ -111,3 +111,19 @@ export const SCENES = {
         await page.getByText("Tagleaf has stopped").waitFor();
     },
 };
+
+const VARIANTS = {
+    light: { colorScheme: "light", width: 1280, height: 800 },
+    dark: { colorScheme: "dark", width: 1280, height: 800 },
+    narrow: { colorScheme: "light", width: 320, height: 700 },
+};
+
+/** Calls `visit` with the name of each theme and window size, while the page shows it. */
+export async function visitVariants(page, visit) {
+    for (const [variant, { colorScheme, ...size }] of Object.entries(VARIANTS)) {
+        await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
+        await page.setViewportSize(size);
+        await page.locator(`html[data-theme=${colorScheme}]`).waitFor();
+        await visit(variant);
+    }
+}

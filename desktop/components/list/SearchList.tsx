@@ -7,6 +7,7 @@ import { useTagChanges } from "@/hooks/use-tag-changes";
 import type { Item } from "@/models/item";
 import { parseSearchTerms } from "@/models/search-query";
 
+import { useCanEdit } from "../../context/read-only-context";
 import { Button, IconButton } from "../ui/Button";
 import { useConfirm } from "../ui/confirm";
 import { Notice } from "../ui/Rows";
@@ -34,6 +35,7 @@ function ProjectNotice({ search, project }: { search: Search; project: string })
 /** Pinned above Recent, or the results for the typed tags. */
 export function SearchList({ search, notices }: { search: Search; notices: ReactNode }): ReactNode {
     const dates = useDateFormatter();
+    const canEdit = useCanEdit();
     const { results, project } = search;
     const { mode, query = "", listKey = "", pinnedItems = [] } = results.outcome ?? {};
     const highlightedTerms = mode === "text" ? parseSearchTerms(query) : undefined;
@@ -51,15 +53,15 @@ export function SearchList({ search, notices }: { search: Search; notices: React
     const header = (
         <div className="list-notices">
             {project !== null && search.state.importId === null && <ProjectNotice search={search} project={project} />}
-            {notices}
+            {(mode === "recent" || !canEdit) && notices}
         </div>
     );
     return (
         <ListPanes
-            title={hasPins ? "Pinned" : results.label || "Notes"}
+            title={hasPins || results.label === "" ? "Notes" : results.label}
             listKey={listKey}
             rows={[
-                ...pinnedItems.map((item) => buildRow(item)),
+                ...pinnedItems.map((item) => buildRow(item, "Pinned")),
                 ...results.values.map((item) => buildRow(item, hasPins ? results.label : undefined)),
             ]}
             // Recent goes on for as long as the list is scrolled.

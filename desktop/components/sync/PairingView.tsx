@@ -7,6 +7,8 @@ import { useRunAction } from "@/hooks/use-run-action";
 import { formatCountdown } from "@/models/dates";
 import { isPairingCode } from "@/sync/pairing-code";
 
+import { useDocumentEvent } from "../../hooks/use-document-event";
+import { isTextField } from "../../hooks/use-shortcuts";
 import { Button, IconButton } from "../ui/Button";
 import { TextField } from "../ui/Fields";
 import { QrCode } from "../ui/QrCode";
@@ -57,6 +59,13 @@ export function PairingView({ code, expiresAt, children }: PairingViewProps): Re
 export function CodeForm({ onSubmitCode }: { onSubmitCode: (code: string) => void }): ReactNode {
     const [code, setCode] = useState("");
     const [error, setError] = useState<string | null>(null);
+
+    useDocumentEvent("paste", (event) => {
+        const text = event.clipboardData?.getData("text/plain").trim() ?? "";
+        if (isPairingCode(text) && !isTextField(event.target)) {
+            setCode(text);
+        }
+    });
 
     function submitCode(event: SyntheticEvent): void {
         event.preventDefault();

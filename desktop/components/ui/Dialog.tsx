@@ -1,4 +1,5 @@
 import { useId, useLayoutEffect, useRef, type ComponentProps, type ReactNode, type SyntheticEvent } from "react";
+import { createPortal } from "react-dom";
 
 import type { IconName } from "../../icons";
 import { IconButton } from "./Button";
@@ -21,7 +22,8 @@ export function Modal({ onDismiss, onKeyDown, ...props }: ModalProps): ReactNode
         return () => dialog?.close();
     }, []);
 
-    return (
+    // Inside a hidden pane, a modal would block the page without being seen.
+    return createPortal(
         <dialog
             ref={dialogRef}
             {...props}
@@ -34,7 +36,8 @@ export function Modal({ onDismiss, onKeyDown, ...props }: ModalProps): ReactNode
                     onDismiss?.();
                 }
             }}
-        />
+        />,
+        document.body,
     );
 }
 
