@@ -53,7 +53,7 @@ export function useBiometricUnlock(
         if (result.status === "success" || result.status === "canceled") {
             return { ...PASSWORD_ONLY, retryName: name };
         }
-        const notice = `${describeBiometricFailure(result.status, name)} Enter your password.`;
+        const notice = describeBiometricFailure(result.status, name);
         return { ...PASSWORD_ONLY, retryName: result.status === "failed" ? name : null, notice };
     }
 

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { useLockSession } from "@/context/lock-context";
+import { useRunLongTask } from "@/context/progress-context";
 import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
 import type { LockKey } from "@/lock/cipher";
@@ -31,6 +32,7 @@ export function useNewPasswordForm(prompt: LockPrompt<PasswordRequest>): NewPass
     const store = useStore();
     const session = useLockSession();
     const showToast = useShowToast();
+    const runLongTask = useRunLongTask();
     const [oldPassword, setOldPassword] = useExistingPassword();
     const [newPassword, setNewPassword] = useState("");
     const [confirmation, setConfirmation] = useState("");
@@ -43,7 +45,9 @@ export function useNewPasswordForm(prompt: LockPrompt<PasswordRequest>): NewPass
     async function savePassword(): Promise<LockKey | null> {
         const { epoch } = session.getState();
         if (isChange) {
-            const reencryption = await changePassword(store, oldPassword, newPassword, { signal });
+            const reencryption = await runLongTask("Changing password…", (onProgress) =>
+                changePassword(store, oldPassword, newPassword, { signal, onProgress }),
+            );
             showToast({ message: describePasswordChange(reencryption) });
             return session.applyReencryption(epoch, reencryption) ? reencryption.key : null;
         }

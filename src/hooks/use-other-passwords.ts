@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { useLockSession } from "@/context/lock-context";
+import { useRunLongTask } from "@/context/progress-context";
 import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
 import {
@@ -44,6 +45,7 @@ export function useUnifyPasswordsForm(prompt: LockPrompt): UnifyPasswordsForm {
     const store = useStore();
     const session = useLockSession();
     const showToast = useShowToast();
+    const runLongTask = useRunLongTask();
     const summary = useOtherPasswordSummary();
     const hasPassword = useSetting("lockVerifier") !== null;
     const [otherPassword, setOtherPassword] = useExistingPassword();
@@ -54,7 +56,9 @@ export function useUnifyPasswordsForm(prompt: LockPrompt): UnifyPasswordsForm {
     const attempt = usePasswordAttempt(async () => {
         const { epoch } = session.getState();
         const passwords = { otherPassword, devicePassword: hasPassword ? devicePassword : null, keptPassword };
-        const reencryption = await unifyPasswords(store, passwords, { signal: prompt.signal });
+        const reencryption = await runLongTask("Moving notes…", (onProgress) =>
+            unifyPasswords(store, passwords, { signal: prompt.signal, onProgress }),
+        );
         showToast({ message: describeMove(reencryption) });
         const isKeyKept = session.applyReencryption(epoch, reencryption);
         prompt.finish(isKeyKept ? { status: "password-set", key: reencryption.key } : { status: "canceled" });
@@ -66,10 +70,10 @@ export function useUnifyPasswordsForm(prompt: LockPrompt): UnifyPasswordsForm {
     const devicePasswordError = isDevicePasswordWrong ? attempt.error : null;
 
     const advice = hasPassword
-        ? "Enter both to bring them under one. If the two are the same, type it twice."
+        ? "Enter it and your current one, even if they are the same, to use one for everything."
         : "Enter it to use it on this device too.";
     return {
-        message: `Locked with a password that was set earlier or on another device: ${describeOtherCiphers(summary)}. ${advice}`,
+        message: `A password that was set earlier or on another device locks ${describeOtherCiphers(summary)}. ${advice}`,
         otherPassword: attempt.buildField(otherPassword, setOtherPassword, otherPasswordError),
         devicePassword: hasPassword ? attempt.buildField(devicePassword, setDevicePassword, devicePasswordError) : null,
         keptPassword,

@@ -1,7 +1,7 @@
 import { parseDueTag } from "@/models/due";
 import { findWebLinks, getLinkHost } from "@/models/links";
 import { parsePartialQuery, SUGGESTION_COUNT } from "@/models/search-query";
-import { includesTag, removeDuplicateTags } from "@/models/tags";
+import { includesTag, isSameTag, PINNED_TAG, removeDuplicateTags } from "@/models/tags";
 import { listTagsForHost } from "@/storage/link-queries";
 import { listRecentTags } from "@/storage/tag-queries";
 import { listMentionedTags, listRelatedTags, suggestTags } from "@/storage/tag-suggestions";
@@ -34,7 +34,9 @@ async function listTextTags(reader: Reader, text: string): Promise<string[]> {
 
 /** Lists the tags that go with `chosenTags`, then recent ones. */
 async function listCompanionTags(reader: Reader, chosenTags: readonly string[]): Promise<string[]> {
-    return [...(await listRelatedTags(reader, chosenTags)), ...(await listRecentTags(reader))];
+    const tags = [...(await listRelatedTags(reader, chosenTags)), ...(await listRecentTags(reader))];
+    // A pin says nothing about a note's subject.
+    return tags.filter((tag) => !isSameTag(tag, PINNED_TAG));
 }
 
 /**

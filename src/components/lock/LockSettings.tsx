@@ -11,6 +11,7 @@ import { describeOtherCiphers } from "@/lock/prompt-texts";
 
 import { Row, SwitchRow } from "../controls/Row";
 import { RowGroup } from "../ui/RowGroup";
+import { getBiometricIcon } from "./biometric-icon";
 
 /** The Lock group of Settings. */
 export function LockSettings(): ReactNode {
@@ -20,6 +21,7 @@ export function LockSettings(): ReactNode {
     const runAction = useRunAction();
     const { availability, isOn, changeSetting } = useBiometricSetting(useServices().biometrics);
     const isEnrolled = availability?.status === "available";
+    const methodName = isEnrolled ? availability.name : "biometrics";
 
     return (
         <RowGroup label="Lock">
@@ -31,8 +33,8 @@ export function LockSettings(): ReactNode {
             />
             {availability !== null && availability.status !== "no-hardware" && (
                 <SwitchRow
-                    icon="finger-print-outline"
-                    label={`Unlock with ${isEnrolled ? availability.name : "biometrics"}`}
+                    icon={getBiometricIcon(methodName)}
+                    label={`Unlock with ${methodName}`}
                     description={
                         isEnrolled
                             ? `Asks for your password every ${PASSWORD_INTERVAL_DAY_COUNT} days`

@@ -6,7 +6,6 @@ import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { SwitchRow } from "@/components/controls/Row";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Text } from "@/components/ui/Text";
 import { useVisibilityEffect } from "@/context/use-visibility-effect";
@@ -37,7 +36,7 @@ export function GeneratorPanel({ onInsert, onClose }: GeneratorPanelProps): Reac
             </View>
             <ScrollView contentContainerClassName="px-4 pb-4" keyboardShouldPersistTaps="always">
                 <View className="flex-row items-center rounded-lg bg-card py-1 pr-1 pl-3.5">
-                    <Text variant="codeLarge" testID="generated-password" className="flex-1 py-2">
+                    <Text variant="codeLarge" className="flex-1 py-2">
                         {classifyCharacters(password).map(({ text, characterClass }, index) => (
                             <Text key={index} variant="codeLarge" color={CHARACTER_CLASS_COLORS[characterClass]}>
                                 {text}
@@ -59,13 +58,13 @@ export function GeneratorPanel({ onInsert, onClose }: GeneratorPanelProps): Reac
                     value={options.length}
                     onChange={(length) => regenerate({ length })}
                 />
-                <RowGroup>
+                <View className="mt-2 rounded-lg bg-card">
                     <SwitchRow
                         label="Symbols"
                         isOn={options.hasSymbols}
                         onChange={(hasSymbols) => regenerate({ hasSymbols })}
                     />
-                </RowGroup>
+                </View>
                 <Button
                     label="Insert and lock"
                     icon="lock-closed"

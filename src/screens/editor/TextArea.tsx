@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 
 import { PlainTextInput } from "@/components/controls/PlainTextInput";
 
@@ -12,13 +12,15 @@ interface TextAreaProps extends Pick<TextInputControl, "inputRef" | "inputProps"
 
 /** The item's text, which fills the room that the other fields leave. */
 export function TextArea({ inputRef, inputProps, isProse, autoFocus, onFocus }: TextAreaProps): ReactNode {
+    const appliedIsProseRef = useRef(isProse);
     useEffect(() => {
         // An open keyboard keeps its former correction settings until the input takes the focus again.
         const input = inputRef.current;
-        if (input?.isFocused()) {
+        if (appliedIsProseRef.current !== isProse && input?.isFocused()) {
             input.blur();
             input.focus();
         }
+        appliedIsProseRef.current = isProse;
     }, [isProse, inputRef]);
 
     return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { PlainTextInput } from "@/components/controls/PlainTextInput";
 import { FirstLineOffer } from "@/components/lock/FirstLineOffer";
@@ -14,7 +14,11 @@ export function TitleField({ editor }: { editor: Editor }): ReactNode {
     const offer = draft.title === "" && !isMasked ? splitFirstLine(draft.text) : null;
 
     return (
-        <View className="mx-5 mb-1 border-b border-border pb-2">
+        <ScrollView
+            className="mx-4 mb-2 max-h-1/2 grow-0 border-b border-border"
+            contentContainerClassName="px-1 pb-2"
+            keyboardShouldPersistTaps="always"
+        >
             <PlainTextInput
                 aria-label="Title"
                 placeholder="Title (optional)"
@@ -32,6 +36,6 @@ export function TitleField({ editor }: { editor: Editor }): ReactNode {
                 {errors.title ?? TITLE_HINT}
             </Text>
             {offer !== null && <FirstLineOffer firstLine={offer.title} onAccept={() => updateDraft(offer)} />}
-        </View>
+        </ScrollView>
     );
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
 import { TextButton } from "@/components/controls/TextButton";
+import { getBiometricIcon } from "@/components/lock/biometric-icon";
 import { Notice } from "@/components/ui/Notice";
 import { useServices } from "@/context/services-context";
 import { useBiometricUnlock } from "@/hooks/use-biometric-unlock";
@@ -39,7 +40,7 @@ export function CredentialView({ prompt, step }: CredentialViewProps): ReactNode
             {retryName !== null && (
                 <Button
                     label={`Use ${retryName}`}
-                    icon={retryName === "Face ID" ? "scan-outline" : "finger-print-outline"}
+                    icon={getBiometricIcon(retryName)}
                     variant="secondary"
                     disabled={isPending}
                     onPress={retry}

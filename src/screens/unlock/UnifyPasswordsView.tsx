@@ -23,12 +23,7 @@ export function UnifyPasswordsView({ prompt }: { prompt: LockPrompt }): ReactNod
     const submitLabel = isOnlyField ? "Use this password on this device" : "Move notes";
 
     return (
-        <PromptFrame
-            title="Another password"
-            message={form.message}
-            blockedMs={form.blockedMs}
-            onCancel={prompt.cancel}
-        >
+        <PromptFrame title="Move notes" message={form.message} blockedMs={form.blockedMs} onCancel={prompt.cancel}>
             <PasswordField
                 label="Other password"
                 autoComplete="current-password"
