@@ -68,12 +68,7 @@ function isRedundant(previous: Item, next: Item): boolean {
     if (next.deletedAt !== null) {
         return isTwinTombstone(next) && isAncestor(previous, next) && previous.tagChanges.length === 0;
     }
-    if (!hasSameBody(previous, next)) {
-        return false;
-    }
-    return (
-        hasSameTags(previous.tags, next.tags) || hasSameTags(applyTagChanges(previous.tags, next.tagChanges), next.tags)
-    );
+    return hasSameBody(previous, next) && hasSameTags(applyTagChanges(previous.tags, next.tagChanges), next.tags);
 }
 
 /** Returns whether `next` was made with knowledge of `previous`. */

@@ -1,10 +1,14 @@
-import { formatTimestamp, MAX_TIMESTAMP } from "@/models/item";
+import { deriveRevision, formatTimestamp, MAX_TIMESTAMP } from "@/models/item";
 import { changeDone, reviveItem } from "@/models/item-changes";
 
 import { START_TIME } from "../support/store";
 import { createContext, deleteVersion, editVersion, lockVersion, ORIGINAL, retagVersion } from "./versions";
 
 const formatOffset = (offsetMs) => formatTimestamp(START_TIME + offsetMs);
+
+test("the revision of a note with no history depends only on its updatedAt", () => {
+    expect(deriveRevision("1970-01-01T00:00:01.295Z")).toBe("t-zz");
+});
 
 describe("an edit", () => {
     test("puts a new revision in front of the others", () => {
