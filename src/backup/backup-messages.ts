@@ -9,8 +9,8 @@ import { isReminderDue, type BackupStatus } from "./backup-status";
 import { KEPT_DAY_COUNT, KEPT_WEEK_COUNT } from "./retention";
 
 export const RETENTION_MESSAGE =
-    `Tagleaf keeps a copy for each of the last ${KEPT_DAY_COUNT} days and ${KEPT_WEEK_COUNT} weeks. ` +
-    "After you lock a note or change the password, the next copy replaces the older ones.";
+    `${KEPT_DAY_COUNT} daily and ${KEPT_WEEK_COUNT} weekly copies are kept. ` +
+    "Locking a note or changing the password replaces them with a new one.";
 
 const COPY_VERBS: Record<CopyKind, string> = { backup: "backed up", export: "exported", sync: "synced" };
 const COPY_DETAILS: Record<CopyKind, string> = {

@@ -6,7 +6,7 @@ import { EmbeddedExportExtractor, isDesktopPage } from "./desktop-page";
 import type { ExportEntry } from "./export-entry";
 import { ExportParser, type ExportEnding } from "./export-parser";
 import { FORMAT_LINE } from "./export-syntax";
-import { TRUNCATED_FILE_MESSAGE, UnreadableFileError } from "./unreadable-file-error";
+import { UnreadableFileError } from "./unreadable-file-error";
 
 /** In bytes or characters. One chunk takes under 30 ms in an engine with no JIT. */
 const CHUNK_LENGTH = 64 * 1024;
@@ -21,11 +21,6 @@ const WRITTEN_METADATA_PATTERN = /^<!-- id=\S+ created=/m;
 
 /** The app wrote an `export` or a `desktopPage`. A `handWritten` file only starts like an export. */
 export type ExportKind = "export" | "desktopPage" | "handWritten";
-
-export interface ExportContent {
-    entries: ExportEntry[];
-    ending: ExportEnding;
-}
 
 async function readHead(file: ReadableFile, byteCount: number): Promise<string> {
     return new TextDecoder().decode(await file.readRange(0, byteCount));
@@ -94,16 +89,6 @@ export async function scanExportFile(
     }
     const endsInsideCharacter = await decodeFile(file, (text) => parser.pushText(text), onProgress);
     return parser.finish(endsInsideCharacter);
-}
-
-/** Returns the notes of `file`, like `scanExportFile`. Refuses a truncated file that has no complete note. */
-export async function readExportFile(file: ReadableFile, onProgress?: ProgressListener): Promise<ExportContent> {
-    const entries: ExportEntry[] = [];
-    const ending = await scanExportFile(file, (entry) => entries.push(entry), onProgress);
-    if (ending === "truncated" && entries.length === 0) {
-        throw new UnreadableFileError(TRUNCATED_FILE_MESSAGE);
-    }
-    return { entries, ending };
 }
 
 /** Yields the notes of the export `text` as they are needed, and returns its ending. Throws `UnreadableFileError`. */

@@ -5,6 +5,7 @@ import { buildEntryItem } from "@/export/export-entry";
 import { buildExportFile } from "@/export/export-file";
 import { iterateExportEntries } from "@/export/export-reader";
 import { scanLiveItems } from "@/export/item-scan";
+import { DatabaseDamagedError } from "@/models/damage";
 import { buildItem, formatTimestamp } from "@/models/item";
 import { createItem, deleteItems, editItem } from "@/storage/item-actions";
 import { writeItems } from "@/storage/write-items";
@@ -62,6 +63,16 @@ describe("buildExportFile", () => {
         const byteCounts = [];
         await buildExportFile(store).writeContent((text) => byteCounts.push(Buffer.byteLength(text)));
         expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
+    });
+
+    test("fails when the platform returns only a part of a batch", async () => {
+        await addItems(2);
+        const truncateFields = (row) => ({ ...row, fields: row.fields?.slice(0, 20) });
+        const readTruncated = (task) =>
+            store.read((reader) =>
+                task({ query: async (...query) => (await reader.query(...query)).map(truncateFields) }),
+            );
+        await expect(readExportedItems({ ...store, read: readTruncated })).rejects.toThrow(DatabaseDamagedError);
     });
 
     test("counts items as progress", async () => {

@@ -2,10 +2,12 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { REMEDY_LABELS, RETENTION_MESSAGE, type StatusSummary } from "@/backup/backup-messages";
+import { Button } from "@/components/controls/Button";
 import { SwitchRow } from "@/components/controls/Row";
 import type { IconName } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { Text } from "@/components/ui/Text";
 import type { Tone } from "@/components/ui/tones";
 import { useServices } from "@/context/services-context";
 import type { Backup, BackupOverview } from "@/hooks/use-backup";
@@ -40,23 +42,21 @@ export function AutomaticBackup({ overview, backUpNow, setLocation }: AutomaticB
         }
     }
 
-    const remedyAction = summary.remedy && {
-        label: REMEDY_LABELS[summary.remedy],
-        onPress: () => runAction(summary.remedy === "chooseDirectory" ? chooseDirectory : backUpNow),
-    };
-
     return (
         <>
             <View aria-live="polite" className="gap-2">
-                <Notice
-                    {...STATUS_STYLES[summary.kind]}
-                    title={summary.title}
-                    message={summary.message}
-                    action={remedyAction ?? undefined}
-                />
+                <Notice {...STATUS_STYLES[summary.kind]} title={summary.title} message={summary.message} />
                 {exposureWarning !== null && <Notice icon="lock-open-outline" tone="lock" message={exposureWarning} />}
+                {summary.remedy !== null && (
+                    <Button
+                        label={REMEDY_LABELS[summary.remedy]}
+                        variant={summary.kind === "failed" ? "primary" : "secondary"}
+                        disabled={isPicking}
+                        onPress={() => runAction(summary.remedy === "chooseDirectory" ? chooseDirectory : backUpNow)}
+                    />
+                )}
             </View>
-            <RowGroup label="Automatic backup" footnote={LOSS_WARNING + (location ? ` ${RETENTION_MESSAGE}` : "")}>
+            <RowGroup label="Automatic backup" footnote={LOSS_WARNING}>
                 <SwitchRow
                     label="Keep a copy in a folder"
                     description={locationDescription}
@@ -65,6 +65,11 @@ export function AutomaticBackup({ overview, backUpNow, setLocation }: AutomaticB
                     onChange={(isOn) => runAction(isOn ? chooseDirectory : () => setLocation(null))}
                 />
             </RowGroup>
+            {location !== null && (
+                <Text variant="meta" color="muted" className="px-1 pt-2">
+                    {RETENTION_MESSAGE}
+                </Text>
+            )}
         </>
     );
 }
