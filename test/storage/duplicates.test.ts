@@ -1,7 +1,7 @@
 import { listDuplicateGroups, mergeDuplicates, undoDuplicateMerge } from "@/storage/duplicates";
 import { editItem } from "@/storage/item-actions";
 import { setItemDone } from "@/storage/item-tag-actions";
-import { eraseEntry } from "@/storage/recently-deleted";
+import { eraseEntry } from "@/storage/history";
 
 import { addLockedItem } from "../support/locked-items";
 import { addItem, listItems, openTestStore } from "../support/store";
