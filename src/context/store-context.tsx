@@ -67,7 +67,8 @@ export function StoreProvider({ store, children }: PropsWithChildren<{ store: St
     useVisibilityEffect("foreground", expireEntries);
 
     useEffect(() => store.subscribeToIdle(store.runPendingErasure), [store]);
-    useVisibilityEffect("background", store.runPendingErasure);
+    // The microtask lets the other listeners queue their writes first, so that a draft does not wait for an erasure.
+    useVisibilityEffect("background", () => queueMicrotask(store.runPendingErasure));
 
     return (
         <StoreContext value={store}>

@@ -20,8 +20,7 @@ export interface RepairReport {
 export const REPAIR_OFFER = {
     title: "Your notes need repair",
     message:
-        "Part of the file that holds your notes is damaged, so Tagleaf has stopped saving to it. " +
-        "Repair copies every readable note into a new file and keeps the damaged one.",
+        "The file that holds them is damaged, so saving has stopped. Repair copies every readable note into a new file.",
 };
 
 /** Why the damaged file should not stay forever. */

@@ -22,17 +22,20 @@ export async function insertRows(
     transaction: Transaction,
     table: string,
     rows: readonly SqlRow[],
-    verb: "INSERT" | "INSERT OR IGNORE" | "REPLACE" = "INSERT",
+    verb: "INSERT" | "INSERT OR IGNORE" = "INSERT",
 ): Promise<void> {
     if (rows[0] === undefined) {
         return;
     }
     const columns = Object.keys(rows[0]);
+    const insertClause = `${verb} INTO ${table} (${columns.join()})`;
+    // Compiling the JSON form would put a single save over its budget.
+    if (rows.length === 1) {
+        await transaction.run(`${insertClause} VALUES (${columns.map(() => "?").join()})`, Object.values(rows[0]));
+        return;
+    }
     const values = columns.map((_, index) => `fields ->> ${index}`);
-    await transaction.run(
-        `${SOURCE_ROWS} ${verb} INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM source`,
-        [serializeRows(rows)],
-    );
+    await transaction.run(`${SOURCE_ROWS} ${insertClause} SELECT ${values.join()} FROM source`, [serializeRows(rows)]);
 }
 
 /**

@@ -42,30 +42,21 @@ export async function readItemsById(reader: Reader, ids: readonly string[]): Pro
     return items;
 }
 
-/** Reads the items of `fromClause`, oldest first: the write order that keeps items with equal timestamps in order. */
-async function readSelectedItems(reader: Reader, fromClause: string, parameter: string): Promise<Item[]> {
-    const keyRows = await reader.query<{ cursor: string }>(`SELECT ${CURSOR_COLUMN} ${fromClause} ORDER BY sort_key`, [
-        parameter,
-    ]);
+/** Returns the live items among `ids`, oldest first: the write order that keeps items with equal timestamps in order. */
+export async function readLiveItems(reader: Reader, ids: readonly string[]): Promise<Item[]> {
+    const keyRows = await reader.query<{ cursor: string }>(
+        `SELECT ${CURSOR_COLUMN} FROM items WHERE id ${IN_JSON_LIST} ORDER BY sort_key`,
+        [JSON.stringify(ids)],
+    );
     const items: Item[] = [];
     await processInBatches(keyRows, BATCH_SIZE, async (batch) => {
         const rows = await reader.query<ItemRow>(
-            `SELECT ${ITEM_COLUMNS} FROM items WHERE sort_key IN (SELECT value FROM json_each(?)) ORDER BY sort_key`,
-            [`[${batch.map((row) => row.cursor).join()}]`],
+            `SELECT ${ITEM_COLUMNS} FROM items WHERE sort_key ${IN_JSON_LIST} ORDER BY sort_key`,
+            [JSON.stringify(batch.map((row) => row.cursor))],
         );
         items.push(...rows.map(convertItemRow));
     });
     return items;
-}
-
-/** Returns the live items among `ids`, oldest first. */
-export function readLiveItems(reader: Reader, ids: readonly string[]): Promise<Item[]> {
-    return readSelectedItems(reader, "FROM items WHERE id IN (SELECT value FROM json_each(?))", JSON.stringify(ids));
-}
-
-/** Returns the items that carry the tag whose key is `tagKey`, oldest first. */
-export function readTaggedItems(reader: Reader, tagKey: string): Promise<Item[]> {
-    return readSelectedItems(reader, "FROM item_tags WHERE tag_id = (SELECT id FROM tags WHERE key = ?)", tagKey);
 }
 
 /** Returns every locked item. */

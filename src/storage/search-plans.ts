@@ -6,6 +6,9 @@ const TRIGRAM_LENGTH = 3;
 /** More trigrams would slow the index query and exclude hardly any further candidates. */
 const MAX_TRIGRAM_COUNT = 12;
 
+/** A smaller project is scanned. The trigram index would go through every match of a common word outside it. */
+const MAX_SCANNED_PROJECT_SIZE = 1000;
+
 export interface SqlQuery {
     sql: string;
     parameters: SqlValue[];
@@ -100,6 +103,9 @@ export function buildTextPlan(terms: readonly TextTerm[], project: TagGroup | nu
     }
 
     const indexedTerms = terms.filter((term) => listTrigrams(term.text).length > 0);
+    if (project !== null && (project.itemCount <= MAX_SCANNED_PROJECT_SIZE || indexedTerms.length === 0)) {
+        return { mode: "text", sources: project.tagIds.map(selectFromTag) };
+    }
     const textOnlyTerms = indexedTerms.filter((term) => term.tagIds.length === 0);
     if (textOnlyTerms.length > 0) {
         return { mode: "text", sources: [selectFromTrigrams(textOnlyTerms)] };
@@ -108,7 +114,7 @@ export function buildTextPlan(terms: readonly TextTerm[], project: TagGroup | nu
     if (taggedTerm !== undefined) {
         return { mode: "text", sources: [selectFromTrigrams([taggedTerm]), ...taggedTerm.tagIds.map(selectFromTag)] };
     }
-    return { mode: "text", sources: project === null ? [selectFromAllItems()] : project.tagIds.map(selectFromTag) };
+    return { mode: "text", sources: [selectFromAllItems()] };
 }
 
 /** Builds the query for the greatest `limit` sort keys of `plan` below `maxSortKey`. A `limit` of -1 gives all. */

@@ -72,7 +72,7 @@ export function RepairReportView({ report }: { report: StoredRepairReport }): Re
 
     return (
         <ScrollContent>
-            <View className="gap-2 pt-1">
+            <View className="pt-1">
                 <Notice
                     icon={hasLoss ? "alert-circle" : "checkmark-circle"}
                     tone={hasLoss ? "due" : "success"}

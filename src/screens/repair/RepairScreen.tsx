@@ -7,6 +7,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useRepair } from "@/hooks/use-repair";
 import { useSubmission } from "@/hooks/use-submission";
 import { REPAIR_OFFER } from "@/models/repair-report";
+import { useStackNavigation } from "@/routing/routes";
 
 import { RepairReportView } from "./RepairReportView";
 
@@ -22,8 +23,18 @@ function RepairOffer(): ReactNode {
 
 /** Offers to repair a damaged database, and then reports what the repair could and could not read. */
 export function RepairScreen(): ReactNode {
+    const navigation = useStackNavigation();
     const { isDamaged, report } = useRepair();
+    if (isDamaged) {
+        return (
+            <Screen title="Repair">
+                <RepairOffer />
+            </Screen>
+        );
+    }
     return (
-        <Screen title="Repair">{isDamaged ? <RepairOffer /> : report && <RepairReportView report={report} />}</Screen>
+        <Screen title="Repair" footer={<Button label="Done" className="grow" onPress={() => navigation.goBack()} />}>
+            {report && <RepairReportView report={report} />}
+        </Screen>
     );
 }
