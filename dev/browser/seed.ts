@@ -22,9 +22,10 @@ const DAMAGED_PAGE_QUERIES: Record<string, string> = {
     notes: "SELECT pageno AS pageNumber FROM dbstat WHERE name = 'items' AND pagetype = 'leaf' ORDER BY path DESC",
 };
 
-async function seedDatabase(database: Database, seed: string, services: StoreServices): Promise<void> {
+async function seedDatabase(database: Database, parameters: URLSearchParams, services: StoreServices): Promise<void> {
+    const seed = parameters.get("seed") ?? "";
     const generateSeededItems = (itemCount: number) =>
-        generateItems({ itemCount, seed: 1, now: services.clock.getNow() });
+        generateItems({ itemCount, seed: Number(parameters.get("randomSeed") ?? 1), now: services.clock.getNow() });
     if (seed === "newer-version") {
         await database.execute("PRAGMA user_version = 999; CREATE TABLE unknown AS SELECT 1; DELETE FROM unknown;");
         await database.close();
@@ -38,7 +39,8 @@ async function seedDatabase(database: Database, seed: string, services: StoreSer
     }
     const store = await openStore(database, services);
     if (seed === "large") {
-        await store.write((transaction) => writeItems(transaction, generateSeededItems(LARGE_ITEM_COUNT)));
+        const items = generateSeededItems(Number(parameters.get("itemCount") ?? LARGE_ITEM_COUNT));
+        await store.write((transaction) => writeItems(transaction, items));
     } else {
         await writeSampleItems(store);
     }
@@ -84,7 +86,7 @@ export function createDatabaseServices(
     async function openDatabase(): Promise<Database> {
         const isNew = (await databaseFiles.listFiles()).every((file) => file.byteCount === 0);
         if (isNew && seed !== null) {
-            await seedDatabase(await openBrowserDatabase(fileName), seed, services);
+            await seedDatabase(await openBrowserDatabase(fileName), parameters, services);
             if (pageQuery !== undefined) {
                 await zeroPage(fileName, pageQuery);
             }

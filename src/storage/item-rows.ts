@@ -56,11 +56,9 @@ export interface Page<Value, Cursor> {
     nextCursor: Cursor | null;
 }
 
-/** Converts a row to a live item. */
-export function convertItemRow(row: ItemRow): Item {
-    // SQLite does not notice when the last page of a long row is zeroed. No stored text has a NUL.
+function parseItemRow(row: ItemRow): Item {
     if ((row.cipher ?? row.text).endsWith("\0")) {
-        throw new DatabaseDamagedError(`the text of item ${row.id} ends in a NUL`);
+        throw new Error("the text ends in a NUL");
     }
     return {
         id: row.id,
@@ -77,6 +75,15 @@ export function convertItemRow(row: ItemRow): Item {
         revisions: row.revisions.split(" "),
         tagChanges: JSON.parse(row.tag_changes) as TagChange[],
     };
+}
+
+/** Converts a row to a live item. SQLite has no checksums, so it can return a damaged row without an error. */
+export function convertItemRow(row: ItemRow): Item {
+    try {
+        return parseItemRow(row);
+    } catch (error) {
+        throw new DatabaseDamagedError(`the row of item ${row.id} is malformed`, { cause: error });
+    }
 }
 
 /** Converts a live item to a row. */

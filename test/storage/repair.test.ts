@@ -256,6 +256,19 @@ describe("an open store", () => {
         expect(store.isDamaged()).toBe(true);
     });
 
+    test("notices a row with a changed byte, which the repair then leaves out", async () => {
+        const bytes = readFileSync(files.path);
+        const pageOffset = (listItemPages("leaf")[0].pageNumber - 1) * PAGE_SIZE;
+        bytes.write("{", bytes.lastIndexOf("[]", pageOffset + PAGE_SIZE));
+        writeFileSync(files.path, bytes);
+        store = await openTestStore({ path: files.path });
+        expect(await listItems(store).catch(isCorruptionError)).toBe(true);
+
+        await repairStore(store, createServices());
+
+        expect(listLostItems(await listItems(store))).toHaveLength(1);
+    });
+
     test("refuses every write after it", async () => {
         await openAndMeetDamage(listItemPages("leaf")[0]);
         expect(await addItem(store, "new", "a").catch(isCorruptionError)).toBe(true);

@@ -114,6 +114,7 @@ test("the plans for common tags, large scopes and short prefixes equal the model
     for (const query of ["big", "big large", "big large mid", "a big", "d", "for", "big the", "example.com", "ctl"]) {
         await expectSameSearch(store, model, { query, project: null });
         await expectSameSearch(store, model, { query, project: "large" });
+        await expectSameSearch(store, model, { query, project: "mid" });
     }
     for (const requiredTags of [[], ["big"], ["big", "large"], ["a"], ["a", "big"], ["mid", "medium"]]) {
         await expectSameSuggestions(store, model, { prefix: "", requiredTags });

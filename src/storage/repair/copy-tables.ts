@@ -14,6 +14,9 @@ const PAGE_BATCH_SIZE = 50;
 /** Schema 1 also derived `tag_spellings`. */
 const SKIPPED_TABLES = [...DERIVED_TABLES, "tag_spellings"];
 
+/** The columns that are parsed on each read, where a changed byte would fail again after the repair. */
+const JSON_COLUMNS = ["tag_changes", "value"];
+
 interface Column {
     name: string;
     type: string;
@@ -59,13 +62,23 @@ async function readTableLayouts(reader: Reader): Promise<TableLayout[]> {
     return layouts;
 }
 
+function isJson(text: string): boolean {
+    try {
+        JSON.parse(text);
+        return true;
+    } catch {
+        return false;
+    }
+}
+
 /** Returns undefined when `value` cannot belong to `column`. */
 function convertValue(value: RecordValue | undefined, column: Column): SqlValue | undefined {
     if (value === null) {
         return column.isRequired ? undefined : null;
     }
     if (column.type === "TEXT") {
-        return typeof value === "string" ? value : undefined;
+        const isValid = typeof value === "string" && (!JSON_COLUMNS.includes(column.name) || isJson(value));
+        return isValid ? value : undefined;
     }
     if (typeof value === "bigint") {
         return String(value);

@@ -1,6 +1,6 @@
 import type { DatabaseFile, DatabaseFiles } from "@/services/database-files";
 
-/** The layouts in this directory follow https://sqlite.org/fileformat2.html. */
+/** The offsets and sizes in this directory are those of the SQLite 3 file format. */
 const FILE_SIGNATURE = "SQLite format 3\0";
 export const FILE_HEADER_SIZE = 100;
 const DEFAULT_PAGE_SIZE = 4096;
