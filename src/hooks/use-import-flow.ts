@@ -82,6 +82,8 @@ export function useImportFlow(onImported: (importId: number) => void): ImportFlo
             }
             setStep({ name: "reading", fileName, progress: { phase, completedCount, totalCount } });
         };
+        // The Undo of an earlier import would seem to belong to this one.
+        showToast(null);
         setStep({ name: "reading", fileName, progress: START_PROGRESS });
         const nextStep = await readImportFile(file, store.clock.getNow(), onProgress)
             .finally(() => file.dispose())

@@ -121,6 +121,11 @@ export function listFileWarnings(file: ImportFile, counts: ImportCounts): Import
 /** Lists what the user should know before importing. */
 export function listPreviewNotices({ file, counts, changeCount }: ImportPreview): ImportNotice[] {
     const notices = listFileWarnings(file, counts);
+    if (file.asOneNote !== undefined) {
+        const message =
+            "The “#” line of each note is read as its tags. If it is a heading, import the file as one note.";
+        notices.push({ tone: "warning", message });
+    }
     if (changeCount === 0) {
         notices.push({ tone: "success", message: "There is nothing new in this file." });
     } else if (hasSecrets(file)) {

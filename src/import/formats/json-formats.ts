@@ -10,6 +10,7 @@ import { isStandardNotesBackup, readStandardNotesEntries } from "../notes/standa
 import { isBitwardenExport, iterateBitwardenEntries } from "../passwords/bitwarden";
 import { iterateLoginEntries } from "../passwords/password-records";
 import { GENERIC_PASSWORD_SOURCE, hasSecretField } from "../passwords/password-sources";
+import { visitValues } from "../progress";
 import { collectEntries } from "../readers/entries";
 import {
     buildRecord,
@@ -76,15 +77,15 @@ const OBJECT_SOURCES: readonly ObjectSource[] = [
 /** The fields of an unknown object that may hold its list of entries. */
 const LIST_FIELDS = ["bookmarks", "links", "items", "logins", "entries"];
 
-/** Returns the spelling of every field in `values`, by normalized name. Only the last entry may have a password. */
-function collectFieldLabels(values: readonly unknown[]): Map<string, string> {
+/** Returns the spelling of every field in `values`, by normalized name. A sample could miss the one with a password. */
+async function collectFieldLabels(values: readonly unknown[]): Promise<Map<string, string>> {
     const labels = new Set<string>();
-    for (const value of values) {
+    await visitValues(values, (value) => {
         for (const label in isObject(value) ? value : {}) {
             labels.add(label);
             validateFieldCount(labels.size);
         }
-    }
+    });
     return new Map([...labels].map((label) => [normalizeFieldName(label), label]));
 }
 
@@ -99,7 +100,7 @@ function* convertRecords(
 
 async function readList(values: readonly unknown[]): Promise<SourceFile | null> {
     validateEntryCount(values.length);
-    const labelsByName = collectFieldLabels(values);
+    const labelsByName = await collectFieldLabels(values);
     const fieldNames = [...labelsByName.keys()];
     if (hasSecretField(fieldNames)) {
         const entries = iterateLoginEntries(iterateRecords(values), GENERIC_PASSWORD_SOURCE, labelsByName);

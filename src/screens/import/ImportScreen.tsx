@@ -59,13 +59,14 @@ export function ImportScreen({ navigation, route }: StackScreenProps<"Import">):
     );
     useEffect(() => openFirstFile(), []);
 
+    const doneButton = <Button label="Done" className="grow" onPress={() => navigation.goBack()} />;
+
     function renderOneNoteButton(asOneNote: ImportFile | undefined): ReactNode {
         return (
             asOneNote && (
                 <Button
                     label="Import as one note"
                     variant="secondary"
-                    className="grow"
                     disabled={isBusy}
                     onPress={() => runAction(() => flow.previewAsOneNote(asOneNote))}
                 />
@@ -73,27 +74,23 @@ export function ImportScreen({ navigation, route }: StackScreenProps<"Import">):
         );
     }
 
-    function renderPreviewActions(preview: ImportPreview): ReactNode {
+    function renderPreviewAction(preview: ImportPreview): ReactNode {
+        if (preview.changeCount === 0) {
+            return doneButton;
+        }
         return (
-            <>
-                {renderOneNoteButton(preview.file.asOneNote)}
-                {preview.changeCount === 0 ? (
-                    <Button label="Done" className="grow" onPress={() => navigation.goBack()} />
-                ) : (
-                    <Button
-                        label={formatImportAction(preview)}
-                        className="grow"
-                        disabled={isBusy}
-                        onPress={() => runAction(flow.confirm)}
-                    />
-                )}
-            </>
+            <Button
+                label={formatImportAction(preview)}
+                className="grow"
+                disabled={isBusy}
+                onPress={() => runAction(flow.confirm)}
+            />
         );
     }
 
     function renderResultAction(importId: number | null): ReactNode {
         if (importId === null) {
-            return <Button label="Done" className="grow" onPress={() => navigation.goBack()} />;
+            return doneButton;
         }
         return <Button label="Show the notes" className="grow" onPress={() => showImportedItems(importId)} />;
     }
@@ -105,7 +102,7 @@ export function ImportScreen({ navigation, route }: StackScreenProps<"Import">):
             case "reading":
                 return <Button label="Cancel" variant="secondary" className="grow" onPress={flow.reset} />;
             case "preview":
-                return renderPreviewActions(step.preview);
+                return renderPreviewAction(step.preview);
             case "done":
                 return renderResultAction(step.result.importId);
             case "unreadable":
@@ -122,6 +119,7 @@ export function ImportScreen({ navigation, route }: StackScreenProps<"Import">):
                     fileName={step.fileName}
                     preview={step.preview}
                     isBusy={isBusy}
+                    alternativeAction={renderOneNoteButton(step.preview.file.asOneNote)}
                     onChangeOption={(name, isOn) => runAction(() => flow.setOption(name, isOn))}
                 />
             )}

@@ -29,11 +29,19 @@ interface PreviewViewProps {
     fileName: string;
     preview: ImportPreview;
     isBusy: boolean;
+    /** Another way to read the file, under the notice that explains it. */
+    alternativeAction: ReactNode;
     onChangeOption(name: keyof ImportOptions, isOn: boolean): void;
 }
 
 /** What importing a file would do: its source, the counts, the choices and a few sample rows. */
-export function PreviewView({ fileName, preview, isBusy, onChangeOption }: PreviewViewProps): ReactNode {
+export function PreviewView({
+    fileName,
+    preview,
+    isBusy,
+    alternativeAction,
+    onChangeOption,
+}: PreviewViewProps): ReactNode {
     const dates = useDateFormatter();
     const { file, counts, sampleItems } = preview;
     const optionLines = listOptionLines(preview);
@@ -41,6 +49,7 @@ export function PreviewView({ fileName, preview, isBusy, onChangeOption }: Previ
         <ScrollContent>
             <FileHeading {...KIND_STYLES[file.kind]} title={file.sourceName} fileName={fileName} />
             <ImportNotices notices={listPreviewNotices(preview)} />
+            {alternativeAction ? <View className="pt-2">{alternativeAction}</View> : null}
             <CountTable
                 label="In this file"
                 counts={listCountLines(counts).map((line) => ({ ...line, isAlwaysShown: true }))}

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
+import { ConflictNotice } from "@/components/ConflictNotice";
 import { CountTable } from "@/components/ui/CountTable";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import type { ImportStep } from "@/hooks/use-import-flow";
@@ -15,6 +17,11 @@ export function ResultView({ step }: { step: Extract<ImportStep, { name: "done" 
         <ScrollContent>
             <FileHeading icon="checkmark" tone="success" title={step.title} fileName={step.fileName} />
             <ImportNotices notices={step.notices} />
+            {step.result.counts.conflictCount > 0 && (
+                <View className="pt-2">
+                    <ConflictNotice />
+                </View>
+            )}
             <CountTable label="From this file" counts={counts} />
         </ScrollContent>
     );

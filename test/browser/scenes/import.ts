@@ -23,8 +23,11 @@ Bin days: Tuesday and Friday
 # travel
 Night train to Vie`;
 
+const buildExport = (text, day) => `# home\n${text}\n<!-- id=gate created=2026-01-01T08:00Z updated=${day}T08:00Z -->`;
+
 const openBackup = (page) => openSetting(page, "Backup");
 const pickBookmarks = (name, content) => (page) => pickFile(page, /^Import bookmarks/, name, content);
+const pickAppFile = (content) => (page) => pickFile(page, /^Import app file/, "tagleaf.txt", content);
 const waitForPreview = (page) => waitForText(page, /^In this file$/i);
 
 const PREVIEW_POCKET = [openBackup, pickBookmarks("part_000000.csv", POCKET_FILE), waitForPreview];
@@ -68,10 +71,15 @@ export const IMPORT_SCENES = {
         pickBookmarks("ideas.txt", "# Garden ideas\nPlant garlic in October"),
         waitForPreview,
     ],
-    "import-truncated": [
+    "import-truncated": [{}, openBackup, pickAppFile(TRUNCATED_EXPORT), waitForPreview],
+    "import-older": [
         {},
         openBackup,
-        (page) => pickFile(page, /^Import app file/, "tagleaf.txt", TRUNCATED_EXPORT),
+        pickAppFile(buildExport("Gate code 2468", "2026-12-01")),
+        (page) => pressButton(page, "Import 1 note"),
+        (page) => waitForText(page, "Imported 1 note"),
+        openBackup,
+        pickAppFile(buildExport("Gate code 1357", "2026-11-01")),
         waitForPreview,
     ],
     "import-passwords": [SAMPLE, ...PREVIEW_PASSWORDS],
@@ -95,6 +103,11 @@ export const IMPORT_SCENES = {
         SAMPLE,
         ...IMPORT_POCKET,
         openBackup,
+        (page) =>
+            page
+                .getByText(/^Imported \d notes/)
+                .last()
+                .waitFor({ state: "hidden" }),
         (page) => getButton(page, /^Undo import/).scrollIntoViewIfNeeded(),
     ],
     "import-unreadable": [
