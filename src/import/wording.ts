@@ -127,7 +127,11 @@ export function listPreviewNotices({ file, counts, changeCount }: ImportPreview)
         notices.push({ tone: "warning", message });
     }
     if (changeCount === 0) {
-        notices.push({ tone: "success", message: "There is nothing new in this file." });
+        const message =
+            counts.olderCount > 0
+                ? "Nothing in this file is newer than your notes."
+                : "There is nothing new in this file.";
+        notices.push({ tone: "success", message });
     } else if (hasSecrets(file)) {
         const subject = file.kind === "passwords" ? "Every entry is" : "Notes with one-time codes are";
         notices.push({

@@ -178,6 +178,10 @@ describe("AIS", () => {
         expect(await readTexts(`\u0001${lines.join("\n")}\n`)).toEqual(["https://example.com/a\nmore", "x|y"]);
     });
 
+    test("counts a line that is no record", async () => {
+        expect(getNonZeroCounts(await readFile(`A|${CREATED_AT}|a|b\nstray words\n`))).toEqual({ emptyCount: 1 });
+    });
+
     test("leaves out an encrypted value", async () => {
         const file = await readFile(`A|${CREATED_AT}|bank|aisc:AAAA\n`);
         expect(getNonZeroCounts(file)).toEqual({ emptyCount: 1, omittedPartsCount: 1 });

@@ -68,6 +68,16 @@ describe("reading", () => {
         ]);
     });
 
+    test("does not take the space after each comma for part of a password", async () => {
+        expect(await readEntries("url, username, password\ne.com, ada,  x\n")).toMatchObject([
+            { text: "Site: e.com\nUsername: ada\nPassword:  x" },
+        ]);
+    });
+
+    test("makes no login of a code fence around the table", async () => {
+        expect(await readEntries(`\`\`\`csv\n${CHROME_FILE}\n\`\`\`\n`)).toHaveLength(1);
+    });
+
     test("locks a JSON list in which only a late entry has a password", async () => {
         const links = Array.from({ length: 200 }, (_, index) => ({ url: `https://e.com/${index}` }));
         const entries = await readEntries(JSON.stringify([...links, { url: "https://e.com", password: "x" }]));

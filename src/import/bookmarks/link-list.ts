@@ -5,7 +5,7 @@ import { buildSourceEntry, type SourceEntry, type SourceFile } from "../source-f
 const LINK_START = String.raw`(?:[a-z][a-z\d+.-]{0,30}://|www\.|(?:about|javascript|mailto|magnet|view-source):)\S`;
 const FIRST_LINK_PATTERN = new RegExp(String.raw`^\s*${LINK_START}`, "i");
 const OTHER_LINE_PATTERN = new RegExp(String.raw`^[ \t]*(?!${LINK_START})\S`, "im");
-const TITLE_SEPARATOR_PATTERN = /^\s*[|–—-](?:\s|$)/;
+const TITLE_SEPARATOR_PATTERN = /^\s*[|–—,;-](?:\s|$)/;
 const ONETAB_LINE_PATTERN = /^\s*\S+ \|/;
 
 /** Returns whether every line of `text` that is not blank starts with a link. */

@@ -61,7 +61,7 @@ export function findCsvHeader(text: string, fileName: string): CsvHeader | null 
         return header;
     }
     // A sentence can list "name, address" too, but with spaces.
-    const minimumCount = header.line.includes(`${header.delimiter} `) ? 4 : 2;
+    const minimumCount = header.isSpaced ? 4 : 2;
     return maximumCount >= minimumCount || hasLinkBelow(text, header) ? header : null;
 }
 

@@ -6,6 +6,8 @@ import { buildSourceEntry, joinLines, type SourceEntry, type SourceFile } from "
 
 /** The app's `.aisb` file has the byte 0x01 before the first line. */
 const FIRST_LINE_PATTERN = /^\u0001?\s*(?:[ACDEKMTY]\|\d{4}-\d\d-\d\d[^|\n]*\||B\|blobs\/)/;
+/** A blank line has an empty kind. */
+const KNOWN_KIND_PATTERN = /^[A-Z]?\s*$/;
 const ENCRYPTED_PREFIX = "aisc:";
 const LINE_FEED = 0x0a;
 
@@ -54,7 +56,10 @@ function* iterateAisLines(text: string): Generator<AisLine> {
             continue;
         }
         const documentEndOffset = offset + Number(key);
-        if (!/^\d+$/.test(key) || documentEndOffset > bytes.length) {
+        if (!/^\d+$/.test(key)) {
+            throw new UnreadableFileError("The size of one of its documents is damaged. Export it from AIS again.");
+        }
+        if (documentEndOffset > bytes.length) {
             throw new UnreadableFileError(TRUNCATED_FILE_MESSAGE);
         }
         yield { kind, date, key, value: decoder.decode(bytes.subarray(offset, documentEndOffset)) };
@@ -113,6 +118,9 @@ function* iterateEntries(text: string): Generator<SourceEntry> {
             originalDate = "";
             records.add(value, entry);
             yield addValue(entry, value);
+        } else if (!KNOWN_KIND_PATTERN.test(kind)) {
+            // The preview counts it.
+            yield buildSourceEntry({});
         } else if (kind === "M") {
             const entry = records.find(key);
             if (entry === undefined) {

@@ -18,7 +18,7 @@ import { buildLoginEntry, formatField, formatLabel, listFieldLines } from "./log
 /** Returns whether `root` is a Bitwarden JSON export, encrypted or not. */
 export function isBitwardenExport(root: SourceRecord): boolean {
     const item = getFirstRecord(root.get("items"));
-    const isVaultItem = typeof item.get("type") === "number" && !item.has("url");
+    const isVaultItem = (typeof item.get("type") === "number" || item.has("folderid")) && !item.has("url");
     return isVaultItem || (root.has("encrypted") && (root.has("items") || root.has("data")));
 }
 

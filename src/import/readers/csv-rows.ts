@@ -1,6 +1,14 @@
 import { createOffsetError } from "../import-errors";
 import { validateFieldCount } from "../limits";
 
+export interface CsvLayout {
+    delimiter: string;
+    /** Whether a space follows every delimiter. That space is then no part of a value. */
+    isSpaced: boolean;
+    /** Where the header ends. */
+    endOffset: number;
+}
+
 export interface CsvRow {
     cells: string[];
     startOffset: number;
@@ -16,10 +24,10 @@ function findClosingQuote(text: string, offset: number): number {
     return index;
 }
 
-/** Yields the rows of `text` from `startOffset` on. A quoted cell can hold delimiters, line ends and `""`. */
-export function* parseCsvRows(text: string, delimiter: string, startOffset = 0): Generator<CsvRow> {
+/** Yields the rows of `text` under its header. A quoted cell can hold delimiters, line ends and `""`. */
+export function* parseCsvRows(text: string, { delimiter, isSpaced, endOffset }: CsvLayout): Generator<CsvRow> {
     const unquotedPattern = new RegExp(`[^${delimiter}\\r\\n]*`, "y");
-    let offset = startOffset;
+    let offset = endOffset;
 
     function peekUnquoted(): string {
         unquotedPattern.lastIndex = offset;
@@ -56,7 +64,7 @@ export function* parseCsvRows(text: string, delimiter: string, startOffset = 0):
         const rowOffset = offset;
         const cells = [readCell()];
         while (text[offset] === delimiter) {
-            offset++;
+            offset += isSpaced && text[offset + 1] === " " ? 2 : 1;
             cells.push(readCell());
             validateFieldCount(cells.length);
         }

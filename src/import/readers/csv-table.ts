@@ -3,7 +3,7 @@ import { formatCount } from "@/models/text";
 
 import { createOffsetError } from "../import-errors";
 import { validateEntryCount } from "../limits";
-import { parseCsvRows, type CsvRow } from "./csv-rows";
+import { parseCsvRows, type CsvLayout, type CsvRow } from "./csv-rows";
 import { normalizeFieldName, type SourceRecord } from "./records";
 
 /** Tab is first, so that a file with one column keeps the commas in its links. */
@@ -11,18 +11,18 @@ const DELIMITERS = ["\t", ",", ";"];
 const HEADER_SEARCH_LENGTH = 8 * 1024;
 const HEADER_SEARCH_LINE_COUNT = 30;
 
+/** Text that was copied from a chat or a README ends with its code fence. */
+const EMPTY_CELL_PATTERN = /^(?:\s*|```)$/;
+
 /** Blank rows give no entry, but take time. */
 const ROWS_PER_ENTRY = 4;
 const ROWS_PER_REPORT = 250;
 
-export interface CsvHeader {
-    line: string;
-    delimiter: string;
+export interface CsvHeader extends CsvLayout {
     /** The column names as the file spells them. */
     labels: string[];
     /** Normalized and distinct. */
     columnNames: string[];
-    endOffset: number;
 }
 
 function splitHeaderLine(line: string, delimiter: string): string[] {
@@ -48,7 +48,8 @@ export function listHeaderCandidates(text: string): CsvHeader[] {
         for (const delimiter of DELIMITERS) {
             const labels = splitHeaderLine(line, delimiter);
             const columnNames = listColumnNames(labels);
-            candidates.push({ line, delimiter, labels, columnNames, endOffset: index + line.length });
+            const isSpaced = labels.length > 1 && line.split(`${delimiter} `).length >= labels.length;
+            candidates.push({ delimiter, labels, columnNames, isSpaced, endOffset: index + line.length });
         }
     }
     return candidates;
@@ -89,10 +90,10 @@ export function* iterateCsvRecords(
 ): Generator<SourceRecord> {
     let minimumCellCount = requiredCellCount;
     let rowCount = 0;
-    for (const row of parseCsvRows(text, header.delimiter, header.endOffset)) {
+    for (const row of parseCsvRows(text, header)) {
         rowCount++;
         validateEntryCount(rowCount, ROWS_PER_ENTRY);
-        if (row.cells.every((cell) => cell.trim() === "")) {
+        if (row.cells.every((cell) => EMPTY_CELL_PATTERN.test(cell))) {
             continue;
         }
         if (row.endOffset === text.length) {

@@ -15,6 +15,10 @@ const OBJECT_START_PATTERN = /^\s*\{\s*(?:["}]|\/[/*])/;
 const ARRAY_START_PATTERN = /^\s*\[[\s[]*(?:[{"]|\/[/*]|[\s\]]*$)/;
 const LEADING_COMMENTS_PATTERN = /^\s*(?:(?:\/\/.*|#.*|\/\*[^]*?\*\/)\s+){1,20}/;
 const COMMENT_LINE_PATTERN = /^[ \t]*(?:\/\/|\/\*|#)/m;
+const CLOSING_BRACKETS = new Map([
+    ["[", "]"],
+    ["{", "}"],
+]);
 const START_LENGTH = 4 * 1024;
 const MAX_EMBEDDED_LENGTH = 4 * 1024 * 1024;
 
@@ -36,8 +40,8 @@ export function createJsonError(text: string): UnreadableFileError {
     if (commentOffset !== -1) {
         return createOffsetError(text, commentOffset, "This is a comment, which JSON does not allow. Remove it.");
     }
-    const closingBracket = text.trimStart().startsWith("[") ? "]" : "}";
-    if (!text.trimEnd().endsWith(closingBracket)) {
+    const closingBracket = CLOSING_BRACKETS.get(text.trimStart().charAt(0));
+    if (closingBracket !== undefined && !text.trimEnd().endsWith(closingBracket)) {
         return new UnreadableFileError(TRUNCATED_FILE_MESSAGE);
     }
     return new UnreadableFileError("It is not valid JSON. It may have been edited or cut short. Export it again.");
