@@ -6,14 +6,17 @@ import type { TagState } from "@/models/item-changes";
 import { IN_JSON_LIST, updateRows } from "./bulk-sql";
 import { logChangedIds } from "./change-log";
 import { computeTagStateHash, HASH_HALF_LENGTH } from "./item-hash";
-import { BATCH_SIZE, CURSOR_COLUMN, type CursorRow } from "./item-rows";
+import { CURSOR_COLUMN, type CursorRow } from "./item-rows";
 import { createTagIndexChanges, recordTagDifference, updateTagIndex } from "./tag-index";
 import type { Reader, Transaction } from "./transaction";
+
+/** Without a JIT compiler, a larger batch can block the event loop for over 100 ms. */
+const TAG_BATCH_SIZE = 500;
 
 /** The live items of a bulk tag change: those among `ids`, or those that carry the tag whose key is `tagKey`. */
 export type ItemSelection = { ids: readonly string[] } | { tagKey: string };
 
-/** What a bulk tag change reads of an item. Leaving the text out halves its time. */
+/** What a bulk tag change reads of an item. Reading the text too would exceed the budget of a rename. */
 export interface StoredTagState {
     id: string;
     sortKey: string;
@@ -55,7 +58,7 @@ export async function scanTagStates(
 ): Promise<void> {
     const sortKeys = await listSortKeys(reader, selection);
     onProgress?.(0, sortKeys.length);
-    await processInBatches(sortKeys, BATCH_SIZE, async (batch, startIndex) => {
+    await processInBatches(sortKeys, TAG_BATCH_SIZE, async (batch, startIndex) => {
         const rows = await reader.query<TagStateRow>(
             `SELECT ${CURSOR_COLUMN}, id, hash, tags, tag_changes, done_at, done_changed_at FROM items
              WHERE sort_key ${IN_JSON_LIST}`,

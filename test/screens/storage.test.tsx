@@ -65,7 +65,7 @@ test("a database that cannot be opened is repaired at start-up", async () => {
 
 test("a draft whose save meets the damage is saved after the repair", async () => {
     const device = await createDeviceWithNote();
-    zeroFirstPage(files.path, "items_by_created_at");
+    zeroFirstPage(files.path, "items_by_id");
     const app = await startApp(device);
     await app.press(/^New( note)?$/);
     await app.typeText("Text", "Soup\nhttps://example.com/soup");
