@@ -9,7 +9,7 @@ import { SAMPLE_PASSWORD } from "./sample-items";
 
 const HOUR_MS = 60 * 60 * 1000;
 const DOOR_CODES = "Door codes\nFront door 1111";
-const ROUTER = "Home router\nAddress: 192.168.1.1\nUsername: admin";
+const ROUTER = "Address: 192.168.1.1\nUsername: admin";
 const CAKE = "Plum cake\n\nHeat the oven to 180 degrees.\n\n- 500 g plums\n- 200 g flour\n- 3 eggs";
 const PACKING_LIST = [
     "Packing for Lisbon",
@@ -44,7 +44,7 @@ export async function writeSampleHistory(store: Store): Promise<void> {
         reviseItem(item, { ...item, ...changes }, createContext(ageHours));
 
     const codes = createOriginal(DOOR_CODES, "home");
-    const router = createOriginal(ROUTER, "wifi");
+    const router = createOriginal(`Home router\n${ROUTER}`, "wifi");
     const plumber = createOriginal("Plumber\nAna, +44 20 7946 0456", "home");
     const packing = createOriginal(PACKING_LIST, "travel");
     const cake = createOriginal(CAKE, "recipe");
@@ -56,7 +56,7 @@ export async function writeSampleHistory(store: Store): Promise<void> {
     const versions = [
         editVersion(codes, { text: `${DOOR_CODES}\nGarage 9999`, tags: ["home", "car"] }, 16),
         editVersion(codes, { text: `${DOOR_CODES}\nBike shed 2468` }, 0),
-        editVersion(router, { text: `${ROUTER}\nGuest network: Tagleaf-Guests` }, 30),
+        editVersion(router, { text: `${router.text}\nGuest network: Tagleaf-Guests` }, 30),
         editVersion(router, { title: "Home router", text: "", cipher: routerCipher }, 3),
         editVersion(plumber, { text: `${plumber.text}\nComes on Thursday at 9` }, 40),
         buildDeletion(plumber, createContext(5)),

@@ -60,8 +60,20 @@ function markVersion(version: VersionText, other: VersionText, groups: readonly 
     };
 }
 
+/** Locking can move the first line to the title. Reads `version` the same way, so that the line is no difference. */
+function alignTitle(version: VersionText, other: VersionText): VersionText {
+    const prefix = `${other.title}\n`;
+    if (version.title !== "" || other.title === "" || !version.text.startsWith(prefix)) {
+        return version;
+    }
+    const text = other.text.startsWith(prefix) ? version.text : version.text.slice(prefix.length);
+    return { ...version, title: other.title, text };
+}
+
 /** Marks, in each of two versions, the title, lines and tags that the other lacks. */
-export function markDifferences(first: VersionText, second: VersionText): [MarkedVersion, MarkedVersion] {
+export function markDifferences(firstVersion: VersionText, secondVersion: VersionText): [MarkedVersion, MarkedVersion] {
+    const first = alignTitle(firstVersion, secondVersion);
+    const second = alignTitle(secondVersion, firstVersion);
     const groups = diffLines(first.text, second.text);
     const firstGroups = groups.filter((group) => group.source !== "second");
     const secondGroups = groups.filter((group) => group.source !== "first");
@@ -75,12 +87,9 @@ export function markNothing(version: VersionText): MarkedVersion {
 
 /** Returns the lines and tags of both versions, the shared ones once. Where they differ, those of `first` lead. */
 export function combineVersions(first: VersionText, second: VersionText): VersionText {
-    const texts = [first.text, second.text];
-    const text = texts.includes("")
-        ? texts.join("")
-        : diffLines(first.text, second.text)
-              .flatMap((group) => group.lines)
-              .join("\n");
+    const groups = diffLines(alignTitle(first, second).text, alignTitle(second, first).text);
+    const hasEmptySide = first.text === "" || second.text === "";
+    const text = hasEmptySide ? first.text + second.text : groups.flatMap((group) => group.lines).join("\n");
     return { title: first.title || second.title, text, tags: removeDuplicateTags([...first.tags, ...second.tags]) };
 }
 
@@ -118,5 +127,5 @@ export function describeVersion(version: Item, newer: Item): string {
     if (addedLineCount > 0) {
         return `Before ${formatCount(addedLineCount, "line")} ${addedLineCount === 1 ? "was" : "were"} added`;
     }
-    return version.tags.map((tag) => `#${tag}`).join(" ");
+    return `Tagged ${version.tags.map((tag) => `#${tag}`).join(" ")}`;
 }

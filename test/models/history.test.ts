@@ -52,6 +52,12 @@ test.each([
         retagVersion(ORIGINAL, "job", 9),
         buildTwinTombstone(ORIGINAL),
     ],
+    [
+        "the tombstone of a twin, when it was another version",
+        "conflict",
+        { ...ORIGINAL, updatedAt: formatTimestamp(0), revisions: ["t-0"] },
+        buildTwinTombstone(ORIGINAL),
+    ],
     ["an edit, when it was a tombstone", "dropped", deleteVersion(ORIGINAL, 1), edited],
 ])("a version replaced by %s is: %s", (_, expected, stored, incoming) => {
     expect(findDisposition(stored, mergeItems(stored, incoming))).toBe(expected);

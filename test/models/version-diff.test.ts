@@ -21,6 +21,19 @@ test("each version marks the tags that the other lacks, in any spelling", () => 
     expect(versions.map((version) => listMarked(version.tags))).toEqual([[], ["car"]]);
 });
 
+describe("a first line that a lock made the title", () => {
+    const [locked, unlocked] = [buildVersion("PIN 1", "home", "Bank"), buildVersion("Bank\nPIN 1\nPUK 2")];
+
+    test("is not marked", () => {
+        const versions = markDifferences(locked, unlocked);
+        expect(versions.map(({ title, runs }) => listMarked([title, ...runs]))).toEqual([[], ["PUK 2"]]);
+    });
+
+    test("is not repeated in the combination", () => {
+        expect(combineVersions(locked, unlocked)).toEqual(buildVersion("PIN 1\nPUK 2", "home", "Bank"));
+    });
+});
+
 test("combining gives the lines and tags of both, the shared ones once", () => {
     const combined = combineVersions(
         buildVersion("Codes\nShed\nEnd"),
@@ -51,7 +64,7 @@ test("a long run of shared lines is folded, and a long run of differing ones is 
 test.each([
     [{ text: "Soup\n2 leeks" }, "Had “2 leeks”"],
     [{ text: "Soup" }, "Before 1 line was added"],
-    [{ text: "Soup\n3 leeks" }, "#work #todo"],
+    [{ text: "Soup\n3 leeks" }, "Tagged #work #todo"],
     [{ ...lockVersion(ORIGINAL, 1), title: "Bank" }, "Locked · Bank"],
 ])("an earlier version is described by what sets it apart: %#", (changes, expected) => {
     expect(describeVersion({ ...ORIGINAL, ...changes }, { ...ORIGINAL, text: "Soup\n3 leeks" })).toBe(expected);

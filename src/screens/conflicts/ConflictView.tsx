@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useConfirm } from "@/actions/use-action-menu";
 import { useScreenProtection } from "@/actions/use-screen-protection";
@@ -20,6 +20,9 @@ import type { Item } from "@/models/item";
 import type { MarkedVersion } from "@/models/version-diff";
 import { useStackNavigation } from "@/routing/routes";
 import { CHROME_FONT_SCALE } from "@/styles/typography";
+
+/** In points at 100% text. Below it, a footer of three buttons would leave no room for the versions. */
+const MIN_HEIGHT_FOR_FOOTER = 600;
 
 interface SideProps {
     item: Item;
@@ -109,21 +112,30 @@ export function ConflictView({ conflict, queue }: { conflict: Conflict; queue: C
     const review = useConflictReview(conflict, useConfirm(), () => queue.expectChange(conflict));
     const showsSecret = review.hasLock && review.versions !== null;
     useScreenProtection(showsSecret);
+    const { height, fontScale } = useWindowDimensions();
+    const hasFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
 
     function openEditor(): void {
         queue.expectChange(conflict);
         navigation.navigate("Editor", { itemId: item.id, conflictId: entryId });
     }
 
+    const choices = <Choices review={review} isDeleted={currentItem.deletedAt !== null} onCombine={openEditor} />;
     return (
         <Screen
             title={CONFLICT_TITLE}
             trailing={
-                <Text color="muted" maxFontSizeMultiplier={CHROME_FONT_SCALE} numberOfLines={1} className="px-2.5">
+                <Text
+                    variant="small"
+                    color="muted"
+                    maxFontSizeMultiplier={CHROME_FONT_SCALE}
+                    numberOfLines={1}
+                    className="px-2.5"
+                >
                     {queue.positionLabel}
                 </Text>
             }
-            footer={<Choices review={review} isDeleted={currentItem.deletedAt !== null} onCombine={openEditor} />}
+            footer={hasFooter && choices}
         >
             <ScrollContent>
                 <Text color="secondary">{explainConflict(conflict)}</Text>
@@ -141,6 +153,7 @@ export function ConflictView({ conflict, queue }: { conflict: Conflict; queue: C
                             />
                         </RowGroup>
                     )}
+                    {!hasFooter && <View className="flex-row flex-wrap gap-2">{choices}</View>}
                     {queue.remainingCount > 1 && (
                         <RowGroup>
                             <Row icon="play-skip-forward-outline" label="Skip for now" onPress={queue.skipConflict} />

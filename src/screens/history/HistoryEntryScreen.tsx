@@ -1,43 +1,28 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { useConfirm } from "@/actions/use-action-menu";
 import { useItemActions } from "@/actions/use-item-actions";
 import { useScreenProtection } from "@/actions/use-screen-protection";
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
-import { MaskedVersionCard, VersionCard } from "@/components/history/VersionCard";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
-import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
-import { ScrollContent } from "@/components/ui/ScrollContent";
-import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { Text } from "@/components/ui/Text";
-import { useDateFormatter } from "@/context/today-context";
-import {
-    useDescribeTimeLeft,
-    useHistoryActions,
-    useHistoryEntry,
-    useMarkedEntry,
-    type OpenedEntry,
-} from "@/hooks/use-history";
-import { useRevealVersion } from "@/hooks/use-reveal-version";
+import { useHistoryActions, useHistoryEntry, useMarkedEntry, type OpenedEntry } from "@/hooks/use-history";
 import { useRunAction } from "@/hooks/use-run-action";
 import { useStackNavigation, type StackScreenProps } from "@/routing/routes";
+
+import { EntryContent } from "./EntryContent";
 
 const TITLES = { deleted: "Deleted note", earlier: "Earlier version" };
 
 function EntryView({ title, entry }: { title: string; entry: OpenedEntry }): ReactNode {
     const { item, currentItem } = entry;
     const navigation = useStackNavigation();
-    const dates = useDateFormatter();
-    const describeTimeLeft = useDescribeTimeLeft();
     const runAction = useRunAction();
     const actions = useHistoryActions(useConfirm());
     const { copyItem } = useItemActions();
-    const revealVersion = useRevealVersion();
     const version = useMarkedEntry(entry);
     useScreenProtection(item.locked && version !== null);
 
@@ -54,8 +39,6 @@ function EntryView({ title, entry }: { title: string; entry: OpenedEntry }): Rea
         }
     }
 
-    const hasMarks =
-        version !== null && [version.title, ...version.runs, ...version.tags].some((part) => part.isDifferent);
     return (
         <Screen
             title={title}
@@ -85,25 +68,7 @@ function EntryView({ title, entry }: { title: string; entry: OpenedEntry }): Rea
                 </>
             }
         >
-            <ScrollContent>
-                <SectionLabel label={`Saved ${dates.formatDateTime(item.updatedAt)} · ${describeTimeLeft(entry)}`} />
-                <View className="gap-3">
-                    {version === null ? <MaskedVersionCard item={item} /> : <VersionCard version={version} />}
-                    {version === null && (
-                        <Notice
-                            icon="lock-closed-outline"
-                            tone="lock"
-                            message="Hidden until you unlock it"
-                            action={{ label: "Show", onPress: () => runAction(() => revealVersion(item, currentItem)) }}
-                        />
-                    )}
-                    {currentItem !== null && (
-                        <Text variant="meta" color="muted" className="px-1">
-                            {`${hasMarks ? "What is marked is not in the note now. " : ""}Restoring keeps the current text as an earlier version.`}
-                        </Text>
-                    )}
-                </View>
-            </ScrollContent>
+            <EntryContent entry={entry} version={version} />
         </Screen>
     );
 }
