@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 
 import { useItemActions } from "@/actions/use-item-actions";
@@ -7,6 +7,7 @@ import { TextButton } from "@/components/controls/TextButton";
 import { MaskedText } from "@/components/item/MaskedText";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useDuplicateLink } from "@/hooks/use-duplicate-link";
 import { useEditor } from "@/hooks/use-editor";
 import type { EditorSource } from "@/hooks/use-editor-source";
@@ -28,6 +29,9 @@ import { TitleField } from "./TitleField";
 import { useDiscardGuard } from "./use-discard-guard";
 import { useSavedItemToast } from "./use-saved-item-toast";
 import { useTextInput } from "./use-text-input";
+
+/** Suggestions and duplicate links are looked up in a pause, so that a keystroke starts no query. */
+const LOOKUP_DELAY_MS = 250;
 
 interface EditorFormProps {
     title: string;
@@ -53,8 +57,7 @@ export function EditorForm({ title, source, isShared }: EditorFormProps): ReactN
     const { draft, updateDraft, isSecret, isMasked } = editor;
     useDiscardGuard(editor);
     const { inputRef, inputProps, editText } = useTextInput(draft.text, (text) => updateDraft({ text }));
-    const deferredText = useDeferredValue(draft.text);
-    const publicText = isSecret ? draft.title : deferredText;
+    const publicText = useDebouncedValue(isSecret ? draft.title : draft.text, LOOKUP_DELAY_MS);
     const duplicateId = useDuplicateLink(publicText, item?.id ?? null);
     const isProse = isProseSettingOn && !isSecret;
     useScreenProtection(isSecret);
@@ -127,7 +130,7 @@ export function EditorForm({ title, source, isShared }: EditorFormProps): ReactN
                 </>
             }
         >
-            {draft.isLocked && <TitleField editor={editor} />}
+            {draft.isLocked && !isMasked && <TitleField editor={editor} />}
             {isMasked ? (
                 <ScrollContent>
                     <MaskedText

@@ -10,8 +10,8 @@ import { CHROME_FONT_SCALE } from "@/styles/typography";
 
 /** The visible title of a locked item. It offers the first line, but never takes it unasked. */
 export function TitleField({ editor }: { editor: Editor }): ReactNode {
-    const { draft, errors, isMasked, updateDraft } = editor;
-    const offer = draft.title === "" && !isMasked ? splitFirstLine(draft.text) : null;
+    const { draft, errors, updateDraft } = editor;
+    const offer = draft.title === "" ? splitFirstLine(draft.text) : null;
 
     return (
         <ScrollView
