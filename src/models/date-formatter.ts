@@ -30,6 +30,8 @@ export interface DateFormatter extends Calendar {
     formatDayHeading(instant: Instant): string;
     /** "March 2027". */
     formatMonth(month: Month): string;
+    /** "March". */
+    formatFullMonthName(month: Month): string;
     /** "Mar". */
     formatMonthName(month: Month): string;
     /** "Mar" in the current year, otherwise "Mar 2028". */
@@ -126,6 +128,7 @@ export function createDateFormatter(region: RegionSettings, now: number): DateFo
         formatShortDate,
         formatDaysAgo,
         formatMonth,
+        formatFullMonthName: createFormat(locale, "UTC", { month: "long" }),
         formatMonthName,
         formatDateTime(instant) {
             const day = RECENT_DAY_NAMES[countDaysAgo(instant)] ?? formatWeekdayOrDay(instant);
