@@ -164,17 +164,32 @@ test.each([
     expect((await repairAndRead()).storedReport.backup).toEqual(backup);
 });
 
-test("commits that are only in the write-ahead log are recovered", async () => {
-    const store = await openTestStore({ path: files.path });
-    const item = await addItem(store, "only in the log", "a");
-    const [database, log] = [readFileSync(files.path), readFileSync(`${files.path}-wal`)];
-    await store.close();
-    // The state after a repair has renamed both files, and before it has filled the new database.
-    rmSync(files.path);
-    writeFileSync(`${files.path}.damaged-1`, database);
-    writeFileSync(`${files.path}.damaged-1-wal`, log);
+describe("the write-ahead log of a damaged file", () => {
+    const FRAME_SIZE = 24 + PAGE_SIZE;
 
-    expect((await repairAndRead()).items).toContainEqual(item);
+    /** Leaves the files as a repair does before it fills the new database. The log ends in the commit of one note. */
+    async function repairWithLog(alterLog) {
+        const store = await openTestStore({ path: files.path });
+        await addItem(store, "only in the log", "a");
+        const [database, log] = [readFileSync(files.path), readFileSync(`${files.path}-wal`)];
+        await store.close();
+        rmSync(files.path);
+        writeFileSync(`${files.path}.damaged-1`, database);
+        writeFileSync(`${files.path}.damaged-1-wal`, alterLog(log));
+        return (await repairAndRead()).items;
+    }
+
+    test("gives its commits", async () => {
+        expect((await repairWithLog((log) => log))[0].text).toBe("only in the log");
+    });
+
+    test("gives nothing of an unfinished transaction", async () => {
+        expect(await repairWithLog((log) => log.subarray(0, -FRAME_SIZE))).toEqual(original.items);
+    });
+
+    test("gives nothing from before its last restart, which changes the salt", async () => {
+        expect(await repairWithLog((log) => log.fill(0, 16, 24))).toEqual(original.items);
+    });
 });
 
 test.each([
@@ -255,6 +270,12 @@ describe("an open store", () => {
     test("notices a zeroed last page of a long note, which SQLite does not", async () => {
         await openAndMeetDamage(listItemPages("overflow").at(-1));
         expect(store.isDamaged()).toBe(true);
+    });
+
+    test("loses the note with that zeroed last page, and only that one, in the repair", async () => {
+        await openAndMeetDamage(listItemPages("overflow").at(-1));
+        await repairStore(store, createServices());
+        expect(listLostItems(await listItems(store))).toMatchObject([{ text: LONG_TEXT }]);
     });
 
     test("notices a row with a changed byte, which the repair then leaves out", async () => {
