@@ -89,7 +89,7 @@ export async function writeBackup(store: Store, target: BackupTarget): Promise<B
 export async function isBackupCurrent(store: Store, { directory, location }: BackupTarget): Promise<boolean> {
     const lastBackup = await store.read((reader) => readSetting(reader, "lastBackup"));
     const { changeNumber } = await store.read(readChangeCounters);
-    if (lastBackup?.changeNumber !== changeNumber) {
+    if (lastBackup?.changeNumber !== changeNumber || lastBackup.location.reference !== location.reference) {
         return false;
     }
     const names = await directory.listFileNames(location);

@@ -73,7 +73,7 @@ function parseHeader({ header, metadataLine }: EntryBlock, formatVersion: number
 
 /** Parses and validates one note. Throws `UnreadableFileError` with a line number. */
 export function parseEntryBlock(block: EntryBlock, formatVersion: number): ExportEntry {
-    const { headerLineNumber, header, bodyLines, metadataLine } = block;
+    const { headerLineNumber, bodyLines, metadataLine } = block;
     const metadataLineNumber = headerLineNumber + 1 + bodyLines.length;
     const metadata =
         metadataLine === null ? EMPTY_METADATA : parseAtLine(metadataLineNumber, () => parseMetadataLine(metadataLine));

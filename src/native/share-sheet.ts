@@ -30,6 +30,7 @@ async function shareOnAndroid(file: File, directory: Directory, mimeType: string
     return "handedOver";
 }
 
+/** Deletes the file at once when writing or sharing it fails. */
 async function shareFile(output: OutputFile): Promise<ExportOutcome> {
     const directory = createTemporaryDirectory();
     try {

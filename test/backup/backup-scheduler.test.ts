@@ -141,6 +141,12 @@ describe("with no change", () => {
         expect(listBackupTexts(directory)).toEqual([["first"]]);
     });
 
+    test("choosing the folder again after it was moved writes a copy there", async () => {
+        void scheduler.setLocation({ reference: "moved", label: "Moved" });
+        await passTime(0);
+        expect(directory.writeFile).toHaveBeenLastCalledWith({ reference: "moved", label: "Moved" }, expect.anything());
+    });
+
     test("turning it off deletes no copy", async () => {
         await scheduler.setLocation(null);
         expect(directory.files.size).toBe(1);
