@@ -1,7 +1,9 @@
-import { open, readdir, rename, rm, stat } from "node:fs/promises";
+import { open, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
 import { basename, dirname } from "node:path";
 
 import type { DatabaseFile, DatabaseFiles } from "@/services/database-files";
+
+import { PRIVATE_FILE_MODE } from "./private-files";
 
 const SUFFIX_PATTERN = /^[\w.-]*$/;
 
@@ -35,6 +37,7 @@ export function createDatabaseFiles(databasePath: string): DatabaseFiles {
                 await file.close();
             }
         },
+        createEmptyFile: async (suffix) => writeFile(getPath(suffix), "", { flag: "wx", mode: PRIVATE_FILE_MODE }),
         renameFile: async (suffix, newSuffix) => rename(getPath(suffix), getPath(newSuffix)),
         deleteFile: async (suffix) => rm(getPath(suffix)),
     };

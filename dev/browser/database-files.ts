@@ -40,6 +40,7 @@ export function createBrowserDatabaseFiles(fileName: string): DatabaseFiles {
             const range = (await getFile(fileName + suffix)).slice(offset, offset + byteCount);
             return new Uint8Array(await range.arrayBuffer());
         },
+        createEmptyFile: (suffix) => writeOriginFile(fileName + suffix, new Uint8Array()),
         async renameFile(suffix, newSuffix) {
             await writeOriginFile(fileName + newSuffix, await readOriginFile(fileName + suffix));
             await deleteOriginFile(fileName + suffix);

@@ -55,6 +55,7 @@ export const nativeDatabaseFiles: DatabaseFiles = {
             handle.close();
         }
     },
+    createEmptyFile: async (suffix) => getFile(suffix).create(),
     renameFile: async (suffix, newSuffix) => getFile(suffix).rename(DATABASE_NAME + newSuffix),
     deleteFile: async (suffix) => getFile(suffix).delete(),
 };

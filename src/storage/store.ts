@@ -51,6 +51,13 @@ export interface Store {
 
 export type StoreServices = Pick<Store, "clock" | "crypto">;
 
+export interface OpenOptions {
+    /** Reports a migration. */
+    onProgress?: StorageProgressListener;
+    /** Whether an earlier connection gave a corruption error. */
+    isDamaged?: boolean;
+}
+
 /** Migrates `database` in one transaction. Writes nothing to a database that it refuses. */
 async function prepareDatabase(
     database: Database,
@@ -66,13 +73,18 @@ async function prepareDatabase(
     return createResourceTracker(await database.query<SchemaRow>("SELECT type, tbl_name, sql FROM sqlite_schema"));
 }
 
-function createStore(firstDatabase: Database, { clock, crypto }: StoreServices, tracker: ResourceTracker): Store {
+function createStore(
+    firstDatabase: Database,
+    { clock, crypto }: StoreServices,
+    tracker: ResourceTracker,
+    wasDamaged: boolean,
+): Store {
     const listeners = new Set<(event: StoreEvent) => void>();
     const idleTimer = createIdleTimer();
     let database: Database | null = firstDatabase;
     let queueTail: Promise<unknown> = Promise.resolve();
     let closing: Promise<void> | undefined;
-    let isDamaged = false;
+    let isDamaged = wasDamaged;
     let hasErasureFailed = false;
 
     function emitEvent(event: StoreEvent): void {
@@ -172,10 +184,10 @@ function createStore(firstDatabase: Database, { clock, crypto }: StoreServices, 
 export async function openStore(
     database: Database,
     services: StoreServices,
-    onProgress?: StorageProgressListener,
+    { onProgress, isDamaged = false }: OpenOptions = {},
 ): Promise<Store> {
     try {
-        return createStore(database, services, await prepareDatabase(database, services, onProgress));
+        return createStore(database, services, await prepareDatabase(database, services, onProgress), isDamaged);
     } catch (error) {
         await database.close();
         throw error;

@@ -41,6 +41,10 @@ jest.mock("expo-file-system", () => {
             return handle;
         }
 
+        create() {
+            mockFiles.set(this.uri, new Uint8Array());
+        }
+
         rename(name) {
             mockFiles.set(new File(this.directory, name).uri, mockFiles.get(this.uri));
             this.delete();
@@ -71,6 +75,11 @@ test("lists only the files that are named after the database", async () => {
 
 test("reads a range up to the end of the file", async () => {
     expect(await nativeDatabaseFiles.readRange("", 2, 100)).toEqual(Uint8Array.of(3, 4));
+});
+
+test("creates an empty file", async () => {
+    await nativeDatabaseFiles.createEmptyFile(".needs-repair");
+    expect(await nativeDatabaseFiles.listFiles()).toContainEqual({ suffix: ".needs-repair", byteCount: 0 });
 });
 
 test("renames a file within the directory", async () => {

@@ -87,7 +87,7 @@ describe("the migration from schema 1", () => {
     test("reports the progress of both phases up to the item count", async () => {
         await createSchema1File(generateItems({ itemCount: 1200, seed: 3, now: START_TIME }));
         const onProgress = jest.fn();
-        await (await openStore(openNodeDatabase(files.path), services, onProgress)).close();
+        await (await openStore(openNodeDatabase(files.path), services, { onProgress })).close();
         expect(onProgress).toHaveBeenNthCalledWith(1, { phase: "converting", completedCount: 0, totalCount: 1200 });
         expect(onProgress).toHaveBeenCalledWith({ phase: "converting", completedCount: 1200, totalCount: 1200 });
         expect(onProgress).toHaveBeenLastCalledWith({ phase: "indexing", completedCount: 1200, totalCount: 1200 });

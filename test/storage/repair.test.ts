@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { copyFileSync, existsSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { setImmediate } from "node:timers/promises";
 
 import { isCorruptionError } from "@/models/damage";
 import { deleteItems, editItem } from "@/storage/item-actions";
@@ -258,6 +259,15 @@ describe("an open store", () => {
         store.subscribe((event) => eventTypes.push(event.type));
         expect(await listItems(store).catch(isCorruptionError)).toBe(true);
     }
+
+    async function restartAfterMarker() {
+        while (!existsSync(`${files.path}.needs-repair`)) {
+            await setImmediate();
+        }
+        await store.close();
+        store = await openTestStore({ path: files.path });
+    }
+
     const listItemPages = (type) => original.pages.filter((page) => page.name === "items" && page.type === type);
     afterEach(() => store.close());
 
@@ -294,6 +304,21 @@ describe("an open store", () => {
     test("refuses every write after it", async () => {
         await openAndMeetDamage(listItemPages("leaf")[0]);
         expect(await addItem(store, "new", "a").catch(isCorruptionError)).toBe(true);
+    });
+
+    test("still refuses writes after a restart", async () => {
+        await openAndMeetDamage(listItemPages("leaf")[0]);
+        await restartAfterMarker();
+        expect(await addItem(store, "new", "a").catch(isCorruptionError)).toBe(true);
+    });
+
+    test("is sound after a repair and a restart", async () => {
+        await openAndMeetDamage(listItemPages("leaf")[0]);
+        await restartAfterMarker();
+        await repairStore(store, createServices());
+        await store.close();
+        store = await openTestStore({ path: files.path });
+        expect(store.isDamaged()).toBe(false);
     });
 
     test("saves and searches again after a repair", async () => {

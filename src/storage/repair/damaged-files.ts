@@ -5,6 +5,9 @@ import { openPageFile, type PageFile } from "./page-file";
 const LOG_SUFFIX = "-wal";
 const LOG_INDEX_SUFFIX = "-shm";
 
+/** An empty file that keeps writes refused after a restart. The database itself cannot record that. */
+const MARKER_SUFFIX = ".needs-repair";
+
 /** Each repair keeps its file under the next number. */
 const DAMAGED_PREFIX = ".damaged-";
 
@@ -22,6 +25,16 @@ export async function hasDamagedFile(databaseFiles: DatabaseFiles): Promise<bool
     return findLatestNumber(await databaseFiles.listFiles()) > 0;
 }
 
+/** Records that the database has given a corruption error. */
+export async function createDamageMarker(databaseFiles: DatabaseFiles): Promise<void> {
+    await databaseFiles.createEmptyFile(MARKER_SUFFIX);
+}
+
+/** Returns whether the database has given a corruption error, and has not been repaired since. */
+export async function hasDamageMarker(databaseFiles: DatabaseFiles): Promise<boolean> {
+    return (await databaseFiles.listFiles()).some((file) => file.suffix === MARKER_SUFFIX);
+}
+
 /** Renames the closed database and its log, so that the next connection creates a new database. */
 export async function moveDatabaseAside(databaseFiles: DatabaseFiles): Promise<void> {
     const files = await databaseFiles.listFiles();
@@ -31,8 +44,8 @@ export async function moveDatabaseAside(databaseFiles: DatabaseFiles): Promise<v
     if (hasFile(LOG_SUFFIX)) {
         await databaseFiles.renameFile(LOG_SUFFIX, newSuffix + LOG_SUFFIX);
     }
-    if (hasFile(LOG_INDEX_SUFFIX)) {
-        await databaseFiles.deleteFile(LOG_INDEX_SUFFIX);
+    for (const suffix of [LOG_INDEX_SUFFIX, MARKER_SUFFIX].filter(hasFile)) {
+        await databaseFiles.deleteFile(suffix);
     }
     await databaseFiles.renameFile("", newSuffix);
 }

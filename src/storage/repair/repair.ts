@@ -12,7 +12,14 @@ import { openStore, type Store } from "../store";
 import { runInTransaction } from "../transaction";
 import { copyTables } from "./copy-tables";
 import { openDamagedDatabase, type DamagedDatabase } from "./damaged-database";
-import { deleteDamagedFiles, hasDamagedFile, moveDatabaseAside, openLatestDamagedFile } from "./damaged-files";
+import {
+    createDamageMarker,
+    deleteDamagedFiles,
+    hasDamagedFile,
+    hasDamageMarker,
+    moveDatabaseAside,
+    openLatestDamagedFile,
+} from "./damaged-files";
 import { readRecords } from "./tree-pages";
 
 export type RepairServices = Pick<CoreServices, "clock" | "crypto" | "databaseFiles" | "openDatabase">;
@@ -136,10 +143,12 @@ export function repairStore(
     });
 }
 
-/** Opens the device's store. Throws `DatabaseDamagedError` while a repair is unfinished. */
+/** Opens the device's store, which remembers damage across restarts. Throws `DatabaseDamagedError` while a repair is unfinished. */
 export async function openCheckedStore(services: RepairServices, onProgress?: StorageProgressListener): Promise<Store> {
     const database = await services.openDatabase();
+    let isDamaged: boolean;
     try {
+        isDamaged = await hasDamageMarker(services.databaseFiles);
         if (await isRepairUnfinished(database, services)) {
             throw new DatabaseDamagedError("the last repair did not finish");
         }
@@ -147,7 +156,14 @@ export async function openCheckedStore(services: RepairServices, onProgress?: St
         await database.close();
         throw error;
     }
-    return openStore(database, services, onProgress);
+    const store = await openStore(database, services, { onProgress, isDamaged });
+    store.subscribe((event) => {
+        if (event.type === "damaged") {
+            // Without the marker, the next start only has to meet the damage again.
+            createDamageMarker(services.databaseFiles).catch(() => undefined);
+        }
+    });
+    return store;
 }
 
 /** Records that the user has seen the report. */
