@@ -84,13 +84,12 @@ export function getRowTitle({ firstLine }: RowContent): string {
     return joinSegments(firstLine);
 }
 
-/** Returns what a screen reader says for a row: its visible text, in order, with a word in place of the mask. */
+/** Returns what a screen reader says for a row: its visible text, in order, and then whether it is locked. */
 export function describeRow(content: RowContent, dates: DateFormatter): string {
     const { kind, secondLine, reminder, tags, caption } = content;
     const title = getRowTitle(content);
-    const lockState = title === UNTITLED_LOCKED_TITLE ? "" : "Locked";
-    const subtitle = kind === "locked" ? lockState : joinSegments(secondLine);
-    return [title, subtitle, reminder && formatReminder(reminder, dates), tags.join(" "), caption]
-        .filter(Boolean)
-        .join(", ");
+    const subtitle = kind === "locked" ? null : joinSegments(secondLine);
+    const reminderText = reminder === null ? null : formatReminder(reminder, dates);
+    const lockState = kind === "locked" && title !== UNTITLED_LOCKED_TITLE ? "Locked" : null;
+    return [title, subtitle, reminderText, tags.join(" "), caption, lockState].filter(Boolean).join(", ");
 }

@@ -42,12 +42,12 @@ export function listLayoutFaults() {
     function listLineBoxes(text) {
         const range = document.createRange();
         range.selectNodeContents(text);
-        const frame = text.getBoundingClientRect();
+        const frame = text.getBoundingClientRect().toJSON();
         // A space at the end of a line hangs outside the text's box, and draws nothing.
-        const boxes = [...range.getClientRects()].filter((box) => box.left < frame.right - TOLERANCE);
+        const right = frame.right - parseFloat(getComputedStyle(text).paddingRight);
         const isEllipsized = isClipping(text, VERTICAL);
-        return boxes
-            .map((box) => intersectBoxes(box, isEllipsized ? frame : { ...box.toJSON(), right: frame.right }))
+        return [...range.getClientRects()]
+            .map((box) => intersectBoxes(box, { ...(isEllipsized ? frame : box.toJSON()), right }))
             .filter(hasArea);
     }
 

@@ -40,7 +40,7 @@ test("the due month is read before the tags", () => {
 });
 
 test("a locked row is read by its title", () => {
-    expect(describeRow(buildRow({ title: "Grafana", cipher: "cipher" }), DATES)).toBe("Grafana, Locked, #work");
+    expect(describeRow(buildRow({ title: "Grafana", cipher: "cipher" }), DATES)).toBe("Grafana, #work, Locked");
 });
 
 test("a match in a locked note's title is highlighted", () => {

@@ -17,7 +17,7 @@ export function ItemTileView({ tile }: { tile: ItemTile }): ReactNode {
             aria-hidden
             className={`h-9 w-9 items-center justify-center rounded-md ${SOFT_BACKGROUND_CLASSES[tile.tone]}`}
         >
-            <Text variant="bodyStrong" color={tile.tone} allowFontScaling={false}>
+            <Text testID="site-initial" variant="bodyStrong" color={tile.tone} allowFontScaling={false}>
                 {tile.initial}
             </Text>
         </View>
