@@ -28,6 +28,16 @@ describe("HTML", () => {
         expect(await importTexts(file)).toEqual([`https://e.com\nThe ${text} tag`, "Next\nhttps://next.com"]);
     });
 
+    test("reads the attributes after an icon", async () => {
+        const file = buildNetscapeFile('<DT><A ICON="data:image/png;base64,AAAA" HREF="https://e.com">Title</A>');
+        expect(await importTexts(file)).toEqual(["Title\nhttps://e.com"]);
+    });
+
+    test("keeps the entry after a title that mentions an icon", async () => {
+        const file = buildNetscapeFile(`<DT><A HREF="https://e.com">Use ICON="data:</A>\n${NEXT_ENTRY}`);
+        expect(await importTexts(file)).toEqual(['Use ICON="data:\nhttps://e.com', "Next\nhttps://next.com"]);
+    });
+
     test("ends a title that has no closing tag", async () => {
         const file = buildNetscapeFile(
             `<DT><A HREF="https://e.com">Open\n<DD>Note\n<DT><A HREF="https://next.com">Next`,

@@ -55,7 +55,7 @@ test.each([
     ["a Keep photo", buildKeepNote({ title: "Trip", attachments: [{ filePath: "a.jpg" }] }), "Trip"],
     [
         "an Evernote resource",
-        buildEvernoteFile('<en-media hash="0"/>', "<resource><data>AAAA</data></resource>"),
+        buildEvernoteFile('<en-media hash="0"/>', '<resource><data encoding="base64">AAAA</data></resource>'),
         "Trip",
     ],
     ["encrypted Evernote text", buildEvernoteFile("<en-crypt>RU5DMA</en-crypt><div>After</div>"), "Trip\nAfter"],

@@ -3,6 +3,7 @@ import type { ProgressListener } from "@/models/batches";
 
 import { MAX_LIST_LENGTH, validateEntryCount, validateNestingDepth } from "../limits";
 import { emitHtmlEvents, type Attributes, type HtmlHandler } from "../readers/html-events";
+import { removeEmbeddedData } from "../readers/text";
 import { buildSourceEntry, type SourceEntry, type SourceFile } from "../source-file";
 import { isMarkup, LINE_BREAK_ELEMENTS, type Field } from "./html-markup";
 import type { HtmlSource } from "./html-sources";
@@ -148,10 +149,11 @@ class BookmarkCollector implements HtmlHandler {
 
 /** Reads a Netscape bookmark file, or the HTML list of Pocket or Instapaper. `onProgress` counts characters. */
 export async function readHtmlBookmarks(
-    html: string,
+    text: string,
     source: HtmlSource,
     onProgress: ProgressListener,
 ): Promise<SourceFile> {
+    const html = await removeEmbeddedData(text, ' ICON="data:', '"');
     const collector = new BookmarkCollector(html, source);
     const areTagsComplete = await emitHtmlEvents(html, collector, onProgress);
     if (!collector.finish() || !areTagsComplete) {

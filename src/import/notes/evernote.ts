@@ -2,13 +2,11 @@ import type { ProgressListener } from "@/models/batches";
 import { compareStrings } from "@/models/text";
 
 import { validateEntryCount } from "../limits";
+import { removeEmbeddedData } from "../readers/text";
 import { getChildText, listChildren, parseXml, type XmlElement } from "../readers/xml";
 import { buildSourceEntry, joinLines, type SourceEntry, type SourceFile } from "../source-file";
 import { formatCheckbox } from "./checklist";
 import { convertHtmlToText } from "./html-text";
-
-/** These hold an attachment as megabytes of base64, and the words recognized in it. */
-const ATTACHMENT_ELEMENTS = ["data", "alternate-data", "recognition"];
 
 /** Groups the checklist lines of the tasks of `note` by the id of their placeholder in its content. */
 function groupTaskLines(note: XmlElement): Map<string, string[]> {
@@ -45,8 +43,9 @@ async function convertNote(note: XmlElement): Promise<SourceEntry> {
 }
 
 /** Reads an Evernote ENEX file. `onProgress` counts characters. */
-export async function readEvernote(xml: string, onProgress: ProgressListener): Promise<SourceFile> {
-    const notes = listChildren(await parseXml(xml, onProgress, ATTACHMENT_ELEMENTS), "note");
+export async function readEvernote(text: string, onProgress: ProgressListener): Promise<SourceFile> {
+    const xml = await removeEmbeddedData(text, '<data encoding="base64">', "</data>");
+    const notes = listChildren(await parseXml(xml, onProgress), "note");
     validateEntryCount(notes.length);
     const entries: SourceEntry[] = [];
     for (const note of notes) {

@@ -35,6 +35,30 @@ export async function decodeText(bytes: Uint8Array, onProgress?: ProgressListene
     return chunks.join("");
 }
 
+/**
+ * Removes the base64 between each `startMarker` and the next `endMarker`. Icons and attachments are most of their
+ * files, and `indexOf` passes them many times faster than a tokenizer does without a JIT.
+ */
+export async function removeEmbeddedData(markup: string, startMarker: string, endMarker: string): Promise<string> {
+    const keptParts: string[] = [];
+    let keptOffset = 0;
+    for (let offset = markup.indexOf(startMarker); offset !== -1; offset = markup.indexOf(startMarker, offset + 1)) {
+        const dataOffset = offset + startMarker.length;
+        const endOffset = markup.indexOf(endMarker, dataOffset);
+        if (endOffset === -1) {
+            break;
+        }
+        // Data holds no tag. Where one comes first, the marker was only text.
+        const isData = dataOffset > keptOffset && !markup.slice(dataOffset, endOffset).includes("<");
+        if (isData) {
+            keptParts.push(markup.slice(keptOffset, dataOffset));
+            keptOffset = endOffset;
+        }
+        await yieldToEventLoop();
+    }
+    return keptParts.join("") + markup.slice(keptOffset);
+}
+
 /** Yields the lines of `text` that are not blank, trimmed. Unlike `split`, it holds one line at a time. */
 export function* iterateLines(text: string): Generator<string> {
     for (const [line] of text.matchAll(/\S[^\r\n]*/g)) {

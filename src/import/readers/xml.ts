@@ -33,15 +33,8 @@ export function getChildText(element: XmlElement, name: string): string {
     return element.children.find((child) => child.name === name)?.text.trim() ?? "";
 }
 
-/**
- * Parses `xml` and returns its root element. The text of the elements in `ignoredNames` is not kept.
- * `onProgress` counts characters. Throws `UnreadableFileError`.
- */
-export async function parseXml(
-    xml: string,
-    onProgress: ProgressListener,
-    ignoredNames: readonly string[] = [],
-): Promise<XmlElement> {
+/** Parses `xml` and returns its root element. `onProgress` counts characters. Throws `UnreadableFileError`. */
+export async function parseXml(xml: string, onProgress: ProgressListener): Promise<XmlElement> {
     const document: XmlElement = { name: "", attributes: {}, text: "", children: [] };
     const ancestors: XmlElement[] = [];
     let element = document;
@@ -58,9 +51,7 @@ export async function parseXml(
                 element = child;
             },
             ontext(text) {
-                if (!ignoredNames.includes(element.name)) {
-                    element.text += text;
-                }
+                element.text += text;
             },
             onclosetag() {
                 element = ancestors.pop() ?? document;
