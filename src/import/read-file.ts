@@ -9,6 +9,7 @@ import { buildOneNoteFile, readTextFile } from "./formats/text-formats";
 import { readZipFile, selectContentMembers } from "./formats/zip-formats";
 import { EMPTY_CONVERSION_COUNTS, type ImportEntry, type ImportFile } from "./import-file";
 import { validateByteCount, validateEntryCount } from "./limits";
+import { isAisDump, readAisDump, removeAisSyncHeader } from "./notes/ais";
 import { MARKDOWN_NAME_PATTERN } from "./notes/markdown";
 import { bindPhase, ignoreProgress, type ImportProgressListener } from "./progress";
 import { decodeText } from "./readers/text";
@@ -72,12 +73,16 @@ async function readSingleFile(file: ReadableFile, start: Uint8Array, context: Re
         return readAppFile(file, context);
     }
     validateByteCount(file.byteCount);
-    const text = await decodeText(await file.readRange(0, file.byteCount), bindPhase(onProgress, "reading"));
+    const bytes = removeAisSyncHeader(await file.readRange(0, file.byteCount));
+    const text = await decodeText(bytes, bindPhase(onProgress, "reading"));
     const sourceFile = await readTextFile(text, file.name, bindPhase(onProgress, "parsing"));
     if (sourceFile !== null) {
         return convertSourceFile(sourceFile, now, bindPhase(onProgress, "converting"));
     }
     const asOneNote = await convertSourceFile(buildOneNoteFile(text), now);
+    if (isAisDump(text)) {
+        return { ...(await convertSourceFile(await readAisDump(text), now)), asOneNote };
+    }
     return HAND_WRITTEN_START_PATTERN.test(text) ? readHandWrittenExport(file, asOneNote, context) : asOneNote;
 }
 

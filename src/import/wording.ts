@@ -121,7 +121,7 @@ export function listFileWarnings(file: ImportFile, counts: ImportCounts): Import
 /** Lists what the user should know before importing. */
 export function listPreviewNotices({ file, counts, changeCount }: ImportPreview): ImportNotice[] {
     const notices = listFileWarnings(file, counts);
-    if (file.asOneNote !== undefined) {
+    if (file.asOneNote !== undefined && file.kind === "appFile") {
         const message =
             "The “#” line of each note is read as its tags. If it is a heading, import the file as one note.";
         notices.push({ tone: "warning", message });

@@ -178,6 +178,25 @@ describe("AIS", () => {
         expect(await readTexts(`\u0001${lines.join("\n")}\n`)).toEqual(["https://example.com/a\nmore", "x|y"]);
     });
 
+    test("reads a file from a sync directory", async () => {
+        const content = Buffer.concat([
+            Buffer.from("AISB"),
+            Buffer.alloc(37, 0xff),
+            Buffer.from(`\u0001A|${CREATED_AT}|a|b\n`),
+        ]);
+        expect(await readTexts(content)).toEqual(["b"]);
+    });
+
+    test("reads a dump, and also offers it whole", async () => {
+        const file = await readFile("a b -v one\nc -v grep -v two\nd -v three");
+        expect(file.entries).toMatchObject([
+            { tags: ["a", "b"], text: "one" },
+            { text: "grep -v two" },
+            { text: "three" },
+        ]);
+        expect(file.asOneNote.entries).toHaveLength(1);
+    });
+
     test("counts a line that is no record", async () => {
         expect(getNonZeroCounts(await readFile(`A|${CREATED_AT}|a|b\nstray words\n`))).toEqual({ emptyCount: 1 });
     });

@@ -1,7 +1,8 @@
 import { TRUNCATED_FILE_MESSAGE, UnreadableFileError } from "@/export/unreadable-file-error";
 
-import { MAX_LIST_LENGTH } from "../limits";
+import { MAX_LIST_LENGTH, validateEntryCount } from "../limits";
 import { collectEntries } from "../readers/entries";
+import { iterateLines } from "../readers/text";
 import { buildSourceEntry, joinLines, type SourceEntry, type SourceFile } from "../source-file";
 
 /** The app's `.aisb` file has the byte 0x01 before the first line. */
@@ -10,6 +11,13 @@ const FIRST_LINE_PATTERN = /^\u0001?\s*(?:[ACDEKMTY]\|\d{4}-\d\d-\d\d[^|\n]*\||B
 const KNOWN_KIND_PATTERN = /^[A-Z]?\s*$/;
 const ENCRYPTED_PREFIX = "aisc:";
 const LINE_FEED = 0x0a;
+
+/** A file from a sync directory has this header before the content of an `.aisb` file. */
+const SYNC_HEADER = { signature: "AISB", byteCount: 41 };
+
+/** Stands between the tags and the value in each line of `ais --dump`. */
+const DUMP_SEPARATOR = " -v ";
+const MIN_DUMP_LINE_COUNT = 3;
 
 /** AIS uses 64-bit FNV-1a with an offset basis of its own. */
 const HASH_OFFSET_BASIS = BigInt("1469598103934665603");
@@ -27,6 +35,14 @@ interface AisLine {
 /** Returns whether `text` starts like the output of `ais --export`. */
 export function isAisExport(text: string): boolean {
     return FIRST_LINE_PATTERN.test(text);
+}
+
+/** Returns `bytes` without the binary header of a file from an AIS sync directory. */
+export function removeAisSyncHeader(bytes: Uint8Array): Uint8Array {
+    const { signature, byteCount } = SYNC_HEADER;
+    const hasHeader =
+        String.fromCharCode(...bytes.subarray(0, signature.length)) === signature && bytes[byteCount] === 1;
+    return hasHeader ? bytes.subarray(byteCount) : bytes;
 }
 
 function computeHash(value: string): string {
@@ -135,4 +151,32 @@ function* iterateEntries(text: string): Generator<SourceEntry> {
 /** Reads the output of `ais --export`, or the AIS app's `.aisb` file. */
 export async function readAisExport(text: string): Promise<SourceFile> {
     return { kind: "notes", sourceName: "AIS", entries: await collectEntries(iterateEntries(text)) };
+}
+
+/** Returns whether every line of `text` has the form of `ais --dump`. A list of commands can have it too. */
+export function isAisDump(text: string): boolean {
+    let lineCount = 0;
+    for (const line of iterateLines(text)) {
+        if (!line.includes(DUMP_SEPARATOR)) {
+            return false;
+        }
+        lineCount++;
+        validateEntryCount(lineCount);
+    }
+    return lineCount >= MIN_DUMP_LINE_COUNT;
+}
+
+function* iterateDumpEntries(text: string): Generator<SourceEntry> {
+    for (const line of iterateLines(text)) {
+        const separatorIndex = line.indexOf(DUMP_SEPARATOR);
+        const tags = line.slice(0, separatorIndex).split(" ", MAX_LIST_LENGTH);
+        const value = line.slice(separatorIndex + DUMP_SEPARATOR.length);
+        const isEncrypted = value.startsWith(ENCRYPTED_PREFIX);
+        yield buildSourceEntry({ tags, body: isEncrypted ? "" : value, hasOmittedParts: isEncrypted });
+    }
+}
+
+/** Reads the output of `ais --dump`, which has no dates. */
+export async function readAisDump(text: string): Promise<SourceFile> {
+    return { kind: "notes", sourceName: "AIS", entries: await collectEntries(iterateDumpEntries(text)) };
 }
