@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "../controls/IconButton";
 import { Touchable } from "../controls/Touchable";
@@ -18,9 +18,13 @@ interface NoticeProps {
     onDismiss?(): void;
 }
 
+/** At the default text size. */
+const MIN_MESSAGE_WIDTH = 144;
+
 /** A tinted line of status, with an optional action that moves under the message when the line is too narrow. */
 export function Notice({ icon, tone, title, message, action, onDismiss }: NoticeProps): ReactNode {
     const hasTitle = title !== undefined;
+    const messageStyle = { flexBasis: MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale };
     return (
         <View
             role={tone === "error" ? "alert" : undefined}
@@ -28,7 +32,7 @@ export function Notice({ icon, tone, title, message, action, onDismiss }: Notice
         >
             <Icon name={icon} color={tone} size={hasTitle ? 32 : 18} />
             <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-                <View className={`grow basis-36 gap-0.5 ${hasTitle ? "py-4" : "py-3"}`}>
+                <View style={messageStyle} className={`shrink grow gap-0.5 ${hasTitle ? "py-4" : "py-3"}`}>
                     {hasTitle && (
                         <Text variant="bodyStrong" color={tone}>
                             {title}
