@@ -75,7 +75,13 @@ const SHORTCUTS: Record<ShortcutName, Shortcut> = Object.assign({}, ...Object.va
 
 const KEY_LABELS: Record<string, string> = { ArrowDown: "↓", ArrowUp: "↑", Escape: "Esc", Backspace: "⌫" };
 
-type KeyEvent = Pick<KeyboardEvent, "key" | "ctrlKey" | "metaKey" | "altKey" | "shiftKey">;
+type KeyEvent = Pick<KeyboardEvent, "key" | "code" | "ctrlKey" | "metaKey" | "altKey" | "shiftKey">;
+
+/** On a Cyrillic or Greek layout, a letter stands for the Latin one on the same key. */
+function getCharacter({ key, code }: KeyEvent): string {
+    const isOtherScript = /\p{L}/u.test(key) && !/\p{Script=Latin}/u.test(key);
+    return (isOtherScript ? code.replace("Key", "") : key).toLowerCase();
+}
 
 /** Returns whether `event` is one of the keys of the shortcut `name`. */
 export function matchesShortcut(event: KeyEvent, name: ShortcutName): boolean {
@@ -85,7 +91,7 @@ export function matchesShortcut(event: KeyEvent, name: ShortcutName): boolean {
         (event.ctrlKey || event.metaKey) && "Mod",
         event.altKey && "Alt",
         event.shiftKey && !isCharacter && "Shift",
-        isCharacter ? event.key.toLowerCase() : event.key,
+        isCharacter ? getCharacter(event) : event.key,
     ];
     return SHORTCUTS[name].keys.includes(parts.filter(Boolean).join("+"));
 }

@@ -31,8 +31,8 @@ function isHandledByTarget({ target, key }: KeyboardEvent): boolean {
     if (key === "Enter") {
         return element.matches("button, a, input, summary");
     }
-    // The arrows scroll a note that has the focus.
-    return key.startsWith("Arrow") && element.closest(".note-pane") !== null;
+    // In a note that has the focus, the arrows scroll it and "Select all" takes its text.
+    return (key.startsWith("Arrow") || key === "a") && element.closest(".note-pane") !== null;
 }
 
 /** Binds `handlers` while the component is mounted, except under a dialog and where the focused control uses the key. */

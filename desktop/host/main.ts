@@ -5,6 +5,7 @@ import { startHost } from "./host";
 import { acquireInstanceLock, findRunningHost } from "./instance";
 import { parseOptions, USAGE, type HostOptions } from "./options";
 import { createPrivateDirectory } from "./private-files";
+import { listSyncAddresses } from "./sync-addresses";
 
 const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
@@ -17,7 +18,12 @@ async function openBrowser(url: string, { opensBrowser }: HostOptions): Promise<
 async function runHost(options: HostOptions, releaseLock: () => void): Promise<void> {
     console.log("Building the page…");
     const pageHtml = await buildAppHtml();
-    const host = await startHost({ ...options, pageHtml, readDesktopPage: buildExportPageHtml });
+    const host = await startHost({
+        ...options,
+        pageHtml,
+        listSyncAddresses: () => listSyncAddresses(options.syncAddress),
+        readDesktopPage: buildExportPageHtml,
+    });
     for (const signal of STOP_SIGNALS) {
         process.once(signal, () => {
             host.stop();

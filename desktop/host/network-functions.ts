@@ -5,26 +5,17 @@ import type { Connection, Listener } from "@/services/network";
 
 import type { NetworkFunctions, PageEvents, SyncAddress } from "../protocol";
 import { createSecret } from "./access";
-import { findInterfaceAddress, listReachableAddresses } from "./sync-addresses";
 
 const network = createSocketNetwork(socketModule);
 
 /** The TCP sockets of one tab. `close` closes them all, and any that is still opening. */
 export function createNetworkFunctions(
-    syncAddress: string | null,
+    listSyncAddresses: () => SyncAddress[],
     page: PageEvents,
 ): { functions: NetworkFunctions; close(): void } {
     const listeners = new Map<string, Listener>();
     const connections = new Map<string, Connection>();
     let isClosed = false;
-
-    function listSyncAddresses(): SyncAddress[] {
-        if (syncAddress === null) {
-            return listReachableAddresses();
-        }
-        const address = findInterfaceAddress(syncAddress);
-        return address === null ? [] : [address];
-    }
 
     function closeIfTabIsGone(socket: Listener | Connection): void {
         if (isClosed) {

@@ -3,7 +3,7 @@ import { parseArgs } from "node:util";
 
 import envPaths from "env-paths";
 
-import { findInterfaceAddress } from "./sync-addresses";
+import { listSyncAddresses } from "./sync-addresses";
 
 const MAX_PORT = 65_535;
 
@@ -48,7 +48,7 @@ export function parseOptions(args: string[], workingDirectory: string): HostOpti
         throw new Error("--data-directory must not be empty.");
     }
     const syncAddress = values["sync-address"] ?? null;
-    if (syncAddress !== null && findInterfaceAddress(syncAddress) === null) {
+    if (syncAddress !== null && listSyncAddresses(syncAddress).length === 0) {
         throw new Error(`--sync-address must be an IPv4 address of this computer, but is "${syncAddress}".`);
     }
     return {

@@ -31,17 +31,13 @@ function getInterfaceRank({ interfaceName }: SyncAddress): number {
     return VIRTUAL_INTERFACE_PATTERN.test(interfaceName) ? 1 : 0;
 }
 
-/** Returns null when no interface has the IPv4 address `host`. */
-export function findInterfaceAddress(host: string): SyncAddress | null {
-    return listAddresses(networkInterfaces()).find((address) => address.host === host) ?? null;
-}
-
-/** Lists the addresses that another device could reach, the local network's first. */
-export function listReachableAddresses(interfaces: Interfaces = networkInterfaces()): SyncAddress[] {
-    return listAddresses(interfaces)
-        .filter(({ host }) => !host.startsWith("127."))
-        .sort(
-            (first, second) =>
-                getInterfaceRank(first) - getInterfaceRank(second) || getRangeRank(first) - getRangeRank(second),
-        );
+/** Lists the addresses that another device could reach, the local network's first, or only `chosenHost`. */
+export function listSyncAddresses(chosenHost: string | null, interfaces = networkInterfaces()): SyncAddress[] {
+    const addresses = listAddresses(interfaces).filter(({ host }) =>
+        chosenHost === null ? !host.startsWith("127.") : host === chosenHost,
+    );
+    return addresses.sort(
+        (first, second) =>
+            getInterfaceRank(first) - getInterfaceRank(second) || getRangeRank(first) - getRangeRank(second),
+    );
 }

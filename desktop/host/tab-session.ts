@@ -1,7 +1,7 @@
 import { createBirpc } from "birpc";
 import type { WebSocket } from "ws";
 
-import { JSON_CHANNEL, NO_TIMEOUT, type HostFunctions, type PageEvents } from "../protocol";
+import { JSON_CHANNEL, NO_TIMEOUT, type HostFunctions, type PageEvents, type SyncAddress } from "../protocol";
 import { backupFunctions } from "./backup-functions";
 import { createDatabaseFunctions } from "./database-functions";
 import { createFileFunctions } from "./file-functions";
@@ -9,7 +9,8 @@ import { createNetworkFunctions } from "./network-functions";
 
 export interface TabSessionOptions {
     dataDirectory: string;
-    syncAddress: string | null;
+    /** Called for each sync, since the computer may have changed networks. */
+    listSyncAddresses(): SyncAddress[];
     readDesktopPage(): Promise<string>;
 }
 
@@ -19,7 +20,7 @@ export interface TabSessionOptions {
  */
 export function startTabSession(socket: WebSocket, options: TabSessionOptions): (closeCode: number) => void {
     const database = createDatabaseFunctions(options.dataDirectory);
-    const network = createNetworkFunctions(options.syncAddress, {
+    const network = createNetworkFunctions(options.listSyncAddresses, {
         onConnection: (...args) => void rpc.onConnection.asEvent(...args),
         onData: (...args) => void rpc.onData.asEvent(...args),
         onClose: (...args) => void rpc.onClose.asEvent(...args),

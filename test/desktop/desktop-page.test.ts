@@ -15,7 +15,7 @@ function createExportFile(chunks) {
 }
 
 test("the desktop file is an HTML file named after the export", () => {
-    expect(buildDesktopFile(PAGE_HTML, createExportFile([]))).toMatchObject({
+    expect(buildDesktopFile(PAGE_HTML, createExportFile([]), 0)).toMatchObject({
         name: "tagleaf-notes-2027-01-10.html",
         mimeType: "text/html",
     });
@@ -25,7 +25,7 @@ test("any chunks become one JSON string that has no < character", async () => {
     const unit = fc.constantFrom("<", "/script>", "!--", '"', "\\", "\n", "$&", "\u2028", "\uD83C", "\uDF3F", "é");
     await fc.assert(
         fc.asyncProperty(fc.array(fc.string({ unit })), async (chunks) => {
-            const html = await readOutputFile(buildDesktopFile(PAGE_HTML, createExportFile(chunks)));
+            const html = await readOutputFile(buildDesktopFile(PAGE_HTML, createExportFile(chunks), 0));
             const [, json] = /^<body><script [^>]+>([^<]*)<\/script><\/body>$/.exec(html);
             expect(JSON.parse(json)).toBe(chunks.join(""));
         }),
@@ -35,10 +35,10 @@ test("any chunks become one JSON string that has no < character", async () => {
 
 test("each chunk of the export is passed on separately", async () => {
     const appendText = jest.fn();
-    await buildDesktopFile(PAGE_HTML, createExportFile(["first", "second"])).writeContent(appendText);
+    await buildDesktopFile(PAGE_HTML, createExportFile(["first", "second"]), 0).writeContent(appendText);
     expect(appendText.mock.calls.slice(1, -1)).toEqual([["first"], ["second"]]);
 });
 
 test("a page without the export element is refused", () => {
-    expect(() => buildDesktopFile("<body></body>", createExportFile([]))).toThrow("pageHtml has no empty element");
+    expect(() => buildDesktopFile("<body></body>", createExportFile([]), 0)).toThrow("pageHtml has no empty element");
 });

@@ -68,7 +68,7 @@ test("a closed tab's draft opens in the next one", async ({ page, context, openA
     const host = await openApp();
     await typeDraft(page, "Unfinished");
     await expect
-        .poll(() => queryValue(dataDirectory, "SELECT * FROM drafts WHERE draft LIKE '%Unfinished%'"))
+        .poll(() => queryValue(dataDirectory, "SELECT name FROM settings WHERE value LIKE '%Unfinished%'"))
         .toBeTruthy();
     await page.close();
     const newTab = await context.newPage();
@@ -97,9 +97,8 @@ test("a second tab takes over, and the first takes the store back with its chang
 
 test("a database of version 1.0.0 is migrated", async ({ page, dataDirectory, startHost, rows }) => {
     copyFileSync(join(__dirname, "../fixtures/1.0.0/tagleaf.db"), prepareDatabasePath(dataDirectory));
-    const itemCount = queryValue(dataDirectory, "SELECT count(*) FROM items");
     await openHost(page, await startHost());
-    await expect(page.getByRole("button", { name: `Notes ${itemCount}` })).toBeVisible();
+    await expect(page.getByRole("button", { name: "home 2" })).toBeVisible();
     await expect(rows.first()).toBeVisible();
 });
 

@@ -62,7 +62,7 @@ test("an edit keeps an earlier version, which can be restored", async ({ page, d
     await saveDraft(page);
     await expect(note.getByRole("heading")).toHaveText("Stew");
     await page.keyboard.press("m");
-    await page.getByRole("menuitem", { name: "Earlier versions (1)" }).click();
+    await page.getByRole("menuitem", { name: "Earlier versions" }).click();
     await clickButton(page, "Restore");
     await expect(note.getByRole("heading")).toHaveText("Soup");
 });

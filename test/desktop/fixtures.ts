@@ -33,20 +33,23 @@ export const test = hostTest.extend({
      */
     openApp: async ({ page, dataDirectory, appHtml, pageHtml }, provide) => {
         const hosts = [];
-        await provide(async (notes = NOTES, { tab = page, directory = dataDirectory } = {}) => {
-            await withStoredNotes(directory, Array.isArray(notes) ? (store) => writeNotes(store, notes) : notes);
-            const host = await startHost({
-                dataDirectory: directory,
-                port: 0,
-                syncAddress: "127.0.0.1",
-                pageHtml: appHtml,
-                readDesktopPage: async () => pageHtml,
-            });
-            hosts.push(host);
-            await tab.goto(host.url);
-            await waitForList(tab);
-            return host;
-        });
+        await provide(
+            async (notes = NOTES, { tab = page, directory = dataDirectory, syncHosts = ["127.0.0.1"] } = {}) => {
+                await withStoredNotes(directory, Array.isArray(notes) ? (store) => writeNotes(store, notes) : notes);
+                const host = await startHost({
+                    dataDirectory: directory,
+                    port: 0,
+                    listSyncAddresses: () =>
+                        syncHosts.map((host) => ({ host, subnetMask: "255.0.0.0", interfaceName: "lo" })),
+                    pageHtml: appHtml,
+                    readDesktopPage: async () => pageHtml,
+                });
+                hosts.push(host);
+                await tab.goto(host.url);
+                await waitForList(tab);
+                return host;
+            },
+        );
         hosts.forEach((host) => host.stop());
     },
 

@@ -1,11 +1,11 @@
-import { listReachableAddresses } from "../../desktop/host/sync-addresses";
+import { listSyncAddresses } from "../../desktop/host/sync-addresses";
 
 function listHosts(addressesByInterface) {
     const entries = Object.entries(addressesByInterface).map(([name, address]) => [
         name,
         [{ address, family: address.includes(":") ? "IPv6" : "IPv4", netmask: "255.255.255.0" }],
     ]);
-    return listReachableAddresses(Object.fromEntries(entries)).map(({ host }) => host);
+    return listSyncAddresses(null, Object.fromEntries(entries)).map(({ host }) => host);
 }
 
 test("the local network comes before containers and VPNs", () => {

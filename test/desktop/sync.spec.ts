@@ -136,3 +136,17 @@ test("text that is not a code is refused in place", async ({ page, openApp }) =>
     await pasteCode(page, "hello");
     await expect(page.getByRole("alert")).toContainText("Paste the whole code");
 });
+
+test("choosing another address gives a code for it", async ({ page, openApp }) => {
+    await openApp([], { syncHosts: ["127.0.0.1", "127.0.0.2"] });
+    expect(decodePairingCode(await showCode(page)).host).toBe("127.0.0.1");
+    await page.getByLabel("Network").selectOption("127.0.0.2");
+    await expect(page.locator(".pairing code")).toContainText(":127.0.0.2:");
+    await expect(page.getByLabel("Network")).toHaveValue("127.0.0.2");
+});
+
+test("a computer with no network says to connect", async ({ page, openApp }) => {
+    await openApp([], { syncHosts: [] });
+    await page.keyboard.press("5");
+    await expect(page.getByRole("main")).toContainText("Connect both devices to the same Wi-Fi");
+});

@@ -1,4 +1,4 @@
-import { useDeferredValue, type KeyboardEvent, type ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 
 import { useShowToast } from "@/context/toast-context";
 import { useDuplicateLink } from "@/hooks/use-duplicate-link";
@@ -83,7 +83,7 @@ export function EditorForm({ source, isPasted }: { source: EditorSource; isPaste
     }
 
     return (
-        <Modal className="editor" aria-label={title} onDismiss={() => void leaveEditor()} onKeyDown={handleKeyDown}>
+        <Modal className="editor" aria-label={title} onDismiss={() => void leaveEditor()} onKey={handleKeyDown}>
             <div className="toolbar">
                 <h2 className="name">{title}</h2>
                 <Button shortcut="goBack" onClick={() => void leaveEditor()}>

@@ -27,6 +27,8 @@ interface ListPanesProps {
     listKey: string;
     rows: readonly ListRow[];
     source: Pick<PagedResult<unknown>, "firstPage" | "error" | "retry" | "loadNextPage">;
+    /** Set while the rows still answer an earlier query. */
+    isStale?: boolean;
     /** Beside the title. */
     action?: ReactNode;
     /** Under the title. */
@@ -40,7 +42,7 @@ interface ListPanesProps {
 
 /** A list and its open note, with the keys that move in and between them. */
 export function ListPanes(props: ListPanesProps): ReactNode {
-    const { title, listKey, rows, source, action, header, emptyState, listAllIds, renderEntry } = props;
+    const { title, listKey, rows, source, isStale, action, header, emptyState, listAllIds, renderEntry } = props;
     const { openedItemId } = useNavigationState();
     const { openItem } = useNavigation();
     const runAction = useRunAction();
@@ -154,7 +156,7 @@ export function ListPanes(props: ListPanesProps): ReactNode {
 
     return (
         <>
-            <div className="list-pane" inert={isListCovered}>
+            <div className="list-pane" aria-busy={isStale} inert={isListCovered}>
                 <div className="list-header">
                     <div className="section-header">
                         <h1 className="section-label" aria-live="polite">

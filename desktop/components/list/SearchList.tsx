@@ -66,6 +66,7 @@ export function SearchList({ search, notices }: { search: Search; notices: React
             ]}
             // Recent goes on for as long as the list is scrolled.
             source={{ ...results, loadNextPage: results.isTruncated ? search.showAll : results.loadNextPage }}
+            isStale={query !== search.state.query}
             action={textSearchButton}
             header={header}
             emptyState={<SearchEmptyState search={search} />}

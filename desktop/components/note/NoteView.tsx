@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactNode } from "react";
 
 import { useLockSession, useLockState } from "@/context/lock-context";
-import { useEarlierVersionCount } from "@/hooks/use-history";
 import { useItemCommands } from "@/hooks/use-item-commands";
 import { getVisibleText } from "@/lock/lock-session";
 import { findDueMonth } from "@/models/due";
@@ -48,7 +47,6 @@ export function NoteView({ item, backButton, hasShortcuts }: NoteViewProps): Rea
     const commands = useItemCommands({ confirm: useConfirm() });
     const session = useLockSession();
     const openMenu = useOpenMenu();
-    const versionCount = useEarlierVersionCount(item.id);
     const text = getVisibleText(useLockState(), item);
     const summary = summarizeItem(item);
     const { link } = summary;
@@ -72,8 +70,8 @@ export function NoteView({ item, backButton, hasShortcuts }: NoteViewProps): Rea
         const showQrCode = (): void => commands.runWithText(item, () => setDialog({ name: "qr" }));
         void openMenu("Note actions", menuButtonRef.current, [
             { label: "Show as QR code", icon: "qr", onSelect: showQrCode },
-            versionCount > 0 && {
-                label: `Earlier versions (${versionCount})`,
+            canEdit && {
+                label: "Earlier versions",
                 icon: "timeline",
                 onSelect: () => setDialog({ name: "versions" }),
             },

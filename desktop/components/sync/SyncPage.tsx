@@ -21,10 +21,11 @@ const FIREWALL_REASONS: SyncFailureReason[] = ["expired", "cannot-listen", "cann
 /** The pasted code to connect to, or null to show this computer's own. */
 type Restart = (pastedCode?: string) => void;
 
-function AddressChoice({ onChange }: { onChange: () => void }): ReactNode {
+/** The addresses are read again for each `code`. */
+function AddressChoice({ code, onChange }: { code: string; onChange: () => void }): ReactNode {
     const { host, network } = useHostConnection();
     const { data } = useQuery({
-        queryKey: ["sync-addresses"],
+        queryKey: ["sync-addresses", code],
         queryFn: async () => ({ addresses: await host.listSyncAddresses(), current: await network.getWifiAddress() }),
     });
     if (data === undefined || data.addresses.length < 2) {
@@ -75,7 +76,7 @@ function SyncSession({ pastedCode, onRestart }: { pastedCode: string | null; onR
             return (
                 <>
                     <PairingView code={state.code} expiresAt={state.expiresAt}>
-                        <AddressChoice onChange={showOwnCode} />
+                        <AddressChoice code={state.code} onChange={showOwnCode} />
                     </PairingView>
                     <CodeForm onSubmitCode={onRestart} />
                 </>

@@ -1,6 +1,7 @@
 import { useId, useLayoutEffect, useRef, type ComponentProps, type ReactNode, type SyntheticEvent } from "react";
 import { createPortal } from "react-dom";
 
+import { useDocumentEvent } from "../../hooks/use-document-event";
 import type { IconName } from "../../icons";
 import { IconButton } from "./Button";
 import { IconTile, type Tone } from "./Icon";
@@ -8,10 +9,12 @@ import { IconTile, type Tone } from "./Icon";
 interface ModalProps extends ComponentProps<"dialog"> {
     /** Called for Escape. The modal stays open until it is unmounted. */
     onDismiss?: () => void;
+    /** Called for every other key while this is the topmost modal. */
+    onKey?: (event: KeyboardEvent) => void;
 }
 
-/** A modal that is open while it is mounted. It focuses its `data-autofocus` control or first input, and gives the focus back. */
-export function Modal({ onDismiss, onKeyDown, ...props }: ModalProps): ReactNode {
+/** A modal that is open while it is mounted. It focuses its `data-autofocus` control, or else its first input. */
+export function Modal({ onDismiss, onKey, ...props }: ModalProps): ReactNode {
     const dialogRef = useRef<HTMLDialogElement>(null);
 
     useLayoutEffect(() => {
@@ -22,21 +25,24 @@ export function Modal({ onDismiss, onKeyDown, ...props }: ModalProps): ReactNode
         return () => dialog?.close();
     }, []);
 
+    // The focus falls to the body when a focused button goes away, so the keys are read on the document.
+    useDocumentEvent("keydown", (event) => {
+        const isTopmost = [...document.querySelectorAll("dialog[open]")].at(-1) === dialogRef.current;
+        if (!isTopmost || event.defaultPrevented || event.isComposing) {
+            return;
+        }
+        if (event.key === "Escape") {
+            // A browser lets a page refuse only one `cancel` event in a row, so the key itself is stopped.
+            event.preventDefault();
+            onDismiss?.();
+        } else {
+            onKey?.(event);
+        }
+    });
+
     // Inside a hidden pane, a modal would block the page without being seen.
     return createPortal(
-        <dialog
-            ref={dialogRef}
-            {...props}
-            onCancel={(event) => event.preventDefault()}
-            // A browser lets a page refuse only one `cancel` event in a row, so the key itself is handled.
-            onKeyDown={(event) => {
-                onKeyDown?.(event);
-                if (event.key === "Escape" && !event.defaultPrevented && !event.nativeEvent.isComposing) {
-                    event.preventDefault();
-                    onDismiss?.();
-                }
-            }}
-        />,
+        <dialog ref={dialogRef} onCancel={(event) => event.preventDefault()} {...props} />,
         document.body,
     );
 }
