@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 
 import type { Crypto } from "@/services/crypto";
 
-import { webEncryption } from "../web-encryption";
+import { webEncryption } from "./web-encryption";
 
 /** Implements `Crypto` in a browser. Web Crypto has no synchronous digest. */
 export const webCrypto: Crypto = {

@@ -43,7 +43,7 @@ test("Enter continues a checklist", async ({ page, draft }) => {
 test("the month picker writes a due tag", async ({ page, rows }) => {
     await typeDraft(page, "Dentist");
     await clickButton(page, "Set a due month");
-    await clickButton(page, "April 2027");
+    await clickButton(page, "Apr");
     await saveDraft(page);
     await expect(rows.first()).toHaveText(/Dentist.*Due Apr/);
 });

@@ -1,7 +1,7 @@
 import { createKeyDeriver, decryptCipher, encryptText } from "@/lock/cipher";
 import { MIN_ITERATION_COUNT, SALT_LENGTH } from "@/models/cipher-layout";
 
-import { webEncryption } from "../../desktop/web-encryption";
+import { webEncryption } from "../../desktop/services/web-encryption";
 import { nodeCrypto } from "../../dev/node/store";
 
 const PASSWORD = "pässword 🌿";

@@ -33,7 +33,7 @@ export function MonthDialog({ month, onChange, onClose }: MonthDialogProps): Rea
                     <Button
                         key={candidate}
                         variant={candidate === month ? "primary" : "secondary"}
-                        aria-label={dates.formatMonth(candidate)}
+                        title={dates.formatMonth(candidate)}
                         data-autofocus={candidate === initialMonth || undefined}
                         onClick={() => onChange(candidate)}
                     >

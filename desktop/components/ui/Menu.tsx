@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { useOpenDialog } from "../../context/dialog-context";
 import type { IconName } from "../../icons";
@@ -8,8 +8,8 @@ import { Modal } from "./Dialog";
 import { Icon } from "./Icon";
 import { moveFocusByArrow } from "./move-focus";
 
-/** The least distance, in px, between a menu and the window's edge. */
-const EDGE_MARGIN = 8;
+/** The least distance between a menu and the window's edge. */
+const EDGE_MARGIN = "8px";
 
 export interface MenuAction {
     label: string;
@@ -27,24 +27,18 @@ interface MenuProps {
 }
 
 function Menu({ label, anchor, actions, onClose }: MenuProps): ReactNode {
-    function positionMenu(menu: HTMLElement | null): void {
-        // The menu has a size only once its dialog is open, which happens after refs are attached.
-        queueMicrotask(() => {
-            if (menu !== null) {
-                const left = Math.min(anchor.right - menu.offsetWidth, innerWidth - menu.offsetWidth - EDGE_MARGIN);
-                const top = Math.min(anchor.bottom, innerHeight - menu.offsetHeight - EDGE_MARGIN);
-                menu.style.translate = `${Math.max(left, EDGE_MARGIN)}px ${Math.max(top, EDGE_MARGIN)}px`;
-            }
-        });
-    }
-
-    function handleKeyDown(event: KeyboardEvent<HTMLElement>): void {
-        moveFocusByArrow(event, "[role=menuitem]");
-    }
-
+    // A percentage is of the menu's own size: it hangs from the anchor's right corner, and stays inside the window.
+    const x = `clamp(${EDGE_MARGIN}, ${anchor.right}px - 100%, 100vw - 100% - ${EDGE_MARGIN})`;
+    const y = `clamp(${EDGE_MARGIN}, ${anchor.bottom}px, 100dvh - 100% - ${EDGE_MARGIN})`;
     return (
         <Modal className="menu-layer" aria-label={label} onDismiss={() => onClose(null)} onClick={() => onClose(null)}>
-            <div ref={positionMenu} className="menu" role="menu" aria-label={label} onKeyDown={handleKeyDown}>
+            <div
+                style={{ translate: `${x} ${y}` }}
+                className="menu"
+                role="menu"
+                aria-label={label}
+                onKeyDown={(event) => moveFocusByArrow(event, "[role=menuitem]")}
+            >
                 {actions.map((action) => (
                     <Pressable
                         key={action.label}
