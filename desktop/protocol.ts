@@ -24,6 +24,7 @@ export interface DatabaseFunctions {
     listDatabaseFiles: DatabaseFiles["listFiles"];
     /** Returns base64. */
     readDatabaseRange(suffix: string, offset: number, byteCount: number): Promise<string>;
+    createEmptyDatabaseFile: DatabaseFiles["createEmptyFile"];
     renameDatabaseFile: DatabaseFiles["renameFile"];
     deleteDatabaseFile: DatabaseFiles["deleteFile"];
 }

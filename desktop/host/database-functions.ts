@@ -38,6 +38,7 @@ export function createDatabaseFunctions(dataDirectory: string): DatabaseFunction
         },
         listDatabaseFiles: files.listFiles,
         readDatabaseRange: async (...range) => Buffer.from(await files.readRange(...range)).toString("base64"),
+        createEmptyDatabaseFile: files.createEmptyFile,
         renameDatabaseFile: files.renameFile,
         deleteDatabaseFile: files.deleteFile,
         execute: (sql) => getDatabase().execute(sql),

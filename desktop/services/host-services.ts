@@ -29,6 +29,7 @@ export function createHostServices({ host, network, connect, getStatus }: HostCo
         databaseFiles: {
             listFiles: host.listDatabaseFiles,
             readRange: (...range) => host.readDatabaseRange(...range).then(toByteArray),
+            createEmptyFile: host.createEmptyDatabaseFile,
             renameFile: host.renameDatabaseFile,
             deleteFile: host.deleteDatabaseFile,
         },

@@ -14,6 +14,7 @@ const pageLifecycle: AppLifecycle = {
     },
 };
 
+/** A browser refuses the clipboard to a page that has lost the focus. */
 async function copyText(text: string): Promise<void> {
     try {
         await navigator.clipboard.writeText(text);
