@@ -4,15 +4,14 @@ import { join } from "node:path";
 
 import { verifyPassword } from "@/lock/password";
 import { unlockCipher } from "@/lock/unlock";
+import { listDeletedEntries, listEarlierVersions } from "@/storage/history-queries";
 import { readItemsById } from "@/storage/item-queries";
-import { listDeletedEntries } from "@/storage/history-queries";
 import { searchItems } from "@/storage/search";
 import { readSetting } from "@/storage/settings";
 
 import { importContent } from "./support/import";
 import { listItems, openTestStore } from "./support/store";
 
-const FIXTURE_DIRECTORY = join(__dirname, "fixtures/1.0.0");
 const PASSWORD = "fixture password";
 
 const atSecond = (second) => `2027-01-10T09:41:0${second}.000Z`;
@@ -56,15 +55,15 @@ const EXPECTED_ITEMS = [
 let directory;
 let store;
 
-async function openDatabaseFixture() {
+async function openDatabaseFixture(fixtureName) {
     const path = join(directory, "tagleaf.db");
-    copyFileSync(join(FIXTURE_DIRECTORY, "tagleaf.db"), path);
+    copyFileSync(join(__dirname, "fixtures", fixtureName, "tagleaf.db"), path);
     store = await openTestStore({ path });
 }
 
-async function importExportFixture() {
+async function importExportFixture(fixtureName) {
     store = await openTestStore();
-    await importContent(store, readFileSync(join(FIXTURE_DIRECTORY, "export.txt"), "utf8"));
+    await importContent(store, readFileSync(join(__dirname, "fixtures", fixtureName, "export.txt"), "utf8"));
 }
 
 beforeEach(() => {
@@ -80,7 +79,7 @@ describe.each([
     ["database", openDatabaseFixture],
     ["export file", importExportFixture],
 ])("the %s of 1.0.0", (_name, openFixture) => {
-    beforeEach(openFixture);
+    beforeEach(() => openFixture("1.0.0"));
 
     test("holds every note", async () => {
         expect(await listItems(store)).toMatchObject(EXPECTED_ITEMS);
@@ -103,7 +102,7 @@ describe.each([
 });
 
 describe("the device's own data in the database of 1.0.0", () => {
-    beforeEach(openDatabaseFixture);
+    beforeEach(() => openDatabaseFixture("1.0.0"));
 
     test("includes the project", async () => {
         expect(await store.read((reader) => readSetting(reader, "activeProject"))).toBe("home");
@@ -119,5 +118,53 @@ describe("the device's own data in the database of 1.0.0", () => {
 
         expect(values).toMatchObject([{ item: { text: "Deleted note", tags: ["old"] } }]);
         expect([...tombstones.values()]).toMatchObject([{ deletedAt: atSecond(6) }]);
+    });
+});
+
+describe.each([
+    ["database", openDatabaseFixture],
+    ["export file", importExportFixture],
+])("the %s of format 2", (_name, openFixture) => {
+    beforeEach(() => openFixture("format-2"));
+
+    const findItem = async (itemIndex) =>
+        (await listItems(store)).find(({ id }) => id === EXPECTED_ITEMS[itemIndex].id);
+
+    test("holds every note", async () => {
+        expect(await listItems(store)).toHaveLength(EXPECTED_ITEMS.length);
+    });
+
+    test("has a locked note that is found by its title", async () => {
+        const page = await store.read((reader) => searchItems(reader, { query: "router", project: null }));
+
+        expect(page.values).toMatchObject([{ title: "Home router", locked: true }]);
+    });
+
+    test("has the revisions of an edited note", async () => {
+        expect((await findItem(3)).revisions).toEqual(["d9201c9d2c", "t-mypnxjhc"]);
+    });
+
+    test("has the tag changes and the done state of a note", async () => {
+        expect(await findItem(2)).toMatchObject({
+            tagChanges: [{ name: "pinned", isPresent: true, changedAt: "2027-01-11T08:00:00.000Z" }],
+            doneChangedAt: atSecond(2),
+        });
+    });
+});
+
+describe("the database of format 2", () => {
+    beforeEach(() => openDatabaseFixture("format-2"));
+
+    test("includes an earlier version", async () => {
+        const entries = await store.read((reader) => listEarlierVersions(reader, EXPECTED_ITEMS[3].id));
+
+        expect(entries).toMatchObject([{ item: { text: EXPECTED_ITEMS[3].text } }]);
+    });
+
+    test("has the same tables and indexes as a new one once it is open", async () => {
+        const readSchema = (reader) => reader.query("SELECT name, sql FROM sqlite_schema ORDER BY name");
+        const newStore = await openTestStore();
+
+        expect(await store.read(readSchema)).toEqual(await newStore.read(readSchema));
     });
 });

@@ -1,4 +1,4 @@
-export const IDLE_DELAY_MS = 10_000;
+const IDLE_DELAY_MS = 10_000;
 
 /** Tells its subscribers when no task has been running for `IDLE_DELAY_MS`. */
 export interface IdleTimer {

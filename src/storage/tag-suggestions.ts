@@ -12,8 +12,9 @@ import type { Reader } from "./transaction";
 /** Appended to a prefix, it bounds the range of strings with that prefix. LIKE would scan the table. */
 const MAX_CODE_POINT = "\u{10FFFF}";
 
-/** The number of newest items whose tags are read. Up to this many, that is faster than probing every candidate. */
+/** The number of newest items that stand for a larger scope. */
 const SAMPLE_ITEM_COUNT = 100;
+const MAX_SCANNED_ITEM_COUNT = 1000;
 
 /** The start of a text in which `listMentionedTags` looks, in UTF-16 code units. */
 const MENTION_SOURCE_LENGTH = 2000;
@@ -54,11 +55,30 @@ function readSampleTags(reader: Reader, scope: readonly TagGroup[]): Promise<Tag
     return reader.query(`SELECT tags FROM items WHERE sort_key IN (${sql}) ORDER BY sort_key DESC`, parameters);
 }
 
+function listTagKeys(rows: readonly TagsRow[]): string[] {
+    return countTagsInRows(rows).map((tag) => normalizeTagKey(tag.name));
+}
+
+/** Returns the keys of all tags on the items of `scope`, or null when probing the candidates is faster. */
+async function readScopeTagKeys(reader: Reader, scope: readonly TagGroup[]): Promise<string[] | null> {
+    const sampleRows = await readSampleTags(reader, scope);
+    const sampleKeys = listTagKeys(sampleRows);
+    if (sampleRows.length <= SAMPLE_ITEM_COUNT) {
+        return sampleKeys;
+    }
+    // A probe that fails reads every item of its candidate, and most do fail when the scope is small or has few tags.
+    const isLarge = scope.every((group) => group.itemCount > MAX_SCANNED_ITEM_COUNT);
+    if (isLarge && sampleKeys.length > SUGGESTION_COUNT) {
+        return null;
+    }
+    const { sql, parameters } = buildSortKeyQuery(buildTagPlan("tags", scope), MAX_SORT_KEY, -1);
+    return listTagKeys(await reader.query(`SELECT DISTINCT tags FROM items WHERE sort_key IN (${sql})`, parameters));
+}
+
 async function suggestTagsInScope(reader: Reader, prefix: string, scope: TagGroup[]): Promise<TagSummary[]> {
     const isOutsideScope = `id NOT IN (${scope.flatMap((group) => group.tagIds).join()})`;
-    const sampleRows = await readSampleTags(reader, scope);
-    if (sampleRows.length <= SAMPLE_ITEM_COUNT) {
-        const keys = countTagsInRows(sampleRows).map((tag) => normalizeTagKey(tag.name));
+    const keys = await readScopeTagKeys(reader, scope);
+    if (keys !== null) {
         const sql = `${isOutsideScope} AND key ${IN_JSON_LIST}`;
         return readCandidates(reader, prefix, { sql, parameters: [JSON.stringify(keys)] });
     }
