@@ -51,6 +51,13 @@ test("a note of an app file is added under its own tags", async () => {
     expect(getNonZeroCounts(await importContent(store, "# money\nCall the bank"))).toEqual({ addedCount: 1 });
 });
 
+test("equal notes of an app file are both added when each has its own id", async () => {
+    const content = ["one", "two"]
+        .map((id) => `# a\nSame\n<!-- id=${id} created=2025-01-01T00:00Z -->`)
+        .join("\n---\n");
+    expect(getNonZeroCounts(await importContent(store, content))).toEqual({ addedCount: 2 });
+});
+
 test("a preview changes nothing", async () => {
     expect((await previewContent(store, buildLinksCsv(2))).changeCount).toBe(2);
     expect(await listItems(store)).toEqual([]);

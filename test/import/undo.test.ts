@@ -102,6 +102,13 @@ test("with no id, takes the latest import that added notes", async () => {
     expect(await listTexts()).toEqual(["First"]);
 });
 
+test("still works after a later import", async () => {
+    const { importId } = await importContent(store, "First");
+    await importContent(store, "Second");
+    await undoImport(store, importId);
+    expect(await listTexts()).toEqual(["Second"]);
+});
+
 test("refuses a second time", async () => {
     const { importId } = await importContent(store, "First");
     await undoImport(store, importId);
