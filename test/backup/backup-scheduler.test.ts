@@ -1,3 +1,5 @@
+import { setImmediate as waitForRealTurn } from "node:timers/promises";
+
 import { createBackupScheduler } from "@/backup/backup-scheduler";
 
 import { createMemoryBackupDirectory, MEMORY_LOCATION } from "../../dev/memory-backup-directory";
@@ -21,6 +23,9 @@ async function turnOn() {
     await passTime(2 * IDLE_MS);
 }
 
+/** Makes `yieldToEventLoop` wait for a timer, which runs only in `passTime`. */
+const exhaustTimeSlice = () => jest.spyOn(performance, "now").mockReturnValue(Number.MAX_SAFE_INTEGER);
+
 async function setVisibility(visibility) {
     visibilityListener(visibility);
     await passTime(0);
@@ -42,6 +47,7 @@ beforeEach(async () => {
 });
 afterEach(async () => {
     await store.close();
+    jest.restoreAllMocks();
     jest.useRealTimers();
 });
 
@@ -82,9 +88,25 @@ describe("after a change", () => {
     });
 
     test("a copy is written in the background, where timers do not run", async () => {
-        jest.advanceTimersByTime(1000);
+        exhaustTimeSlice();
         visibilityListener("background");
         await scheduler.backUpIfNeeded();
+        expect(listBackupTexts(directory)).toEqual([["second", "first"]]);
+    });
+
+    test("a copy that waits for a timer continues when the app goes to the background", async () => {
+        exhaustTimeSlice();
+        const backup = scheduler.backUpIfNeeded();
+        await waitForRealTurn();
+        visibilityListener("background");
+        await backup;
+        expect(listBackupTexts(directory)).toEqual([["second", "first"]]);
+    });
+
+    test("a change from before a restart is copied when the store is first idle", async () => {
+        stopScheduler();
+        createBackupScheduler(store, directory, { subscribe: () => () => undefined }).start();
+        await passTime(IDLE_MS);
         expect(listBackupTexts(directory)).toEqual([["second", "first"]]);
     });
 

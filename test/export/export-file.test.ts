@@ -105,6 +105,21 @@ describe("a write between two batches of a scan", () => {
         expect([ids.length, ids.at(-1)]).toEqual([1500, "id0"]);
     });
 
+    test("does not make it pass an item that is deleted before its turn", async () => {
+        await addItems(1101);
+        const movedIds = Array.from({ length: 101 }, (_, index) => `id${index}`);
+        const passedItems = [];
+        const writes = [
+            () => Promise.all(movedIds.map((id) => editItem(store, id, { text: "edited" }))),
+            async () => undefined,
+            () => deleteItems(store, movedIds),
+        ];
+        await scanLiveItems(store, (items) => passedItems.push(...items), {
+            yieldControl: async () => writes.shift()?.(),
+        });
+        expect(passedItems).toHaveLength(1100);
+    });
+
     test("does not repeat an item that it moves behind the scan", async () => {
         const olderItem = buildItem("id1499", { text: "older", tags: ["a"], cipher: null }, formatTimestamp(0));
         expect(await scanWithWrite(() => storeItems(store, [olderItem]))).toHaveLength(1500);
@@ -132,11 +147,21 @@ describe("buildBookmarksFile", () => {
     });
 
     test("writes each distinct web link of a note", async () => {
-        await addItem(store, "Trip\nhttps://a.example/ and https://b.example/\nhttps://a.example/ me@c.example", "a");
+        await addItem(store, "Trip\nhttps://a.example/ and https://b.example/\nhttps://a.example/", "a");
         expect(await listLinks()).toEqual([
             ["https://a.example/", "Trip"],
             ["https://b.example/", "Trip"],
         ]);
+    });
+
+    test("leaves out an email address and a phone number", async () => {
+        await addItem(store, "me@example.com\n+44 20 7946 0123", "a");
+        expect(await listLinks()).toEqual([]);
+    });
+
+    test("writes the description of a note with several links once", async () => {
+        await addItem(store, "Trip\nhttps://a.example/\nhttps://b.example/\nIn May", "a");
+        expect((await exportLinks()).match(/In May/g)).toHaveLength(1);
     });
 
     test("leaves out a locked note, even one with a link as its title", async () => {

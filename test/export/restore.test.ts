@@ -107,6 +107,12 @@ describe("another device's export", () => {
         expect(await restoreText(await exportText(otherStore))).toEqual({ updatedCount: 1, unlockedCount: 1 });
     });
 
+    test("keeps the creation time when the file omits it", async () => {
+        const { id, createdAt } = await addItem(store, "old", "a");
+        await restoreText(`# a\nnew\n<!-- id=${id} updated=2028-01-01T00:00Z -->`);
+        expect(await readOnlyItem()).toMatchObject({ text: "new", createdAt });
+    });
+
     test("brings the cipher of its password change", async () => {
         const item = await createItem(store, { ...LOCKED_CONTENT, tags: ["a"] });
         await restoreText(formatExportText([{ ...item, cipher: buildCipher(2) }]));
@@ -254,6 +260,17 @@ describe("a note that is deleted here", () => {
         store.clock.advance(60_000);
         expect(await restoreText(text)).toEqual({ restoredCount: 1 });
         expect(await readOnlyItem()).toMatchObject({ text: "old", updatedAt });
+    });
+
+    test("comes back in its order among notes that were deleted with it", async () => {
+        const items = [await addItem(store, "first", "a"), await addItem(store, "second", "a")];
+        const text = await exportText();
+        await deleteItems(
+            store,
+            items.map((item) => item.id),
+        );
+        await restoreText(text);
+        expect(await listItems(store)).toMatchObject([{ text: "second" }, { text: "first" }]);
     });
 
     test("leaves Recently deleted", async () => {
