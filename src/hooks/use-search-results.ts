@@ -67,8 +67,6 @@ export interface SearchResults extends PagedResult<Item> {
     isTruncated: boolean;
     /** Lists every result, loaded or not. */
     listAllIds(): Promise<string[]>;
-    /** Reads whether a just-saved item is among the results. It sorts first, so one page decides. */
-    includesItem(item: Item): Promise<boolean>;
 }
 
 type ResultPage = SearchPage & { outcome?: SearchOutcome };
@@ -143,11 +141,6 @@ export function useSearchResults(state: SearchState): SearchResults {
         return [...new Set([...pinnedIds, ...resultIds])];
     }
 
-    async function includesItem({ id }: Item): Promise<boolean> {
-        const page = await store.read((reader) => readFirstPage(reader, state));
-        return page.values.some((item) => item.id === id);
-    }
-
     return {
         ...pages,
         values: pages.values.filter((item) => !pinnedIds.includes(item.id)),
@@ -155,6 +148,15 @@ export function useSearchResults(state: SearchState): SearchResults {
         label: outcome?.label ?? "",
         isTruncated,
         listAllIds,
-        includesItem,
+    };
+}
+
+/** Returns a function that reads whether a just-saved item is among the results of `state`. */
+export function useIncludesItem(state: SearchState): (item: Item) => Promise<boolean> {
+    const store = useStore();
+    return async ({ id }) => {
+        // A just-saved item sorts first, so one page decides.
+        const page = await store.read((reader) => readFirstPage(reader, state));
+        return page.values.some((item) => item.id === id);
     };
 }

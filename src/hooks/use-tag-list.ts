@@ -5,12 +5,22 @@ import { usePagedQuery, useStoreQuery, type PagedResult } from "./use-store-quer
 
 export type { TagOrder };
 
+export interface TagList extends PagedResult<TagSummary> {
+    tagCount: number;
+    /** Names the filter and order of `values`. It trails the arguments while newer rows load. */
+    listKey: string | undefined;
+}
+
 /** Reads the tags that contain `typedFilter`, with their number. */
-export function useTagList(typedFilter: string, order: TagOrder): PagedResult<TagSummary> & { tagCount: number } {
+export function useTagList(typedFilter: string, order: TagOrder): TagList {
     const filter = splitTags(typedFilter).join("");
-    const tags = usePagedQuery<TagSummary, number>(["tags", filter, order], (reader, cursor) =>
-        listTags(reader, { filter, order }, cursor),
+    const tags = usePagedQuery<TagSummary, number, { listKey: string }>(
+        ["tags", filter, order],
+        async (reader, cursor) => ({
+            ...(await listTags(reader, { filter, order }, cursor)),
+            listKey: `${order} ${filter}`,
+        }),
     );
     const { data: tagCount = 0 } = useStoreQuery(["tag-count", filter], (reader) => countTags(reader, filter));
-    return { ...tags, tagCount };
+    return { ...tags, tagCount, listKey: tags.firstPage?.listKey };
 }

@@ -27,7 +27,11 @@ function containsAnyTerm(text: string, terms: readonly SearchTerm[]): boolean {
 
 /** Returns, for each character, whether it is part of a match. */
 function markMatches(characters: readonly string[], terms: readonly SearchTerm[]): boolean[] {
-    const pieces = characters.map(buildSearchText);
+    // Folding is costly outside ASCII, and a line has few distinct characters.
+    const piecesByCharacter = new Map(
+        [...new Set(characters)].map((character) => [character, buildSearchText(character)]),
+    );
+    const pieces = characters.map((character) => piecesByCharacter.get(character) ?? "");
     const searchText = pieces.join("");
     const matchedOffsets = new Array<boolean>(searchText.length).fill(false);
     for (const { text } of terms) {

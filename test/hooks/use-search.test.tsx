@@ -157,5 +157,5 @@ test.each([
 
     const item = await act(() => addItem(store, "New", tag));
 
-    expect(await result.current.results.includesItem(item)).toBe(expected);
+    expect(await result.current.includesItem(item)).toBe(expected);
 });

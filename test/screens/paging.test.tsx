@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { waitFor } from "@testing-library/react-native";
+import { fireEvent, waitFor } from "@testing-library/react-native";
 
 import { performAction, startApp, startAppWithNotes } from "../support/app";
 import { addItem } from "../support/store";
@@ -26,6 +26,19 @@ test("start-up reads one page of notes", async () => {
 
     await app.expectRows(["Soup"]);
     expect(query.mock.calls.filter(([sql]) => sql.includes("text, tags"))).toHaveLength(1);
+});
+
+test("a keystroke does not re-render the list before its results arrive", async () => {
+    const app = await startAppWithNotes(["Soup", "recipe"], ["Tax", "admin"]);
+    await app.expectRows(["Tax", "Soup"]);
+    const field = await app.findField("Search notes");
+    const propsBefore = app.UNSAFE_getByType(FlashList).props;
+
+    fireEvent.changeText(field, "recipe");
+    const propsAfter = app.UNSAFE_getByType(FlashList).props;
+
+    await app.expectRows(["Soup"]);
+    expect(Object.keys(propsAfter).filter((name) => propsAfter[name] !== propsBefore[name])).toEqual([]);
 });
 
 test("reaching the end of a list loads one more page", async () => {

@@ -14,6 +14,7 @@ import { parseSearchTerms } from "@/models/search-query";
 import { PINNED_TAG } from "@/models/tags";
 
 import { ResultHeading } from "./ResultHeading";
+import { SearchEmptyState } from "./SearchEmptyState";
 import { SearchNotices } from "./SearchNotices";
 import { SelectableRow } from "./SelectableRow";
 import { WiderSearchLinks } from "./WiderSearchLinks";
@@ -23,7 +24,7 @@ type ResultRow = { type: "pinned-heading" | "results-heading" } | { type: "item"
 interface ResultListProps {
     search: Search;
     selection: Selection;
-    emptyState: ReactNode;
+    onClearProject(): void;
 }
 
 function buildRows(pinnedItems: readonly Item[], items: readonly Item[]): ResultRow[] {
@@ -34,10 +35,13 @@ function buildRows(pinnedItems: readonly Item[], items: readonly Item[]): Result
 }
 
 /** Pinned above Recent, or the results under their label. */
-export function ResultList({ search, selection, emptyState }: ResultListProps): ReactNode {
+export function ResultList({ search, selection, onClearProject }: ResultListProps): ReactNode {
     const dates = useDateFormatter();
     const actions = useRowActions((item) => selection.start([item.id]));
-    const { results } = search;
+    // `search` changes with every keystroke, and these parts of it only with the results.
+    const { results, completeTag, searchInsideNotes, setIsOutsideProject, showAll, startSearch } = search;
+    const hasSuggestions = search.suggestions.length > 0;
+    const leaveProject = (): void => setIsOutsideProject(true);
     const { outcome } = results;
     const highlightedTerms = outcome?.mode === "text" ? parseSearchTerms(outcome.query) : undefined;
     const isSelecting = selection.ids !== null;
@@ -45,7 +49,7 @@ export function ResultList({ search, selection, emptyState }: ResultListProps): 
 
     function getPinnedAction(): typeof selectAction {
         if (outcome?.hasMorePinnedItems === true && !isSelecting) {
-            return { label: "All pinned", onPress: () => search.completeTag(PINNED_TAG) };
+            return { label: "All pinned", onPress: () => completeTag(PINNED_TAG) };
         }
         return results.values.length === 0 ? selectAction : null;
     }
@@ -81,13 +85,26 @@ export function ResultList({ search, selection, emptyState }: ResultListProps): 
         </View>
     );
     const isRecent = outcome?.mode === "recent";
-    const header = isRecent ? notices : <WiderSearchLinks search={search} />;
+    const header = isRecent ? (
+        notices
+    ) : (
+        <WiderSearchLinks outcome={outcome} onSearchText={searchInsideNotes} onLeaveProject={leaveProject} />
+    );
     const rows = buildRows(outcome?.pinnedItems ?? [], results.values);
     // An error or an empty state replaces the list, header included.
     const hasDetachedNotices = results.error !== null || (isRecent && rows.length === 0);
+    const emptyState = (
+        <SearchEmptyState
+            outcome={outcome}
+            hasSuggestions={hasSuggestions}
+            onClearProject={onClearProject}
+            onLeaveProject={leaveProject}
+            onClearSearch={() => startSearch({})}
+        />
+    );
     const showAllButton = (
         <View className="px-4">
-            <Button label="Show all" variant="secondary" onPress={search.showAll} />
+            <Button label="Show all" variant="secondary" onPress={showAll} />
         </View>
     );
 

@@ -4,11 +4,25 @@ import { Button } from "@/components/controls/Button";
 import { NewButton } from "@/components/controls/NewButton";
 import { TextButton } from "@/components/controls/TextButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import type { Search } from "@/hooks/use-search";
+import type { SearchOutcome } from "@/hooks/use-search-results";
+
+interface SearchEmptyStateProps {
+    outcome: SearchOutcome | undefined;
+    hasSuggestions: boolean;
+    onClearProject(): void;
+    onLeaveProject(): void;
+    onClearSearch(): void;
+}
 
 /** Explains an empty list: an empty project, an import with no notes left, or a search with no result. */
-export function SearchEmptyState({ search, onClearProject }: { search: Search; onClearProject(): void }): ReactNode {
-    const { mode, project = null, importId = null } = search.results.outcome ?? {};
+export function SearchEmptyState({
+    outcome,
+    hasSuggestions,
+    onClearProject,
+    onLeaveProject,
+    onClearSearch,
+}: SearchEmptyStateProps): ReactNode {
+    const { mode, project = null, importId = null } = outcome ?? {};
 
     if (importId !== null) {
         return (
@@ -17,7 +31,7 @@ export function SearchEmptyState({ search, onClearProject }: { search: Search; o
                 title="No imported notes"
                 message="This import added no notes, or they have been deleted."
             >
-                <TextButton label="Show recent notes" onPress={() => search.startSearch({})} />
+                <TextButton label="Show recent notes" onPress={onClearSearch} />
             </EmptyState>
         );
     }
@@ -34,13 +48,9 @@ export function SearchEmptyState({ search, onClearProject }: { search: Search; o
         );
     }
     const outsideButton = project !== null && (
-        <Button
-            label="Search outside the project"
-            variant="secondary"
-            onPress={() => search.setIsOutsideProject(true)}
-        />
+        <Button label="Search outside the project" variant="secondary" onPress={onLeaveProject} />
     );
-    if (search.suggestions.length > 0) {
+    if (hasSuggestions) {
         return (
             <EmptyState icon="pricetag-outline" title="Pick a tag" message="Tap one of the tags above, or keep typing.">
                 {outsideButton}
@@ -55,7 +65,7 @@ export function SearchEmptyState({ search, onClearProject }: { search: Search; o
             message={`${scope} matches. Locked notes are found by their tags and title only.`}
         >
             {outsideButton}
-            <TextButton label="Clear search" onPress={() => search.setQuery("")} />
+            <TextButton label="Clear search" onPress={onClearSearch} />
         </EmptyState>
     );
 }

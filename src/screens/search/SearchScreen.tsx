@@ -15,7 +15,6 @@ import type { TabScreenProps } from "@/routing/routes";
 import { FirstRun } from "./FirstRun";
 import { ResultList } from "./ResultList";
 import { SearchChips } from "./SearchChips";
-import { SearchEmptyState } from "./SearchEmptyState";
 import { SelectionBar } from "./SelectionBar";
 import { useScreenSelection } from "./use-screen-selection";
 import { useVoiceSearch } from "./use-voice-search";
@@ -30,7 +29,7 @@ export function SearchScreen({ route }: TabScreenProps<"Search">): ReactNode {
     const voice = useVoiceSearch(search.state.query, search.setQuery);
     const tagActions = useTagActions();
     const runAction = useRunAction();
-    useTabListCheck(results.includesItem);
+    useTabListCheck(search.includesItem);
 
     const [appliedParams, setAppliedParams] = useState(route.params);
     if (route.params !== appliedParams) {
@@ -94,11 +93,7 @@ export function SearchScreen({ route }: TabScreenProps<"Search">): ReactNode {
             </View>
             {voice.isTooltipVisible && <VoiceTooltip voice={voice} />}
             <SearchChips search={search} onSelectTag={selectTag} onClearProject={clearProject} />
-            <ResultList
-                search={search}
-                selection={selection}
-                emptyState={<SearchEmptyState search={search} onClearProject={clearProject} />}
-            />
+            <ResultList search={search} selection={selection} onClearProject={clearProject} />
         </Screen>
     );
 }

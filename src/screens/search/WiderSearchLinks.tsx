@@ -3,7 +3,13 @@ import { View } from "react-native";
 
 import { Touchable } from "@/components/controls/Touchable";
 import { Text } from "@/components/ui/Text";
-import type { Search } from "@/hooks/use-search";
+import type { SearchOutcome } from "@/hooks/use-search-results";
+
+interface WiderSearchLinksProps {
+    outcome: SearchOutcome | undefined;
+    onSearchText(): void;
+    onLeaveProject(): void;
+}
 
 function SearchLink({ label, onPress }: { label: string; onPress(): void }): ReactNode {
     return (
@@ -16,8 +22,8 @@ function SearchLink({ label, onPress }: { label: string; onPress(): void }): Rea
 }
 
 /** Offers, above the results, the searches that can find more: in the text, and outside the project. */
-export function WiderSearchLinks({ search }: { search: Search }): ReactNode {
-    const { mode, project = null, importId = null } = search.results.outcome ?? {};
+export function WiderSearchLinks({ outcome, onSearchText, onLeaveProject }: WiderSearchLinksProps): ReactNode {
+    const { mode, project = null, importId = null } = outcome ?? {};
     const canSearchText = mode === "tags" && importId === null;
     const canLeaveProject = project !== null && mode !== "recent";
     if (!canSearchText && !canLeaveProject) {
@@ -25,10 +31,8 @@ export function WiderSearchLinks({ search }: { search: Search }): ReactNode {
     }
     return (
         <View className="flex-row flex-wrap gap-x-5 px-4.5">
-            {canSearchText && <SearchLink label="Search inside notes too" onPress={search.searchInsideNotes} />}
-            {canLeaveProject && (
-                <SearchLink label="Search outside the project" onPress={() => search.setIsOutsideProject(true)} />
-            )}
+            {canSearchText && <SearchLink label="Search inside notes too" onPress={onSearchText} />}
+            {canLeaveProject && <SearchLink label="Search outside the project" onPress={onLeaveProject} />}
         </View>
     );
 }

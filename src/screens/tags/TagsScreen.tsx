@@ -107,7 +107,7 @@ export function TagsScreen(): ReactNode {
                 source={tags}
                 data={tags.values}
                 emptyState={emptyState}
-                scrollResetKey={`${order} ${filter}`}
+                scrollResetKey={tags.listKey}
                 keyExtractor={(tag) => tag.name}
                 ListHeaderComponent={
                     <View className="px-4">
