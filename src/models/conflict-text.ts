@@ -58,7 +58,5 @@ export function buildDismissalQuestion({ itemCount, unlockedCopyCount, lostLockC
 
 /** Returns the message that follows the last conflict. */
 export function describeFinishedReview(needsSync: boolean): string {
-    return needsSync
-        ? "Sync once more, so that your other device gets what you chose."
-        : "No note is left to review. A version that you did not choose is under its note’s Earlier versions.";
+    return needsSync ? "Sync once more, so that your other device gets what you chose." : "No note is left to review.";
 }

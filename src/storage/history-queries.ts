@@ -23,7 +23,7 @@ type EntryRow = ItemRow & { entry_id: number; replaced_at: number; is_unsynced: 
 
 /** An entry of Recently deleted. */
 export interface DeletedEntry extends HistoryEntry {
-    /** True when this device deleted the item and no sync has begun since. */
+    /** True when this device deleted the item and no sync has sent a deletion since. */
     isUnsynced: boolean;
 }
 

@@ -138,7 +138,7 @@ async function readTombstoneHistories(
 }
 
 /**
- * Restores entries of Recently deleted: exactly as they were if no sync has begun since their deletion, and otherwise
+ * Restores entries of Recently deleted: exactly as they were if no sync has sent their deletion, and otherwise
  * as edits. Returns the restored items. Throws `UserError` when all of `entryIds` were deleted forever.
  */
 export function restoreEntries(

@@ -70,7 +70,7 @@ export function sendItems(
         if (items.length < batchIds.length) {
             throw new SyncError("invalid-data");
         }
-        // The session has marked the deletions before it. This one may have been made since.
+        // Once the peer may hold a tombstone, only an edit can bring its note back.
         if (items.some((item) => item.deletedAt !== null)) {
             await store.write(markDeletionsSynced);
         }

@@ -1,5 +1,4 @@
 import type { Clock } from "@/services/clock";
-import { markDeletionsSynced } from "@/storage/history";
 import type { Store } from "@/storage/store";
 
 import type { Channel } from "./channel";
@@ -68,7 +67,6 @@ export async function exchangeAsSender(channel: Channel, store: Store, session: 
     await channel.sendMessage(buildHello(store.clock));
     validateHello(await channel.receiveMessage("hello"), store.clock);
     channel.startKeepAlive();
-    await store.write(markDeletionsSynced);
 
     await sendManifest(channel, store, session.startPhase("comparing"));
     const sentIds: string[] = [];
@@ -112,7 +110,6 @@ export async function exchangeAsReceiver(
     await channel.sendMessage(buildHello(store.clock));
     validateHello(hello, store.clock);
     channel.startKeepAlive();
-    await store.write(markDeletionsSynced);
 
     const { incomingIds, outgoingIds } = await compareManifest(channel, store, session.startPhase("comparing"));
     await sendList(channel, "request", incomingIds);

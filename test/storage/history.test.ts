@@ -2,6 +2,7 @@ import { RETENTION_MS } from "@/models/history";
 import { formatTimestamp } from "@/models/item";
 import { eraseDeletedEntries, eraseEntry, eraseExpiredEntries, markDeletionsSynced } from "@/storage/history";
 import { hasExpiredEntries } from "@/storage/history-queries";
+import { resolveConflict } from "@/storage/conflict-actions";
 import { deleteItems, editItem, restoreEarlierVersion, restoreEntries } from "@/storage/item-actions";
 import { mergeIncomingItems } from "@/storage/merge-items";
 
@@ -96,7 +97,7 @@ describe("Restore", () => {
         expect([await listItems(store), await listDeletedTexts(), await listVersionTexts()]).toEqual([[item], [], []]);
     });
 
-    test("is an edit once a sync has begun", async () => {
+    test("is an edit once a sync has sent the deletion", async () => {
         const entryIds = await deleteItems(store, [item.id]);
         await store.write(markDeletionsSynced);
         await restoreEntries(store, entryIds);
@@ -109,6 +110,16 @@ describe("Restore", () => {
         await mergeVersion(tombstone);
         const [restored] = await restoreEntries(store, [(await readAllDeletedEntries(store))[0].entryId]);
         expect(restored.revisions.slice(1)).toEqual(tombstone.revisions);
+    });
+
+    test("of one of two deleted copies makes the other an earlier version", async () => {
+        await editItem(store, item.id, { text: "mine" });
+        await mergeVersion(editVersion(item, { text: "theirs" }, LATER_MS));
+        const entryIds = await deleteItems(store, [item.id]);
+        await resolveConflict(store, (await readAllConflicts(store))[0].entryId);
+        await store.write(markDeletionsSynced);
+        await restoreEntries(store, entryIds);
+        expect([await listVersionTexts(), await readAllConflicts(store)]).toEqual([["mine", "original"], []]);
     });
 
     test("undoes a bulk delete in the former order", async () => {
