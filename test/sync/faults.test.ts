@@ -1,4 +1,4 @@
-import { deleteItems, editItem } from "@/storage/item-actions";
+import { buildDeletion, reviseItem } from "@/models/item-changes";
 import { readSetting } from "@/storage/settings";
 
 import {
@@ -34,19 +34,21 @@ installFakeTimeouts();
 async function openDivergedStores() {
     const { clock, first, second } = await openStorePair();
     for (const [name, store] of Object.entries({ first, second })) {
-        const longItem = buildTestItem(`long-${name}`, "x".repeat(70_000));
+        const longItem = buildTestItem(`long-${name}`, name + "x".repeat(70_000));
         await storeItems(store, [longItem, buildTestItem("edited"), buildTestItem("deleted")]);
     }
     clock.advance(1000);
-    await editItem(first, "edited", { text: "new text" });
-    await deleteItems(second, ["deleted"]);
+    // A fixed revision id makes the stores of two runs comparable.
+    const context = { now: clock.getNow(), crypto: { createUuid: () => "revision" } };
+    await storeItems(first, [reviseItem(buildTestItem("edited"), buildTestItem("edited", "new text"), context)]);
+    await storeItems(second, [buildDeletion(buildTestItem("deleted"), context)]);
     return { sender: first, receiver: second };
 }
 
 async function readSnapshot(store) {
     return {
         items: await readAllItems(store),
-        entries: await readAllDeletedEntries(store),
+        deletedItems: (await readAllDeletedEntries(store)).map((entry) => entry.item),
         lastSyncAt: await store.read((reader) => readSetting(reader, "lastSyncAt")),
     };
 }
@@ -169,7 +171,7 @@ test("a cut between the two commits leaves the receiver's summary unconfirmed", 
     expect(receiver.summary).toMatchObject({ addedCount: 1, updatedCount: 1, peerCounts: null });
 });
 
-test("a transfer fails after 30 s of silence", async () => {
+test("a transfer fails after 30 s without a frame", async () => {
     const { sender, receiver } = await advanceUntilSettled(openDivergedStores());
     const network = createFakeNetwork({ fault: (write, link) => write.index < 2 && link.deliver(write.bytes) });
     const receiverSession = startReceiver(receiver, network);
@@ -193,7 +195,7 @@ describe.each(["sender", "receiver"])("the %s's merge", (role) => {
         return { states, unchanged, actual: await readSnapshot(stores[role]) };
     }
 
-    test("may last longer than the silence timeout", async () => {
+    test("may last longer than the idle timeout", async () => {
         const waitForMinutes = () => new Promise((resolve) => setTimeout(resolve, 6 * 60_000));
 
         const { states } = await advanceUntilSettled(syncWithMergeHook(waitForMinutes));
