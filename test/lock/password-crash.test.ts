@@ -76,11 +76,14 @@ test.each([
     expect(await countOpenedCiphers(files.path)).toEqual(expected);
 });
 
-test("a change erases the ciphers of the old password from the files", async () => {
-    const items = await createLockedDatabase(20);
+test.each([
+    ["live and deleted notes", 20],
+    ["a deleted note alone", 1],
+])("a change erases the old ciphers of %s from the files", async (_, itemCount) => {
+    const items = await createLockedDatabase(itemCount);
     const store = await openObservedStore(files.path);
     const countOldCiphers = () => items.filter((item) => files.readAll().includes(item.cipher)).length;
-    expect(countOldCiphers()).toBe(20);
+    expect(countOldCiphers()).toBe(itemCount);
     await changePassword(store, "old password", "new password");
     await store.runPendingErasure();
     expect(countOldCiphers()).toBe(0);

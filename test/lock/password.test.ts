@@ -115,7 +115,8 @@ describe("changePassword", () => {
         expect(key.header.keyCreatedAt).toBe(START_TIME + 501);
     });
 
-    test("makes the next backup replace the earlier ones", async () => {
+    test("makes the next backup replace the earlier ones, even when the only locked note is deleted", async () => {
+        await deleteItems(store, [item.id]);
         const { epoch } = await store.read(readChangeCounters);
         await changePassword(store, "old password", "new password");
         expect((await store.read(readChangeCounters)).epoch).toBeGreaterThan(epoch);

@@ -1,11 +1,19 @@
 import { getBlockedUntil } from "@/lock/attempt-limit";
 import { readVerifier, setPassword, verifyPassword } from "@/lock/password";
 import { adoptKey, relockCiphers, unlockCipher } from "@/lock/unlock";
+import { MAX_KEY_CREATED_AT } from "@/models/cipher-layout";
 import { createItem } from "@/storage/item-actions";
 
 import { searchTexts } from "../storage/queries";
 import { listItems, openTestStore, START_TIME } from "../support/store";
-import { addLockedCopy, addLockedItem, createForeignKey, createRandomKey, listOpenedTexts } from "./keys";
+import {
+    addLockedCopy,
+    addLockedItem,
+    buildLockedItem,
+    createForeignKey,
+    createRandomKey,
+    listOpenedTexts,
+} from "./keys";
 
 let store;
 beforeEach(async () => (store = await openTestStore()));
@@ -94,6 +102,11 @@ describe("on a device with a password", () => {
     ])("a cipher with %s is reported as damaged, and nothing changes", async (_, alterCipher) => {
         await expect(unlockCipher(store, alterCipher(item.cipher), "password")).rejects.toThrow("note is damaged");
         expect(await listItems(store)).toEqual([item]);
+    });
+
+    test("a cipher whose key date is out of range is reported as damaged", async () => {
+        const { cipher } = await buildLockedItem(item, createRandomKey(MAX_KEY_CREATED_AT + 1), "text");
+        await expect(unlockCipher(store, cipher, "password")).rejects.toMatchObject({ code: "cipher-damaged" });
     });
 
     test("a cipher with an invalid layout is never stored", async () => {

@@ -1,4 +1,4 @@
-import { webEncryption } from "../../desktop/web-encryption";
+import { webEncryption } from "../../desktop/services/web-encryption";
 import { nodeCrypto } from "../../dev/node/store";
 
 const fromHex = (hex) => new Uint8Array(Buffer.from(hex, "hex"));

@@ -1,5 +1,5 @@
 import { buildNewDraft } from "@/models/draft";
-import { deleteStoredDraft, readStoredDrafts, writeStoredDraft } from "@/storage/drafts";
+import { deleteStoredDraft, eraseDraftsOfItems, readStoredDrafts, writeStoredDraft } from "@/storage/drafts";
 
 import { createRandomKey, lockItem } from "../lock/keys";
 import { addItem, openTestStore } from "../support/store";
@@ -54,4 +54,14 @@ test("locking a note erases its draft from the files", async () => {
     await store.close();
 
     expect(files.readAll()).not.toContain("73194628");
+});
+
+test("a draft is erased from the files even when its note held no text to erase", async () => {
+    await storeDraft("a", { text: "PIN 73194628" }, "deleted-item");
+
+    await store.write((transaction) => eraseDraftsOfItems(transaction, ["deleted-item"]));
+    await store.runPendingErasure();
+
+    expect(files.readAll()).not.toContain("73194628");
+    await store.close();
 });

@@ -54,14 +54,14 @@ export function MonthPicker({ month: selectedMonth, onChange, onClose }: MonthPi
                             key={month}
                             aria-label={`${dates.formatMonth(month)}${isSelected ? ", selected" : ""}`}
                             onPress={() => onChange(month)}
-                            className={`w-[30%] grow items-center justify-center rounded-lg border py-3 ${borderClass} ${isSelected ? "bg-accent" : "bg-card"}`}
+                            className={`min-w-[30%] grow items-center justify-center rounded-lg border px-2 py-3 ${borderClass} ${isSelected ? "bg-accent" : "bg-card"}`}
                         >
                             <Text
                                 variant="smallMedium"
                                 className="text-center"
                                 color={isSelected ? "on-accent" : unselectedColor}
                             >
-                                {dates.formatMonthName(month)}
+                                {dates.formatFullMonthName(month)}
                             </Text>
                         </Touchable>
                     );
