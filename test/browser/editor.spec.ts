@@ -1,6 +1,7 @@
-import { expect, test } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import { getButton, getField, openApp, pressButton } from "./app-page";
+import { test } from "./strict-test";
 
 test("typing continues at the caret that a checklist edit moved", async ({ page }) => {
     await openApp(page);

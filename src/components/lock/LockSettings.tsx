@@ -20,8 +20,8 @@ export function LockSettings(): ReactNode {
     const summary = useOtherPasswordSummary();
     const runAction = useRunAction();
     const { availability, isOn, changeSetting } = useBiometricSetting(useServices().biometrics);
-    const isEnrolled = availability?.status === "available";
-    const methodName = isEnrolled ? availability.name : "biometrics";
+    const methodName = availability?.status === "available" ? availability.name : "biometrics";
+    const biometricRow = { icon: getBiometricIcon(methodName), label: `Unlock with ${methodName}` };
 
     return (
         <RowGroup label="Lock">
@@ -31,17 +31,14 @@ export function LockSettings(): ReactNode {
                 value={verifier === null ? "Not set" : verifier && "Set"}
                 onPress={() => void openPrompt({ type: "password", mode: verifier === null ? "set" : "change" })}
             />
-            {availability !== null && availability.status !== "no-hardware" && (
+            {!isOn && availability?.status === "not-enrolled" && (
+                <Row {...biometricRow} description="First add a face or fingerprint in this device’s settings" />
+            )}
+            {(isOn || availability?.status === "available") && (
                 <SwitchRow
-                    icon={getBiometricIcon(methodName)}
-                    label={`Unlock with ${methodName}`}
-                    description={
-                        isEnrolled
-                            ? `Asks for your password every ${PASSWORD_INTERVAL_DAY_COUNT} days`
-                            : "First add a face or fingerprint in this device’s settings"
-                    }
+                    {...biometricRow}
+                    description={`Asks for your password every ${PASSWORD_INTERVAL_DAY_COUNT} days`}
                     isOn={isOn}
-                    disabled={!isEnrolled && !isOn}
                     onChange={(shouldBeOn) => runAction(() => changeSetting(shouldBeOn))}
                 />
             )}

@@ -9,6 +9,9 @@ import { Text } from "@/components/ui/Text";
 import { useDateFormatter } from "@/context/today-context";
 import type { Month } from "@/models/due";
 
+/** At this scale the longest month name still fits half the width of a 320 pt screen. */
+const MAX_MONTH_FONT_SCALE = 1.5;
+
 interface MonthPickerProps {
     month: Month | null;
     /** Null removes the reminder. */
@@ -54,10 +57,11 @@ export function MonthPicker({ month: selectedMonth, onChange, onClose }: MonthPi
                             key={month}
                             aria-label={`${dates.formatMonth(month)}${isSelected ? ", selected" : ""}`}
                             onPress={() => onChange(month)}
-                            className={`min-w-[30%] grow items-center justify-center rounded-lg border px-2 py-3 ${borderClass} ${isSelected ? "bg-accent" : "bg-card"}`}
+                            className={`w-[45%] grow items-center justify-center rounded-lg border py-2 ${borderClass} ${isSelected ? "bg-accent" : "bg-card"}`}
                         >
                             <Text
                                 variant="smallMedium"
+                                maxFontSizeMultiplier={MAX_MONTH_FONT_SCALE}
                                 className="text-center"
                                 color={isSelected ? "on-accent" : unselectedColor}
                             >
