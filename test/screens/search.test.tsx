@@ -62,7 +62,7 @@ test("a search with no result inside a project offers the other notes, and keeps
     await app.press("Search outside the project");
 
     await app.expectRows(["Soup"]);
-    await app.expectLabel("Search inside project work");
+    await app.expectLabel("Back to work, the project");
 });
 
 test("a row in Tags leads to the notes that it counts, with a project active", async () => {

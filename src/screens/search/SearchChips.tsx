@@ -33,7 +33,7 @@ function ScopeChip({ search, onClearProject }: Omit<SearchChipsProps, "onSelectT
         return (
             <Chip
                 name={`Back to ${project}`}
-                label={`Search inside project ${project}`}
+                label={`Back to ${project}, the project`}
                 icon="briefcase-outline"
                 isOutlined
                 onPress={() => search.setIsOutsideProject(false)}

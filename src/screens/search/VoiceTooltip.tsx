@@ -21,7 +21,7 @@ export function VoiceTooltip({ voice }: { voice: VoiceSearch }): ReactNode {
     const { system } = useServices();
     const runAction = useRunAction();
     return (
-        <View className="shrink items-end px-4 py-1.5">
+        <View className="items-end px-4 py-1.5" style={{ maxHeight: "55%" }}>
             <View className="mr-4.5 -mb-1.5 h-3 w-3 bg-foreground" style={{ transform: [{ rotate: "45deg" }] }} />
             <View className="max-w-80 shrink rounded-lg bg-foreground px-4 pt-3">
                 <ScrollView className="grow-0">
