@@ -25,7 +25,7 @@ export function describeError(error: unknown): string {
         return "This device is out of storage. Free some space and try again.";
     }
     if (isCorruptionError(error)) {
-        return "The file that holds your notes is damaged. Repair it from Search, then try again.";
+        return "The file that holds your notes is damaged and needs repair.";
     }
     return `Something went wrong: ${detail}`;
 }

@@ -14,7 +14,8 @@ export const HELP_SECTIONS: HelpSection[] = [
         icon: "search-outline",
         title: "Searching",
         paragraphs: [
-            "Type a tag to see its notes, and add more tags to narrow the list. When no tag matches, Tagleaf searches inside your notes. The microphone works offline too.",
+            "Type a tag to see its notes, and add more tags to narrow the list. When no tag matches, Tagleaf searches inside your notes. Case and accents do not matter.",
+            "The microphone works only where your phone can recognize your language offline. If it cannot, a tap on the microphone says why.",
             "Swipe a note sideways to copy it, or hold it for more.",
         ],
         example: "“recipe chicken” finds the notes that have both tags.",
@@ -43,6 +44,7 @@ export const HELP_SECTIONS: HelpSection[] = [
         title: "Reminders",
         paragraphs: [
             "Tap the calendar in the Tags field and pick a month. From that month the note is listed under Due until you mark it done. There is no alert or sound.",
+            "Next month postpones a reminder. Finished ones wait under Done, where you can reopen them.",
         ],
         example: "The tag “due:2027-03” lists a note from March 2027.",
     },
@@ -50,7 +52,7 @@ export const HELP_SECTIONS: HelpSection[] = [
         icon: "briefcase-outline",
         title: "Projects",
         paragraphs: [
-            "A project keeps one tag active. Search and Recent stay inside it, and new notes get it. Tags, Due and Timeline still show everything.",
+            "A project keeps one tag active. Search and Recent stay inside it, and new notes get it. Tags, Due and Timeline still show everything, and “Search outside the project” widens one search.",
         ],
         example: "In Tags, hold “work” to make it the project. Tap its chip in Search to clear it.",
     },
