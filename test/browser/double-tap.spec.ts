@@ -8,7 +8,7 @@ test("a double tap on Next month postpones by one month", async ({ page }) => {
     await openApp(page, SAMPLE);
     await openNote(page, /^Weeknight/);
 
-    await getButton(page, "Next month").dblclick({ delay: 60 });
+    await getButton(page, "Next month").dblclick();
     await pressButton(page, "Undo");
 
     await expect(page.getByText("Due this month")).toBeVisible();

@@ -64,7 +64,10 @@ export function PagedList<Row>({
             drawDistance={scrolledKey === scrollResetKey ? SCROLLING_DRAW_DISTANCE : 0}
             onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(scrollResetKey)}
             renderItem={(info) => (
-                <RowShift rowKey={listProps.keyExtractor?.(info.item, info.index) ?? info.item} index={info.index}>
+                <RowShift
+                    rowKey={`${scrollResetKey} ${listProps.keyExtractor?.(info.item, info.index) ?? info.index}`}
+                    index={info.index}
+                >
                     {renderItem?.(info)}
                 </RowShift>
             )}
