@@ -102,8 +102,9 @@ export const IMPORT_SCENES = {
     "import-undo": [
         SAMPLE,
         ...IMPORT_POCKET,
-        openBackup,
+        (page) => getButton(page, "Undo").waitFor(),
         (page) => getButton(page, "Undo").waitFor({ state: "hidden" }),
+        openBackup,
         (page) => getButton(page, /^Undo import/).scrollIntoViewIfNeeded(),
     ],
     "import-unreadable": [
