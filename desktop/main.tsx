@@ -1,3 +1,5 @@
+import "./configure-zod";
+
 import { createRoot } from "react-dom/client";
 
 import { App } from "./App";

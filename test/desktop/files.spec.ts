@@ -8,6 +8,7 @@ const LINKS_CSV =
     "url,title,tags\nhttps://one.example.com,First link,reading\nhttps://two.example.com,Second link,reading\n";
 
 async function downloadExport(page, label) {
+    test.skip(test.info().project.name === "desktop-firefox", "Playwright reports no download of a Blob in Firefox.");
     await page.keyboard.press("6");
     const [download] = await Promise.all([
         page.waitForEvent("download"),
