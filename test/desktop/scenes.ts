@@ -121,6 +121,10 @@ const VARIANTS = {
 /** Calls `visit` with the name of each theme and window size, while the page shows it. */
 export async function visitVariants(page, visit) {
     for (const [variant, { colorScheme, ...size }] of Object.entries(VARIANTS)) {
+        // Playwright cannot emulate a color scheme in a stock Firefox.
+        if (colorScheme === "dark" && page.context().browser().browserType().name() === "firefox") {
+            continue;
+        }
         await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
         await page.setViewportSize(size);
         await page.locator(`html[data-theme=${colorScheme}]`).waitFor();
