@@ -57,7 +57,7 @@ export function getLocalMonth(time: number | Date): Month {
 }
 
 /** Returns local midnight on the first day of `month`. */
-export function getMonthStart(month: Month): Date {
+function getMonthStart(month: Month): Date {
     return new Date(Number(month.slice(0, 4)), Number(month.slice(5)) - 1);
 }
 

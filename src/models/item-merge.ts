@@ -22,7 +22,7 @@ function findLatestTagChange({ tagChanges }: Item): string {
 }
 
 /** Returns a positive number when `first` wins the merge, a negative one when `second` does, and 0 for a tie. */
-export function compareItems(first: Item, second: Item): number {
+function compareItems(first: Item, second: Item): number {
     return (
         compareStrings(first.updatedAt, second.updatedAt) ||
         // An edit has the `updatedAt` of its ancestor only at MAX_TIMESTAMP, where the time cannot advance.

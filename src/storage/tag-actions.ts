@@ -95,11 +95,6 @@ export function setProject(store: Store, name: string | null): Promise<void> {
     );
 }
 
-/** Returns what `addTagToItems` would do. */
-export async function previewTagAddition(reader: Reader, ids: readonly string[], name: string): Promise<BulkResult> {
-    return previewTagChanges(reader, { ids }, createTagAdder(name));
-}
-
 /** Returns what `removeTagFromItems` would do, or `removeTag` when `ids` is null. */
 export async function previewTagRemoval(
     reader: Reader,
