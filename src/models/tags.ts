@@ -21,9 +21,6 @@ export const TAG_SEPARATOR_PATTERN = /[\s\u0085,，、،՝߸፣᠂᠈꓾꘍꛵�
 /** Matches leading hash marks, with the bidi marks that right-to-left text puts before them, but not the emoji #️⃣. */
 const HASH_PREFIX_PATTERN = /^(?:[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]*[#＃](?!\uFE0F?\u20E3))+/;
 
-/** Replaces the tags of a stored item when none of them is a tag under the current rules. */
-const FALLBACK_TAG = "notes";
-
 export interface TagSummary {
     name: string;
     itemCount: number;
@@ -62,22 +59,6 @@ export function removeDuplicateTags(tags: readonly string[]): string[] {
 /** Parses typed, spoken or imported text into distinct tags. */
 export function parseTags(input: string): string[] {
     return removeDuplicateTags(splitTags(input));
-}
-
-/**
- * Applies the current rules to the tags that version 1.0.0 stored on one item. The result depends on `tags` alone, so
- * every device computes the same. When splitting would exceed `MAX_TAG_COUNT`, each tag's parts are joined by hyphens.
- */
-export function migrateTags(tags: readonly string[]): string[] {
-    const splitResult = parseTags(tags.join(" "));
-    if (splitResult.length === 0) {
-        return [FALLBACK_TAG];
-    }
-    if (splitResult.length <= MAX_TAG_COUNT) {
-        return splitResult;
-    }
-    const joinedTags = tags.map((tag) => splitTags(tag).join("-"));
-    return parseTags(joinedTags.join(" "));
 }
 
 /** Returns whether two spellings name one tag. */
