@@ -21,6 +21,15 @@ export const HELP_SECTIONS: HelpSection[] = [
         example: "“recipe chicken” finds the notes that have both tags.",
     },
     {
+        icon: "checkbox-outline",
+        title: "Notes",
+        paragraphs: [
+            "A note is plain text. A line that starts with “- [ ]” becomes a checkbox. A command, a path, or a line such as “Room: 412” gets its own Copy.",
+            "Pin a note to keep it above Recent. A note tagged “unread” has Mark read.",
+        ],
+        example: "In the editor, tap the checkbox above the keyboard to start a list.",
+    },
+    {
         icon: "share-outline",
         title: "Saving from other apps",
         paragraphs: [
@@ -33,10 +42,12 @@ export const HELP_SECTIONS: HelpSection[] = [
         tone: "lock",
         title: "Locking",
         paragraphs: [
-            "A locked note shows only after your password, and hides again when you leave the app. Its tags and dates stay visible, so you can still find it.",
+            "A locked note shows only after your password, and hides again when you leave the app. Its title, tags and dates stay visible, so you can still find it.",
+            "Settings can turn on unlocking with your face or fingerprint. Your password always works, and is asked for every 14 days so that you remember it.",
+            "Copy on a locked note’s row takes its “Password:” line. With a “Network:” line too, Show as QR code lets a guest join your Wi-Fi.",
             "A forgotten password cannot be recovered. The notes locked with it stay unreadable.",
         ],
-        example: "Save your Wi-Fi password under “wifi home” and turn on Lock this note.",
+        example: "Save your Wi-Fi password under “wifi home” and turn on Lock.",
     },
     {
         icon: "alarm-outline",
@@ -60,8 +71,8 @@ export const HELP_SECTIONS: HelpSection[] = [
         icon: "pricetags-outline",
         title: "Tidying up",
         paragraphs: [
-            "In Tags, the dots beside a tag rename it or remove it from all notes. In Search, Select lets you tag or delete many notes at once.",
-            "Deleted notes wait in Settings, under Recently deleted, for 30 days.",
+            "In Tags, the dots beside a tag rename it or remove it from all notes. In Search, Select lets you tag or delete many notes at once. Duplicates, in Settings, merges notes with the same link or text.",
+            "Deleted notes wait in Settings, under Recently deleted, for 30 days. What an edit replaced stays as long under the note’s Earlier versions.",
         ],
         example: "Rename “recipes” to “recipe” to merge the two tags.",
     },
@@ -69,26 +80,39 @@ export const HELP_SECTIONS: HelpSection[] = [
         icon: "sync-outline",
         title: "Sync",
         paragraphs: [
-            "Two phones on the same Wi-Fi end up with the same notes after one scan. The transfer is encrypted and goes directly between them.",
-            "If a note changed on both, the later edit wins and the other goes to Recently deleted.",
+            "Two devices on the same Wi-Fi end up with the same notes after one scan. The transfer is encrypted and goes directly between them.",
+            "Renamed tags, pins and Mark done from both devices all hold. If a note was edited on both, the later edit is used and the other waits on its own device, where Search offers to review it: keep one, or combine them.",
         ],
         example: "In Settings, open Sync on both. Choose Receive on one and Send on the other.",
     },
     {
-        icon: "archive-outline",
-        title: "Export and import",
+        icon: "shield-checkmark-outline",
+        tone: "success",
+        title: "Backup and export",
         paragraphs: [
-            "Tagleaf is left out of cloud backups, so export now and then. The file is plain text that any editor opens, and locked notes stay encrypted in it.",
-            "You can import that file, or bookmarks from a browser or a read-later service. Folder names become tags.",
+            "Tagleaf is left out of cloud backups. In Settings, open Backup & Import and turn on “Keep a copy in a folder”. Tagleaf then saves and checks a copy after your changes, and keeps 7 daily and 4 weekly ones.",
+            "A folder on this phone is lost with the phone, so sync or export now and then. The file is plain text that any editor opens, and locked notes stay encrypted in it.",
+            "If the file that holds your notes is ever damaged, Tagleaf stops saving and offers Repair, which keeps every note that it can read.",
         ],
-        example: "On a new phone, open Backup & Import and choose Import app file.",
+        example: "To restore, or to undo a wrong edit, choose Import app file and pick a copy.",
+    },
+    {
+        icon: "download-outline",
+        title: "Moving in",
+        paragraphs: [
+            "Backup & Import, in Settings, takes bookmarks, notes from apps such as Google Keep and Evernote, Markdown files, and passwords. Folders and labels become tags.",
+            "Passwords are locked as they come in, and their names stay visible. Delete the exported file afterward: it is not encrypted.",
+            "For 30 days, Undo removes what an import added, except the notes that you have edited.",
+        ],
+        example: "Export your passwords from Chrome, then choose Import notes or passwords.",
     },
     {
         icon: "desktop-outline",
         title: "On a computer",
         paragraphs: [
-            "Export for desktop makes one web page with your notes inside. It opens in any browser with no internet, and can search, copy and unlock.",
+            "Tagleaf also runs on a computer, where you can edit and sync as you do here.",
+            "Only to read your notes, choose Export for desktop in Backup & Import. It makes one web page that opens in any browser with no internet.",
         ],
-        example: "Send the page to your computer, double-click it and press / to search.",
+        example: "Open Sync on the computer, then choose Send here and scan its code.",
     },
 ];
