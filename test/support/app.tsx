@@ -4,6 +4,7 @@ import QRCode from "react-native-qrcode-svg";
 
 import { App } from "@/App";
 
+import { waitForIdle } from "./activity";
 import { addLockedItem } from "./locked-items";
 import { addItem } from "./store";
 import { createTestDevice } from "./test-device";
@@ -17,11 +18,11 @@ beforeEach(() => {
     });
 });
 
-/** Runs `action`, then lets the queries and renders that it starts finish. */
+/** Runs `action`, then waits for the database calls, key derivations and renders that it starts. */
 export function performAction(action) {
     return act(async () => {
         await action();
-        await new Promise((resolve) => setTimeout(resolve, 5));
+        await waitForIdle();
     });
 }
 

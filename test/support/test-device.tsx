@@ -6,6 +6,7 @@ import { openStore } from "@/storage/store";
 import { openNodeDatabase } from "../../desktop/host/database";
 import { createMemoryBackupDirectory } from "../../dev/memory-backup-directory";
 import { nodeCrypto } from "../../dev/node/store";
+import { trackCalls } from "./activity";
 import { createFakeBiometrics } from "./fake-biometrics";
 import { createFakeNetwork } from "./fake-network";
 import { createMemoryFile } from "./memory-file";
@@ -21,7 +22,7 @@ const recordFile = async (file) => ({ name: file.name, content: await readOutput
 export async function createTestDevice({ now = undefined, network = createFakeNetwork() } = {}) {
     const clock = createTestClock(now === undefined ? undefined : new Date(now).getTime());
     const connection = openNodeDatabase(":memory:");
-    const database = { ...connection, close: async () => undefined };
+    const database = { ...trackCalls(connection, ["execute", "run", "query"]), close: async () => undefined };
     const preferences = new Map();
     const device = {
         clock,
@@ -57,7 +58,7 @@ export async function createTestDevice({ now = undefined, network = createFakeNe
         openDatabase: async () => database,
         databaseFiles: { listFiles: async () => [] },
         clock,
-        crypto: nodeCrypto,
+        crypto: trackCalls(nodeCrypto, ["deriveKey"]),
         network,
         appLifecycle: nativeAppLifecycle,
         backupDirectory: device.backupDirectory,
