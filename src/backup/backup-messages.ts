@@ -12,6 +12,10 @@ export const RETENTION_MESSAGE =
     `${KEPT_DAY_COUNT} daily and ${KEPT_WEEK_COUNT} weekly copies are kept. ` +
     "Locking a note or changing the password replaces them with a new one.";
 
+const EXPOSING_REPAIR_COPY_MESSAGE =
+    "The copy that Repair offers is from before you locked a note or changed the password. " +
+    "It stays until you delete the damaged file.";
+
 const COPY_VERBS: Record<CopyKind, string> = { backup: "backed up", export: "exported", sync: "synced" };
 const COPY_DETAILS: Record<CopyKind, string> = {
     backup: "checked after writing",
@@ -117,9 +121,10 @@ export function describeLocation({ location, lastBackup }: BackupStatus): string
 }
 
 /** Returns the warning about copies that a lock or a password change has made revealing, or null. */
-export function describeExposingCopies({ hasExposingCopies, location, lastBackup }: BackupStatus): string | null {
+export function describeExposingCopies(status: BackupStatus): string | null {
+    const { hasExposingCopies, hasExposingRepairCopy, location, lastBackup } = status;
     if (!hasExposingCopies || lastBackup === null) {
-        return null;
+        return hasExposingRepairCopy ? EXPOSING_REPAIR_COPY_MESSAGE : null;
     }
     const remedy =
         location?.label === lastBackup.location.label

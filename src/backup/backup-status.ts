@@ -21,12 +21,15 @@ export interface BackupStatus extends PendingChanges {
     lastBackup: BackupRecord | null;
     /** Whether the copies up to `lastBackup` hold text that is now locked, or ciphers of an earlier password. */
     hasExposingCopies: boolean;
+    /** The same for the copy that a repair offers, which no backup replaces. */
+    hasExposingRepairCopy: boolean;
     reminderPostponedAt: number | null;
 }
 
 /** Reads the status. */
 export async function readBackupStatus(reader: Reader): Promise<BackupStatus> {
     const lastBackup = await readSetting(reader, "lastBackup");
+    const repairBackup = (await readSetting(reader, "repairReport"))?.backup ?? null;
     const { epoch } = await readChangeCounters(reader);
     return {
         ...(await readPendingChanges(reader)),
@@ -36,6 +39,7 @@ export async function readBackupStatus(reader: Reader): Promise<BackupStatus> {
         location: await readSetting(reader, "backupLocation"),
         lastBackup,
         hasExposingCopies: lastBackup !== null && lastBackup.epoch < epoch,
+        hasExposingRepairCopy: repairBackup !== null && repairBackup.epoch < epoch,
         reminderPostponedAt: await readSetting(reader, "backupReminderPostponedAt"),
     };
 }

@@ -10,13 +10,19 @@ export interface ChangeCounters {
     epoch: number;
 }
 
-/** The newest good automatic backup, and the counters at the moment that it began. */
-export interface BackupRecord extends ChangeCounters {
-    location: BackupLocation;
+/** One verified file of automatic backup. */
+export interface BackupCopy {
     fileName: string;
     /** In ms. */
     writtenAt: number;
     itemCount: number;
+}
+
+/** The newest good automatic backup, and the counters at the moment that it began. */
+export interface BackupRecord extends BackupCopy, ChangeCounters {
+    location: BackupLocation;
+    /** An earlier copy that is kept because most of its items have been deleted since. */
+    largerCopy?: BackupCopy;
     /** This device's backups in the directory, this one included. */
     copyCount: number;
 }

@@ -1,4 +1,6 @@
+import { describeExposingCopies } from "@/backup/backup-messages";
 import { readBackupStatus } from "@/backup/backup-status";
+import { isBackupCurrent } from "@/backup/write-backup";
 import { encryptText } from "@/lock/cipher";
 import { changePassword, setPassword } from "@/lock/password";
 import { buildItem, buildTombstone, formatTimestamp } from "@/models/item";
@@ -6,7 +8,7 @@ import { createItem, deleteItems, editItem } from "@/storage/item-actions";
 import { writeSetting } from "@/storage/settings";
 import { writeItems } from "@/storage/write-items";
 
-import { createMemoryBackupDirectory } from "../../dev/memory-backup-directory";
+import { createMemoryBackupDirectory, MEMORY_LOCATION } from "../../dev/memory-backup-directory";
 import { addItem, openTestStore, START_TIME } from "../support/store";
 import { buildCipher } from "./arbitraries";
 import { backUpStore, DAY_MS, listBackupTexts } from "./backup-support";
@@ -29,6 +31,11 @@ const listDays = () =>
 async function backUpAt(localTime) {
     store.clock.setNow(localTime);
     return backUpStore(store, directory);
+}
+
+async function addAndLockItem() {
+    const { id } = await addItem(store, "secret", "a");
+    await editItem(store, id, LOCKED_CONTENT);
 }
 
 /** Backs up, makes `change`, and backs up again a day later. */
@@ -82,6 +89,33 @@ describe("retention", () => {
         expect([...directory.files.keys()]).toEqual([fileName]);
     });
 
+    test("keeps recent days after the clock was years ahead for a week", async () => {
+        for (let day = 1; day <= 7; day += 1) {
+            await backUpAt(new Date(2037, 0, day, 12));
+        }
+        for (const day of ["11", "12", "13"]) {
+            await backUpAt(`2027-01-${day}T12:00`);
+        }
+        expect(listDays().slice(0, 3)).toEqual(["2027-01-11", "2027-01-12", "2027-01-13"]);
+    });
+
+    test("leaves a whole copy when two backups run at once", async () => {
+        await addItem(store, "Soup", "recipe");
+        await backUpStore(store, directory);
+        await Promise.allSettled([backUpStore(store, directory), backUpStore(store, directory)]);
+        expect(listBackupTexts(directory)).toContainEqual(["Soup"]);
+    });
+
+    test("keeps the copies of an earlier install when a note is locked in a new one", async () => {
+        const earlierStore = await openTestStore();
+        await addItem(earlierStore, "Soup", "recipe");
+        await backUpStore(earlierStore, directory);
+        await earlierStore.close();
+        await addAndLockItem();
+        await backUpStore(store, directory);
+        expect(listBackupTexts(directory)).toContainEqual(["Soup"]);
+    });
+
     test("keeps the copy that a repair offers", async () => {
         const backup = await backUpAt("2027-01-11T09:00");
         await store.write((transaction) => writeSetting(transaction, "repairReport", { backup }));
@@ -103,6 +137,68 @@ describe("retention", () => {
         await backUpStore(store, directory);
         expect([...directory.files.keys()]).toEqual(expect.arrayContaining(foreignNames));
     });
+});
+
+describe("the copy from before most notes were deleted", () => {
+    let items;
+    let fileName;
+
+    beforeEach(async () => {
+        items = await Promise.all(["a", "b", "c"].map((text) => addItem(store, text, "a")));
+        ({ fileName } = await backUpAt("2027-01-11T09:00"));
+        await deleteItems(store, [items[0].id, items[1].id]);
+        await backUpAt("2027-01-11T10:00");
+    });
+
+    test("stays through later copies of that day", async () => {
+        await deleteItems(store, [items[2].id]);
+        await backUpAt("2027-01-11T11:00");
+        expect(listBackupTexts(directory)).toEqual([["c", "b", "a"], []]);
+    });
+
+    test("goes after 30 days", async () => {
+        await backUpAt("2027-02-10T10:00");
+        expect(directory.files.has(fileName)).toBe(false);
+    });
+
+    test("goes when it would expose a locked note", async () => {
+        await editItem(store, items[2].id, LOCKED_CONTENT);
+        await backUpAt("2027-01-11T11:00");
+        expect(listBackupTexts(directory)).toEqual([[""]]);
+    });
+});
+
+describe("the copy that a repair offers, once a note in it is locked", () => {
+    const checkBackup = () => isBackupCurrent(store, { directory, location: MEMORY_LOCATION });
+
+    beforeEach(async () => {
+        const { id } = await addItem(store, "secret", "a");
+        const backup = await backUpStore(store, directory);
+        await store.write((transaction) => writeSetting(transaction, "repairReport", { backup }));
+        await editItem(store, id, LOCKED_CONTENT);
+        await backUpStore(store, directory);
+    });
+
+    test("gets a warning", async () => {
+        expect(describeExposingCopies(await store.read(readBackupStatus))).toMatch(/^The copy that Repair offers/);
+    });
+
+    test("makes no backup due while the report is stored", async () => {
+        expect(await checkBackup()).toBe(true);
+    });
+
+    test("makes a backup due when the report is deleted", async () => {
+        await store.write((transaction) => writeSetting(transaction, "repairReport", null));
+        expect(await checkBackup()).toBe(false);
+    });
+});
+
+test("after a repair lost the counters, the copies of a later epoch stay", async () => {
+    await addAndLockItem();
+    const { fileName } = await backUpStore(store, directory);
+    await store.write((transaction) => writeSetting(transaction, "changeCounters", null));
+    await backUpStore(store, directory);
+    expect(directory.files.has(fileName)).toBe(true);
 });
 
 describe("the next copy replaces the earlier ones", () => {
