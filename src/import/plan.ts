@@ -7,7 +7,12 @@ import type { Reader } from "@/storage/transaction";
 import { ContentIndex } from "./content-index";
 import { hasSecrets, type ImportEntry, type ImportFile } from "./import-file";
 import { visitValues } from "./progress";
-import { findEntriesWithStoredLink, readStoredContents, readStoredSecrets } from "./stored-contents";
+import {
+    findEntriesWithStoredLink,
+    readOtherKeyTitles,
+    readStoredContents,
+    readStoredSecrets,
+} from "./stored-contents";
 
 /** The choices that the preview offers. */
 export interface ImportOptions {
@@ -31,6 +36,8 @@ export interface PlanCounts extends RestoreCounts {
     duplicateCount: number;
     /** Skipped: a stored note has the text under other tags, or has the link. */
     alreadySavedCount: number;
+    /** Of the added secrets, those with the title of a note that is locked with another key. They may be duplicates. */
+    uncomparedCount: number;
 }
 
 export interface ImportPlan {
@@ -62,6 +69,7 @@ export async function planImport(
     const storedContents = await readStoredContents(reader, plainEntries, restore.changedItems, onProgress);
     const storedSecrets =
         key !== null && hasSecrets(file) ? await readStoredSecrets(reader, crypto, key) : new ContentIndex();
+    const otherKeyTitles = hasSecrets(file) ? await readOtherKeyTitles(reader, key) : new Set<string>();
     const checksSaved = options.skipsAlreadySaved && !isAppFile;
     const linkMatches = await findEntriesWithStoredLink(reader, checksSaved ? plainEntries : []);
 
@@ -71,7 +79,7 @@ export async function planImport(
             : storedContents.hasBody(entry) || linkMatches.has(entry);
     }
 
-    const counts = { ...restore.counts, addedCount: 0, duplicateCount: 0, alreadySavedCount: 0 };
+    const counts = { ...restore.counts, addedCount: 0, duplicateCount: 0, alreadySavedCount: 0, uncomparedCount: 0 };
     const addedEntries: ImportEntry[] = [];
     const addedContents = new ContentIndex();
     await visitValues(entries, (entry) => {
@@ -83,6 +91,9 @@ export async function planImport(
             counts.alreadySavedCount++;
         } else {
             counts.addedCount++;
+            if (entry.isSecret && otherKeyTitles.has(entry.title)) {
+                counts.uncomparedCount++;
+            }
             addedContents.add(entry);
             addedEntries.push(entry);
         }

@@ -6,6 +6,7 @@ import { normalizeWebLink } from "@/models/links";
 import type { Encryption } from "@/services/crypto";
 import { findStoredLinks } from "@/storage/imports";
 import { countItems, readLockedItems, scanItems } from "@/storage/item-queries";
+import { readSetting } from "@/storage/settings";
 import type { Reader } from "@/storage/transaction";
 
 import { ContentIndex, getBody } from "./content-index";
@@ -64,6 +65,23 @@ export async function readStoredSecrets(reader: Reader, encryption: Encryption, 
         }
     });
     return secrets;
+}
+
+async function readDeviceKeyId(reader: Reader): Promise<string | null> {
+    const verifier = await readSetting(reader, "lockVerifier");
+    return verifier === null ? null : getCipherKeyId(verifier);
+}
+
+/** Returns the titles of the locked items whose key is not this device's. An import cannot compare their text. */
+export async function readOtherKeyTitles(reader: Reader, key: LockKey | null): Promise<Set<string>> {
+    const deviceKeyId = key === null ? await readDeviceKeyId(reader) : getKeyId(key.header);
+    const titles = new Set<string>();
+    await visitValues(await readLockedItems(reader), ({ cipher, title }) => {
+        if (cipher !== null && title !== "" && getCipherKeyId(cipher) !== deviceKeyId) {
+            titles.add(title);
+        }
+    });
+    return titles;
 }
 
 /** Returns those of `entries` that are only a link, and whose link a stored item holds. */

@@ -104,7 +104,7 @@ function describeEnding({ ending, entries }: ImportFile): string | null {
         : null;
 }
 
-/** Lists the warnings of an app file: that it is truncated, and that it removes locks. */
+/** Lists the warnings about a file: that it is truncated, removes locks, or may repeat locked notes. */
 export function listFileWarnings(file: ImportFile, counts: ImportCounts): ImportNotice[] {
     const notices: ImportNotice[] = [];
     const endingMessage = describeEnding(file);
@@ -113,6 +113,12 @@ export function listFileWarnings(file: ImportFile, counts: ImportCounts): Import
     }
     if (counts.unlockedCount > 0) {
         const message = `This removes the lock from ${formatCount(counts.unlockedCount, "note")}, which the file has unlocked.`;
+        notices.push({ tone: "warning", message });
+    }
+    if (counts.uncomparedCount > 0) {
+        const message =
+            `You may already have ${formatNumber(counts.uncomparedCount)} of these, locked with another password. ` +
+            "They come in again unless you first open “Notes under another password” in Settings.";
         notices.push({ tone: "warning", message });
     }
     return notices;
@@ -136,7 +142,7 @@ export function listPreviewNotices({ file, counts, changeCount }: ImportPreview)
         const subject = file.kind === "passwords" ? "Every entry is" : "Notes with one-time codes are";
         notices.push({
             tone: "lock",
-            message: `${subject} locked before anything is saved. Each name or site becomes a title, which stays visible, like the tags.`,
+            message: `${subject} locked before anything is saved. Each name or site becomes a title, which stays visible, like the tags. Any that you already have are skipped.`,
         });
     }
     if (changeCount === 0 && hasSecrets(file)) {

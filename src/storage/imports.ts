@@ -82,6 +82,15 @@ export async function markImportUndone(transaction: Transaction, importId: numbe
     await transaction.run("UPDATE imports SET added_count = 0 WHERE id = ?", [importId]);
 }
 
+/** Keeps the items in `ids` out of every Undo. Each now also stands for a twin that another device had on its own. */
+export async function excludeFromImportUndo(transaction: Transaction, ids: readonly string[]): Promise<void> {
+    if (ids.length > 0) {
+        await transaction.run(`UPDATE import_items SET origin = 'changed' WHERE item_id ${IN_JSON_LIST}`, [
+            JSON.stringify(ids),
+        ]);
+    }
+}
+
 /** Plans the list of the live items that the import `importId` added or changed, whatever the project. */
 export function buildImportPlan(importId: number): SearchPlan {
     const sql = "SELECT sort_key FROM import_items CROSS JOIN items ON items.id = item_id WHERE import_id = ?";

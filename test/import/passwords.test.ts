@@ -3,7 +3,9 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+import { listPreviewNotices } from "@/import/wording";
 import { createFixedKeyDeriver, decryptCipher } from "@/lock/cipher";
+import { unifyPasswords } from "@/lock/other-passwords";
 import { changePassword, setPassword } from "@/lock/password";
 import { editItem } from "@/storage/item-actions";
 
@@ -168,6 +170,28 @@ describe("a later import", () => {
         expect(getNonZeroCounts(await importContent(store, CHROME_FILE, { key: change.key }))).toEqual({
             duplicateCount: 1,
         });
+    });
+});
+
+describe("a login that is stored under another key", () => {
+    beforeEach(() => importContent(store, CHROME_FILE, { key }));
+
+    test("comes in again after Forgot password, so that it can be read", async () => {
+        const result = await importContent(store, CHROME_FILE, { key: await setPassword(store, "battery staple") });
+        expect(getNonZeroCounts(result)).toEqual({ addedCount: 1, uncomparedCount: 1 });
+    });
+
+    test("gets a warning in the preview", async () => {
+        const [notice] = listPreviewNotices(await previewContent(store, CHROME_FILE));
+        expect(notice.message).toMatch(/^You may already have 1 of these, locked with another password/);
+    });
+
+    test("is skipped once the passwords are unified", async () => {
+        await setPassword(store, PASSWORD);
+        const unification = { otherPassword: PASSWORD, devicePassword: PASSWORD, keptPassword: "device" };
+        const { key: unifiedKey } = await unifyPasswords(store, unification);
+        const result = await importContent(store, CHROME_FILE, { key: unifiedKey });
+        expect(getNonZeroCounts(result)).toEqual({ duplicateCount: 1 });
     });
 });
 
