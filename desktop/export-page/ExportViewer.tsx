@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactNode } from "react";
 import { useStore } from "@/context/store-context";
 import { useDateFormatter } from "@/context/today-context";
 import type { ExportEnding } from "@/export/export-parser";
-import { formatNumber } from "@/models/text";
 
 import { LoadingScreen } from "../components/start/LoadingScreen";
 import { IconButton } from "../components/ui/Button";
@@ -15,8 +14,7 @@ import { loadExport } from "./load-export";
 
 interface LoadState {
     exportedAt: string | null;
-    loadedCount: number;
-    totalCount: number;
+    percentage: number;
     /** Null while notes are still loading. */
     ending: ExportEnding | null;
 }
@@ -28,12 +26,12 @@ interface ExportViewerProps {
     onError: (error: unknown) => void;
 }
 
-function LoadNotice({ state: { ending, loadedCount, totalCount } }: { state: LoadState }): ReactNode {
+function LoadNotice({ state: { ending, percentage } }: { state: LoadState }): ReactNode {
     if (ending === null) {
         return (
             <div className="load-progress">
-                Loading older notes: {formatNumber(loadedCount)} of {formatNumber(totalCount)}
-                <ProgressBar label="Loading notes" completedCount={loadedCount} totalCount={totalCount} />
+                Loading older notes: {percentage}%
+                <ProgressBar label="Loading notes" completedCount={percentage} totalCount={100} />
             </div>
         );
     }
@@ -51,13 +49,12 @@ export function ExportViewer({ source, onChooseFile, onError }: ExportViewerProp
         const controller = new AbortController();
         const { signal } = controller;
         async function loadSource(): Promise<void> {
-            const { text, exportedAt } = await source.read();
-            const ending = await loadExport(store, text, {
-                signal,
-                onProgress: (loadedCount, totalCount) =>
-                    setState({ exportedAt, loadedCount, totalCount, ending: null }),
-            });
-            setState({ exportedAt, loadedCount: 0, totalCount: 0, ending });
+            const content = await source.read();
+            const { text, exportedAt } = content;
+            const onProgress = (readLength: number): void =>
+                setState({ exportedAt, percentage: Math.floor((100 * readLength) / text.length), ending: null });
+            const ending = await loadExport(store, content, { signal, onProgress });
+            setState({ exportedAt, percentage: 100, ending });
         }
         loadSource().catch((error: unknown) => signal.aborted || onError(error));
         return () => controller.abort();

@@ -1,17 +1,14 @@
-import {
-    EMBEDDED_EXPORT_ID,
-    EmbeddedExportExtractor,
-    EXPORTED_AT_ATTRIBUTE,
-    isDesktopPage,
-} from "@/export/desktop-page";
+import { EMBEDDED_EXPORT_ID, EXPORTED_AT_ATTRIBUTE, isDesktopPage } from "@/export/desktop-page";
 import { detectExportKind } from "@/export/export-reader";
 import { UnreadableFileError } from "@/export/unreadable-file-error";
 import type { ReadableFile } from "@/services/file-system";
 
 const EXPORTED_AT_PATTERN = new RegExp(`${EXPORTED_AT_ATTRIBUTE}="(\\d{4}-[\\d:.TZ-]+)"`);
 
-export interface ExportText {
+export interface ExportContent {
+    /** The export file, or HTML that holds it when `isPage` is set. */
     text: string;
+    isPage: boolean;
     /** An ISO date. Only a desktop page records it. */
     exportedAt: string | null;
 }
@@ -21,17 +18,14 @@ export interface ExportSource {
     id: string;
     name: string;
     /** Throws `UnreadableFileError`. */
-    read(): Promise<ExportText>;
+    read(): Promise<ExportContent>;
 }
 
-function extractExport(html: string): ExportText {
-    const extractor = new EmbeddedExportExtractor();
-    const text = extractor.pushHtml(html);
-    extractor.finish();
-    return { text, exportedAt: EXPORTED_AT_PATTERN.exec(html)?.[1] ?? null };
+function describePage(html: string): ExportContent {
+    return { text: html, isPage: true, exportedAt: EXPORTED_AT_PATTERN.exec(html)?.[1] ?? null };
 }
 
-async function readFile(file: ReadableFile): Promise<ExportText> {
+async function readFile(file: ReadableFile): Promise<ExportContent> {
     if ((await detectExportKind(file)) === null) {
         throw new UnreadableFileError("It is not a Tagleaf export. Choose a file that Export made.");
     }
@@ -43,7 +37,7 @@ async function readFile(file: ReadableFile): Promise<ExportText> {
     } catch {
         throw new UnreadableFileError("It is not UTF-8 text.");
     }
-    return isDesktopPage(text) ? extractExport(text) : { text, exportedAt: null };
+    return isDesktopPage(text) ? describePage(text) : { text, isPage: false, exportedAt: null };
 }
 
 /** Returns the source for an export file, or another desktop page, that was chosen or dropped. */
@@ -57,5 +51,5 @@ export function findEmbeddedSource(): ExportSource | null {
     if (!element?.hasChildNodes()) {
         return null;
     }
-    return { id: EMBEDDED_EXPORT_ID, name: "Exported notes", read: async () => extractExport(element.outerHTML) };
+    return { id: EMBEDDED_EXPORT_ID, name: "Exported notes", read: async () => describePage(element.outerHTML) };
 }

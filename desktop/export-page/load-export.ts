@@ -1,48 +1,57 @@
+import { EmbeddedExportExtractor } from "@/export/desktop-page";
 import { buildEntryItem } from "@/export/export-entry";
-import type { ExportEnding } from "@/export/export-parser";
-import { iterateExportEntries } from "@/export/export-reader";
-import { yieldToEventLoop, type ProgressListener } from "@/models/batches";
+import { ExportParser, type ExportEnding } from "@/export/export-parser";
 import { formatTimestamp, type Item } from "@/models/item";
 import type { Store } from "@/storage/store";
 import { writeItems } from "@/storage/write-items";
 
-/** Small enough that typing stays smooth while the rest loads. */
-const BATCH_SIZE = 400;
-const SEPARATOR = "\n---";
+import type { ExportContent } from "./export-source";
 
-/** Estimates the number of notes without parsing them. */
-function countSeparators(text: string): number {
-    let count = 0;
-    for (let index = text.indexOf(SEPARATOR); index !== -1; index = text.indexOf(SEPARATOR, index + 1)) {
-        count += 1;
-    }
-    return count;
+/** In characters. Chunks grow from a screen of notes, which shows at once, to a size that still lets typing through. */
+const MIN_CHUNK_LENGTH = 8 * 1024;
+const MAX_CHUNK_LENGTH = 96 * 1024;
+const CHUNK_GROWTH_RATE = 0.05;
+
+export interface LoadOptions {
+    signal: AbortSignal;
+    /** Called after each commit, with the number of characters that have been read. */
+    onProgress(readLength: number): void;
 }
 
 /**
- * Writes the notes of the export `text` to `store` in the file's order, which is newest first. Each batch is one
- * commit, so the first rows show at once. Throws `UnreadableFileError`, or the reason of `signal`.
+ * Writes the notes of `content` to the empty `store` in the file's order, which is newest first. Each chunk is one
+ * commit. Throws `UnreadableFileError`, or the reason of `signal`.
  */
 export async function loadExport(
     store: Store,
-    text: string,
-    { signal, onProgress }: { signal: AbortSignal; onProgress: ProgressListener },
+    { text, isPage }: ExportContent,
+    { signal, onProgress }: LoadOptions,
 ): Promise<ExportEnding> {
     const defaultTimestamp = formatTimestamp(store.clock.getNow());
-    const totalCount = countSeparators(text) + 1;
-    const entries = iterateExportEntries(text);
-    let next = entries.next();
-    let loadedCount = 0;
-    while (!next.done) {
-        const items: Item[] = [];
-        for (; !next.done && items.length < BATCH_SIZE; next = entries.next()) {
-            items.push(buildEntryItem(next.value, store.crypto.createUuid, defaultTimestamp));
-        }
+    const parsedItems: Item[] = [];
+    const parser = new ExportParser((entry) =>
+        parsedItems.push(buildEntryItem(entry, store.crypto.createUuid, defaultTimestamp)),
+    );
+    const extractor = isPage ? new EmbeddedExportExtractor() : null;
+
+    function writeParsedItems(): Promise<unknown> {
         signal.throwIfAborted();
-        await store.write((transaction) => writeItems(transaction, items, { storedItems: new Map() }));
-        loadedCount += items.length;
-        onProgress(loadedCount, totalCount);
-        await yieldToEventLoop();
+        const items = parsedItems.splice(0);
+        return store.write((transaction) => writeItems(transaction, items, { storedItems: new Map() }));
     }
-    return next.value;
+
+    for (let offset = 0; offset < text.length;) {
+        const chunkLength = Math.min(MIN_CHUNK_LENGTH + Math.floor(offset * CHUNK_GROWTH_RATE), MAX_CHUNK_LENGTH);
+        const chunk = text.slice(offset, offset + chunkLength);
+        offset += chunk.length;
+        parser.pushText(extractor === null ? chunk : extractor.pushHtml(chunk));
+        if (parsedItems.length > 0) {
+            await writeParsedItems();
+            onProgress(offset);
+            await new Promise((resolve) => setTimeout(resolve));
+        }
+    }
+    const ending = parser.finish(extractor?.finish());
+    await writeParsedItems();
+    return ending;
 }
