@@ -9,7 +9,6 @@ export const ICON_FILE_NAMES = {
     checklist: "checkbox-outline",
     clear: "close-circle",
     close: "close",
-    collapse: "chevron-down",
     command: "terminal-outline",
     conflict: "git-compare-outline",
     copy: "copy-outline",
@@ -47,7 +46,6 @@ export const ICON_FILE_NAMES = {
     repair: "build-outline",
     restore: "arrow-undo-outline",
     search: "search-outline",
-    select: "checkmark-circle-outline",
     settings: "settings-outline",
     show: "eye-outline",
     sort: "swap-vertical",
@@ -58,7 +56,6 @@ export const ICON_FILE_NAMES = {
     tags: "pricetags-outline",
     timeline: "time-outline",
     unlock: "lock-open-outline",
-    unlocked: "lock-open",
 } as const;
 
 /** Ionicons has no pushpin, so the build draws the phone's. */

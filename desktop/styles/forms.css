@@ -91,10 +91,6 @@ progress {
     }
 }
 
-input[type="range"] {
-    accent-color: var(--color-accent);
-}
-
 option {
     background: var(--color-background);
 }

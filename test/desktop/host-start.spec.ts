@@ -1,8 +1,9 @@
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { expect } from "@playwright/test";
 
+import { requestPage } from "./host-client";
 import { test } from "./host-fixtures";
 import { spawnHost } from "./host-process";
 
@@ -49,3 +50,19 @@ for (const [args, message] of [
         expect(run.output).toContain(message);
     });
 }
+
+test("the browser is opened on a single-use address that has no token", async ({ host, dataDirectory }, testInfo) => {
+    test.skip(process.platform !== "linux", "Only xdg-open reads BROWSER.");
+    const browserPath = testInfo.outputPath("browser");
+    writeFileSync(browserPath, '#!/bin/sh\nprintf %s "$1" > "$0.tmp" && mv "$0.tmp" "$0.url"\n', { mode: 0o700 });
+    await spawnHost(["--data-directory", dataDirectory], {
+        BROWSER: browserPath,
+        DISPLAY: "",
+        WAYLAND_DISPLAY: "",
+        XDG_CURRENT_DESKTOP: "X-Generic",
+    }).exit;
+    await expect.poll(() => existsSync(`${browserPath}.url`)).toBe(true);
+    const openedUrl = readFileSync(`${browserPath}.url`, "utf8");
+    expect(openedUrl).not.toContain(host.token);
+    expect((await requestPage(openedUrl)).headers.location).toBe(host.url);
+});

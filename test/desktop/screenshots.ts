@@ -1,3 +1,4 @@
+import { writeSampleItems } from "../../dev/sample-items";
 import { test } from "./fixtures";
 import { SCENES, visitVariants, writeSamples } from "./scenes";
 
@@ -11,6 +12,13 @@ for (const [name, showScene] of Object.entries(SCENES)) {
         await captureVariants(page, name);
     });
 }
+
+test("overview", async ({ page, openApp }) => {
+    await openApp(writeSampleItems);
+    await SCENES.checklist(page);
+    await page.locator(".note-list").evaluate((list) => list.scrollTo(0, 0));
+    await captureVariants(page, "overview");
+});
 
 test("first-run", async ({ page, openApp }) => {
     await openApp([]);

@@ -150,3 +150,10 @@ test("a computer with no network says to connect", async ({ page, openApp }) => 
     await page.keyboard.press("5");
     await expect(page.getByRole("main")).toContainText("Connect both devices to the same Wi-Fi");
 });
+
+test("opening the editor closes the sync port", async ({ page, openApp }) => {
+    await openApp([]);
+    const { port } = decodePairingCode(await showCode(page));
+    await page.keyboard.press("n");
+    await expect.poll(() => isPortOpen(port)).toBe(false);
+});

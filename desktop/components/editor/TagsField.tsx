@@ -7,13 +7,9 @@ import { findDueMonth, parseDueTag, type Month } from "@/models/due";
 import { applyTagInput, completeTagInput } from "@/models/tag-input";
 
 import { IconButton, Pressable } from "../ui/Button";
-import { PLAIN_INPUT_PROPS } from "../ui/Fields";
 import { Icon } from "../ui/Icon";
-import { scrollIntoView } from "../ui/move-focus";
+import { buildComboboxProps, Suggestions } from "../ui/Suggestions";
 import { MonthDialog } from "./MonthDialog";
-
-const SUGGESTIONS_ID = "tag-suggestions";
-const ACTIVE_SUGGESTION_ID = "active-tag-suggestion";
 
 interface TagsFieldProps {
     editor: Editor;
@@ -31,6 +27,7 @@ export function TagsField({ editor, publicText, isAutofocused }: TagsFieldProps)
     const [isPickingMonth, setIsPickingMonth] = useState(false);
     const inputRef = useRef<HTMLInputElement>(null);
     const activeSuggestion = suggestions[activeIndex];
+    const suggestionList = { id: "tag-suggestions", suggestions, activeSuggestion };
 
     function changeTags(changes: Parameters<Editor["updateDraft"]>[0]): void {
         setActiveIndex(-1);
@@ -60,28 +57,11 @@ export function TagsField({ editor, publicText, isAutofocused }: TagsFieldProps)
 
     return (
         <>
-            <div
-                id={SUGGESTIONS_ID}
-                className="suggestions"
-                role="listbox"
-                aria-label="Suggested tags"
-                tabIndex={-1}
-                hidden={suggestions.length === 0}
-            >
-                {suggestions.map((tag) => (
-                    <div
-                        key={tag.name}
-                        ref={tag === activeSuggestion ? scrollIntoView : null}
-                        id={tag === activeSuggestion ? ACTIVE_SUGGESTION_ID : undefined}
-                        className="chip"
-                        role="option"
-                        aria-selected={tag === activeSuggestion}
-                        onClick={(event) => event.detail <= 1 && changeTags(completeTagInput(draft, tag.name))}
-                    >
-                        <bdi>{tag.name}</bdi>
-                    </div>
-                ))}
-            </div>
+            <Suggestions
+                list={suggestionList}
+                label="Suggested tags"
+                onSelect={(tag) => changeTags(completeTagInput(draft, tag))}
+            />
             <div className="tags-field">
                 <Icon name="tag" />
                 <div className="note-tags">
@@ -98,14 +78,10 @@ export function TagsField({ editor, publicText, isAutofocused }: TagsFieldProps)
                     ))}
                     <input
                         ref={inputRef}
-                        role="combobox"
                         aria-label="Tags"
-                        aria-controls={SUGGESTIONS_ID}
-                        aria-expanded={suggestions.length > 0}
-                        aria-activedescendant={activeSuggestion && ACTIVE_SUGGESTION_ID}
                         placeholder="Add a tag"
                         data-autofocus={isAutofocused || undefined}
-                        {...PLAIN_INPUT_PROPS}
+                        {...buildComboboxProps(suggestionList)}
                         value={typedTag}
                         onChange={(event) => changeTags(applyTagInput(draft, event.target.value))}
                         onKeyDown={handleKeyDown}

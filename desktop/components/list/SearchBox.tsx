@@ -2,18 +2,13 @@ import { useRef, useState, type KeyboardEvent, type ReactNode } from "react";
 
 import type { Search } from "@/hooks/use-search";
 import { completeQuery } from "@/models/search-query";
-import { formatNumber } from "@/models/text";
 
 import { useNavigation } from "../../context/navigation-context";
 import { useCanEdit } from "../../context/read-only-context";
 import { SidebarButton } from "../sidebar/SidebarButton";
 import { IconButton } from "../ui/Button";
-import { PLAIN_INPUT_PROPS } from "../ui/Fields";
 import { Icon } from "../ui/Icon";
-import { scrollIntoView } from "../ui/move-focus";
-
-const SUGGESTIONS_ID = "suggestions";
-const ACTIVE_SUGGESTION_ID = "active-suggestion";
+import { buildComboboxProps, Suggestions } from "../ui/Suggestions";
 
 interface SearchBoxProps {
     search: Search;
@@ -29,6 +24,7 @@ export function SearchBox({ search, onChangeQuery }: SearchBoxProps): ReactNode 
     const { suggestions } = search;
     const { query } = search.state;
     const activeSuggestion = suggestions[activeIndex];
+    const suggestionList = { id: "search-suggestions", suggestions, activeSuggestion };
 
     function changeQuery(nextQuery: string): void {
         setActiveIndex(-1);
@@ -67,14 +63,9 @@ export function SearchBox({ search, onChangeQuery }: SearchBoxProps): ReactNode 
                     <Icon name="search" />
                     <input
                         ref={inputRef}
-                        role="combobox"
                         aria-label="Search by tag"
-                        aria-autocomplete="list"
-                        aria-controls={SUGGESTIONS_ID}
-                        aria-expanded={suggestions.length > 0}
-                        aria-activedescendant={activeSuggestion && ACTIVE_SUGGESTION_ID}
                         placeholder="Search by tag"
-                        {...PLAIN_INPUT_PROPS}
+                        {...buildComboboxProps(suggestionList)}
                         value={query}
                         onChange={(event) => changeQuery(event.target.value)}
                         onKeyDown={handleKeyDown}
@@ -96,30 +87,12 @@ export function SearchBox({ search, onChangeQuery }: SearchBoxProps): ReactNode 
                     />
                 )}
             </div>
-            <div
+            <Suggestions
                 key={query}
-                id={SUGGESTIONS_ID}
-                className="suggestions"
-                role="listbox"
-                aria-label="Tag suggestions"
-                tabIndex={-1}
-                hidden={suggestions.length === 0}
-            >
-                {suggestions.map((tag) => (
-                    <div
-                        key={tag.name}
-                        ref={tag === activeSuggestion ? scrollIntoView : null}
-                        id={tag === activeSuggestion ? ACTIVE_SUGGESTION_ID : undefined}
-                        className="chip"
-                        role="option"
-                        aria-selected={tag === activeSuggestion}
-                        onClick={() => changeQuery(completeQuery(query, tag.name))}
-                    >
-                        <bdi>{tag.name}</bdi>{" "}
-                        {tag.itemCount !== undefined && <span className="count">{formatNumber(tag.itemCount)}</span>}
-                    </div>
-                ))}
-            </div>
+                list={suggestionList}
+                label="Tag suggestions"
+                onSelect={(tag) => changeQuery(completeQuery(query, tag))}
+            />
         </div>
     );
 }

@@ -6,6 +6,7 @@ import type { SyncFailureReason, SyncState } from "@/sync/sync-state";
 import { getFailureTitle, PHASE_LABELS } from "@/sync/sync-text";
 
 import { useHostConnection } from "../../context/host-context";
+import { useNavigationState } from "../../context/navigation-context";
 import { Page } from "../pages/Page";
 import { ProgressView } from "../shell/ProgressDialog";
 import { Button } from "../ui/Button";
@@ -67,7 +68,9 @@ function TransferDialog({ state, onCancel }: TransferDialogProps): ReactNode {
 }
 
 function SyncSession({ pastedCode, onRestart }: { pastedCode: string | null; onRestart: Restart }): ReactNode {
-    const state = useSyncState(pastedCode === null, pastedCode);
+    // No sync may run under the editor. Closing it shows a new code.
+    const isActive = useNavigationState().editorRequest === null;
+    const state = useSyncState(pastedCode === null, pastedCode, isActive);
     const showOwnCode = (): void => onRestart();
     switch (state?.status) {
         case undefined:

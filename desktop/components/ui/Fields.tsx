@@ -64,22 +64,15 @@ interface SwitchProps {
     label: string;
     isOn: boolean;
     hidesLabel?: boolean;
-    disabled?: boolean;
     onChange(isOn: boolean): unknown;
 }
 
 /** An on-off switch with its label. */
-export function Switch({ label, isOn, hidesLabel = false, disabled, onChange }: SwitchProps): ReactNode {
+export function Switch({ label, isOn, hidesLabel = false, onChange }: SwitchProps): ReactNode {
     return (
         <label className="switch">
             <span className={hidesLabel ? "visually-hidden" : undefined}>{label}</span>
-            <input
-                type="checkbox"
-                role="switch"
-                checked={isOn}
-                disabled={disabled}
-                onChange={(event) => onChange(event.target.checked)}
-            />
+            <input type="checkbox" role="switch" checked={isOn} onChange={(event) => onChange(event.target.checked)} />
         </label>
     );
 }
