@@ -76,8 +76,9 @@ function isSuperseded(previous: Item, next: Item): boolean {
     if (!hasDerivedRevision(next)) {
         return isAncestor(previous, next);
     }
-    // Format 1 recorded no ancestors, and its tombstones no lock.
-    return next.deletedAt !== null || previous.locked === next.locked;
+    // Format 1 recorded no ancestors. Its tombstones are locked only if Recently deleted still held the cipher.
+    const isLockUnknown = next.deletedAt !== null && !next.locked;
+    return isLockUnknown || previous.locked === next.locked;
 }
 
 /** Returns what becomes of `previous` when `next` replaces it. */

@@ -39,7 +39,8 @@ function recordTagChanges(item: TagState, names: readonly string[], tags: readon
         const key = normalizeTagKey(name);
         const previous = changesByKey.get(key);
         const change = { name: tagsByKey.get(key) ?? name, isPresent: tagsByKey.has(key) };
-        if (previous?.isPresent !== change.isPresent || (change.isPresent && previous.name !== change.name)) {
+        const isRespelled = change.isPresent && previous?.name !== change.name;
+        if (previous?.isPresent !== change.isPresent || isRespelled) {
             changesByKey.set(key, { ...change, changedAt: getNextTimestamp(previous?.changedAt ?? null, now) });
         }
     }
@@ -50,6 +51,15 @@ function recordTagChanges(item: TagState, names: readonly string[], tags: readon
 export function changeDone<State extends TagState>(item: State, isDone: boolean, now: number): State {
     const doneChangedAt = getNextTimestamp(item.doneChangedAt, now);
     return { ...item, doneAt: isDone ? doneChangedAt : null, doneChangedAt };
+}
+
+/**
+ * Returns the `doneChangedAt` of an item from version 1.0.0, where Mark done, Reopen and a new due month were edits.
+ * An edited reminder that is open gets one too, so that an older done copy cannot complete it.
+ */
+export function deriveDoneChangedAt(item: Pick<Item, "tags" | "createdAt" | "updatedAt" | "doneAt">): string | null {
+    const isEditedReminder = item.updatedAt !== item.createdAt && listDueMonths(item.tags).length > 0;
+    return item.doneAt !== null || isEditedReminder ? item.updatedAt : null;
 }
 
 /** Stamps an open reminder too, so that an earlier Mark done on another device cannot complete the new month. */
@@ -103,7 +113,12 @@ export function joinHistories(item: Item, other: Item): Item {
     return { ...item, updatedAt, revisions };
 }
 
-/** Returns the live `copy` as an edit that follows both `tombstone` and `copy`. */
+/**
+ * Returns the live `copy` as an edit that follows both `tombstone` and `copy`. A locked copy of a note that was deleted
+ * unlocked follows the deletion alone: following the deleted text too would erase it unseen.
+ */
 export function reviveItem(tombstone: Item, copy: Item, context: EditContext): Item {
-    return { ...copy, ...createEditStamp(joinHistories(tombstone, copy), context) };
+    const addsLock = copy.locked && !tombstone.locked;
+    const revisions = addsLock ? tombstone.revisions.slice(0, 1) : tombstone.revisions;
+    return { ...copy, ...createEditStamp(joinHistories({ ...tombstone, revisions }, copy), context) };
 }

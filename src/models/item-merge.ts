@@ -1,6 +1,7 @@
 import { getKeyCreatedAt } from "./cipher-layout";
-import { type Item, type TagChange } from "./item";
+import type { Item, TagChange } from "./item";
 import { indexTagChanges, sortTagChanges } from "./item-changes";
+import { serializeEdit, serializeTagState } from "./item-serialization";
 import { MAX_TAG_COUNT, normalizeTagKey } from "./tags";
 import { compareStrings } from "./text";
 
@@ -11,10 +12,6 @@ function getRevision(item: Item): string {
 /** Returns whether `descendant` is `ancestor`, or was made from it by edits. */
 export function isAncestor(ancestor: Item, descendant: Item): boolean {
     return descendant.revisions.includes(getRevision(ancestor));
-}
-
-function serializeContent({ title, text, cipher, tags, locked, createdAt, revisions }: Item): string {
-    return JSON.stringify([title, text, cipher, tags, locked, createdAt, revisions]);
 }
 
 function findLatestTagChange({ tagChanges }: Item): string {
@@ -32,7 +29,8 @@ function compareItems(first: Item, second: Item): number {
         compareStrings(getRevision(first), getRevision(second)) ||
         // Of two copies of one edit, the one with the latest tag change gives the order of the tags.
         compareStrings(findLatestTagChange(first), findLatestTagChange(second)) ||
-        compareStrings(serializeContent(first), serializeContent(second))
+        compareStrings(serializeEdit(first), serializeEdit(second)) ||
+        compareStrings(serializeTagState(first), serializeTagState(second))
     );
 }
 
@@ -99,14 +97,7 @@ export function mergeItems(first: Item, second: Item): Item {
     return { ...winner, tags: applyTagChanges(winner.tags, tagChanges), tagChanges, doneAt, doneChangedAt };
 }
 
-/** Serializes every field of `item`, so that two items are equal exactly when the results are. */
-function serializeItem(item: Item): string {
-    const { id, updatedAt, deletedAt, doneAt, doneChangedAt } = item;
-    const tagChanges = item.tagChanges.map(({ name, isPresent, changedAt }) => [name, isPresent, changedAt]);
-    return serializeContent(item) + JSON.stringify([id, updatedAt, deletedAt, doneAt, doneChangedAt, tagChanges]);
-}
-
 /** Returns whether two versions of one item are equal in every field. */
 export function isSameItem(first: Item, second: Item): boolean {
-    return serializeItem(first) === serializeItem(second);
+    return serializeEdit(first) === serializeEdit(second) && serializeTagState(first) === serializeTagState(second);
 }

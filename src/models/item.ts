@@ -106,12 +106,11 @@ export function getTitleValidationError(title: string): string | null {
 
 /** Throws `UserError` when `content` breaks a limit. */
 export function validateContent(content: ItemContent): void {
-    const problem =
-        (content.cipher === null
-            ? getTextValidationError(content.text)
-            : getTitleValidationError(content.title ?? "")) ?? getTagsValidationError(content.tags);
-    if (problem !== null) {
-        throw new UserError("invalid-content", problem);
+    const { title = "", text, tags, cipher } = content;
+    const bodyError = cipher === null ? getTextValidationError(text) : getTitleValidationError(title);
+    const validationError = bodyError ?? getTagsValidationError(tags);
+    if (validationError !== null) {
+        throw new UserError("invalid-content", validationError);
     }
 }
 

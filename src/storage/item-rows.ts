@@ -2,6 +2,7 @@ import { getKeyCreatedAt } from "@/models/cipher-layout";
 import { DatabaseDamagedError } from "@/models/damage";
 import { findDueMonth } from "@/models/due";
 import { buildTombstone, type Item, type TagChange } from "@/models/item";
+import type { TagState } from "@/models/item-changes";
 import type { Crypto } from "@/services/crypto";
 import type { SqlValue } from "@/services/database";
 
@@ -121,27 +122,34 @@ export function buildTombstoneRow(item: Item, crypto: Crypto): TombstoneRow {
     };
 }
 
+/** Returns the columns of `items` that a tag change writes, except `hash`. */
+export function buildTagStateColumns(state: TagState): Record<string, SqlValue> {
+    return {
+        tags: state.tags.join(" "),
+        tag_changes: JSON.stringify(state.tagChanges),
+        done_at: state.doneAt,
+        done_changed_at: state.doneChangedAt,
+        due_month: findDueMonth(state.tags),
+    };
+}
+
 /** Returns the id of a live item, then the columns of `items` that can change while its text and dates stay. */
 export function buildMutableColumns(item: Item, crypto: Crypto): Record<string, SqlValue> {
-    return {
+    const columns = {
         id: item.id,
-        tags: item.tags.join(" "),
         cipher: item.cipher,
-        done_at: item.doneAt,
-        done_changed_at: item.doneChangedAt,
         revisions: item.revisions.join(" "),
-        tag_changes: JSON.stringify(item.tagChanges),
-        due_month: findDueMonth(item.tags),
         key_created_at: getKeyCreatedAt(item.cipher),
         hash: computeItemHash(item, crypto),
     };
+    // In bulk writes, Object.assign is several times faster than a spread.
+    return Object.assign(columns, buildTagStateColumns(item));
 }
 
 /** Converts a live item to a row of `items`. */
 export function buildStoredItemRow(sortKey: string, item: Item, crypto: Crypto): Record<string, SqlValue> {
     const { title, text, createdAt, updatedAt } = item;
     const fixedColumns = { sort_key: sortKey, title, text, created_at: createdAt, updated_at: updatedAt };
-    // In bulk writes, Object.assign is several times faster than a spread.
     return Object.assign(buildMutableColumns(item, crypto), fixedColumns);
 }
 

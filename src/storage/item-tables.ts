@@ -15,7 +15,7 @@ import {
 import type { Transaction } from "./transaction";
 
 /** A new version of an item, live or a tombstone, with the stored version that it replaces, if there is one. */
-export interface ItemChange {
+export interface ItemWrite {
     previous: Item | undefined;
     next: Item;
 }
@@ -26,7 +26,8 @@ interface RowWriter {
     tagChanges: TagIndexChanges;
 }
 
-type Replacement = ItemChange & { previous: Item };
+/** A write over a stored version. */
+export type Replacement = ItemWrite & { previous: Item };
 
 type KeyRow = { id: string; cursor: string };
 
@@ -42,8 +43,8 @@ function isTombstone(item: Item): boolean {
     return item.deletedAt !== null;
 }
 
-/** Returns whether a change keeps the sort key and the indexed text, as a tag change and a key change do. */
-function canUpdateInPlace(change: ItemChange): change is Replacement {
+/** Returns whether a change keeps the sort key and the indexed text, as a key change and a merged tag change do. */
+function canUpdateInPlace(change: ItemWrite): change is Replacement {
     const { previous, next } = change;
     if (previous === undefined || isTombstone(previous) || isTombstone(next)) {
         return false;
@@ -98,7 +99,7 @@ async function replaceTombstones(transaction: Transaction, previousItems: Item[]
     await insertRows(transaction, "tombstones", rows);
 }
 
-async function writeBatch(writer: RowWriter, changes: readonly ItemChange[]): Promise<void> {
+async function writeBatch(writer: RowWriter, changes: readonly ItemWrite[]): Promise<void> {
     const updates: Replacement[] = [];
     const removedItems: Item[] = [];
     const insertedItems: Item[] = [];
@@ -124,7 +125,7 @@ async function writeBatch(writer: RowWriter, changes: readonly ItemChange[]): Pr
  */
 export async function replaceItemRows(
     transaction: Transaction,
-    changes: readonly ItemChange[],
+    changes: readonly ItemWrite[],
     onProgress?: ProgressListener,
 ): Promise<void> {
     const writer = { transaction, tagChanges: createTagIndexChanges() };

@@ -6,7 +6,7 @@ import { UserError } from "@/models/user-error";
 
 import { requireItem } from "./item-actions";
 import type { Store } from "./store";
-import { writeItemRows } from "./write-items";
+import { scanTagStates, writeTagStates } from "./tag-states";
 
 /** One item before and after a tag change. `undoItemChange` takes it. */
 export interface ItemChange {
@@ -19,12 +19,15 @@ function changeItem(store: Store, id: string, change: (item: Item, now: number) 
     return store.write(async (transaction) => {
         const previous = await requireItem(transaction, id);
         const item = change(previous, transaction.now);
-        const problem = getTagsValidationError(item.tags);
-        if (problem !== null) {
-            throw new UserError("invalid-content", problem);
+        const validationError = getTagsValidationError(item.tags);
+        if (validationError !== null) {
+            throw new UserError("invalid-content", validationError);
         }
         if (item !== previous) {
-            await writeItemRows(transaction, [item], new Map([[id, previous]]));
+            await scanTagStates(transaction, { ids: [id] }, (states) => {
+                const changes = states.map((stored) => ({ stored, next: item }));
+                return writeTagStates(transaction, changes);
+            });
         }
         return { previous, item };
     });

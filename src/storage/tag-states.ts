@@ -1,22 +1,21 @@
 import { processInBatches, type ProgressListener } from "@/models/batches";
-import { findDueMonth } from "@/models/due";
 import type { TagChange } from "@/models/item";
 import type { TagState } from "@/models/item-changes";
 
 import { IN_JSON_LIST, updateRows } from "./bulk-sql";
 import { logChangedIds } from "./change-log";
-import { computeTagStateHash, HASH_HALF_LENGTH } from "./item-hash";
-import { CURSOR_COLUMN, type CursorRow } from "./item-rows";
+import { updateItemHash } from "./item-hash";
+import { buildTagStateColumns, CURSOR_COLUMN, type CursorRow } from "./item-rows";
 import { createTagIndexChanges, recordTagDifference, updateTagIndex } from "./tag-index";
 import type { Reader, Transaction } from "./transaction";
 
 /** Without a JIT compiler, a larger batch can block the event loop for over 100 ms. */
 const TAG_BATCH_SIZE = 500;
 
-/** The live items of a bulk tag change: those among `ids`, or those that carry the tag whose key is `tagKey`. */
+/** The live items of a tag change: those among `ids`, or those that carry the tag whose key is `tagKey`. */
 export type ItemSelection = { ids: readonly string[] } | { tagKey: string };
 
-/** What a bulk tag change reads of an item. Reading the text too would exceed the budget of a rename. */
+/** What a tag change reads of an item. Reading the text too would exceed the budget of a rename. */
 export interface StoredTagState {
     id: string;
     sortKey: string;
@@ -38,14 +37,17 @@ function convertTagStateRow(row: TagStateRow): StoredTagState {
     return { id: row.id, sortKey: row.cursor, hash: row.hash, state };
 }
 
+function buildSelectionSource(selection: ItemSelection): { source: string; parameter: string } {
+    if ("ids" in selection) {
+        return { source: `items WHERE id ${IN_JSON_LIST}`, parameter: JSON.stringify(selection.ids) };
+    }
+    return { source: "item_tags WHERE tag_id = (SELECT id FROM tags WHERE key = ?)", parameter: selection.tagKey };
+}
+
 async function listSortKeys(reader: Reader, selection: ItemSelection): Promise<string[]> {
-    const [source, parameter] =
-        "ids" in selection
-            ? [`items WHERE id ${IN_JSON_LIST}`, JSON.stringify(selection.ids)]
-            : ["item_tags WHERE tag_id = (SELECT id FROM tags WHERE key = ?)", selection.tagKey];
-    const rows = await reader.query<{ cursor: string }>(`SELECT ${CURSOR_COLUMN} FROM ${source} ORDER BY sort_key`, [
-        parameter,
-    ]);
+    const { source, parameter } = buildSelectionSource(selection);
+    const sql = `SELECT ${CURSOR_COLUMN} FROM ${source} ORDER BY sort_key`;
+    const rows = await reader.query<{ cursor: string }>(sql, [parameter]);
     return rows.map((row) => row.cursor);
 }
 
@@ -77,15 +79,10 @@ export async function writeTagStates(
     if (changes.length === 0) {
         return;
     }
-    const rows = changes.map(({ stored, next }) => ({
-        sort_key: stored.sortKey,
-        tags: next.tags.join(" "),
-        tag_changes: JSON.stringify(next.tagChanges),
-        done_at: next.doneAt,
-        done_changed_at: next.doneChangedAt,
-        due_month: findDueMonth(next.tags),
-        hash: stored.hash.slice(0, HASH_HALF_LENGTH) + computeTagStateHash(next, transaction.crypto),
-    }));
+    const rows = changes.map(({ stored, next }) => {
+        const hash = updateItemHash(stored.hash, next, transaction.crypto);
+        return Object.assign({ sort_key: stored.sortKey, hash }, buildTagStateColumns(next));
+    });
     await updateRows(transaction, "items", rows);
 
     const indexChanges = createTagIndexChanges();

@@ -1,6 +1,7 @@
 import { mapInBatches, processInBatches, type ProgressListener } from "@/models/batches";
 import { findDisposition, isKeyChange, type Disposition } from "@/models/history";
 import type { Item } from "@/models/item";
+import { isTwinTombstone } from "@/models/twins";
 
 import { logItemChanges } from "./change-log";
 import { eraseDraftsOfItems } from "./drafts";
@@ -9,7 +10,7 @@ import { eraseUnlockedVersions, insertHistoryEntries, removeHistoryEntries } fro
 import { readDeletedEntriesOfItems } from "./history-queries";
 import { readItemsById } from "./item-queries";
 import { BATCH_SIZE } from "./item-rows";
-import { replaceItemRows } from "./item-tables";
+import { replaceItemRows, type Replacement } from "./item-tables";
 import type { Transaction } from "./transaction";
 
 export interface WriteOptions {
@@ -25,24 +26,35 @@ export interface WriteOptions {
 /** The versions that a write replaced, by what became of them. */
 export type ReplacedVersions = Record<Disposition, Item[]>;
 
-interface Replacement {
-    previous: Item;
-    next: Item;
+function addsLock({ previous, next }: Replacement): boolean {
+    return next.locked && !previous.locked;
 }
 
-/** Takes the items that are live again out of Recently deleted. Returns each copy with the item that replaces it. */
+/**
+ * Removes the copies that cannot stay in Recently deleted: their item is live again, or they are the plaintext of an
+ * item whose tombstone is now locked. Returns each copy with the version that replaces it.
+ */
 async function takeDeletedCopies(
     transaction: Transaction,
     replacements: readonly Replacement[],
 ): Promise<Replacement[]> {
-    const revivals = replacements.filter(
-        ({ previous, next }) => previous.deletedAt !== null && next.deletedAt === null,
-    );
-    const revivedItems = new Map(revivals.map(({ next }) => [next.id, next]));
-    const entries = await readDeletedEntriesOfItems(transaction, [...revivedItems.keys()]);
-    const entryIds = entries.map((entry) => entry.entryId);
+    const nextItems = new Map<string, Item>();
+    for (const { previous, next } of replacements) {
+        if (previous.deletedAt !== null && (next.deletedAt === null || next.locked)) {
+            nextItems.set(next.id, next);
+        }
+    }
+    const copies: Replacement[] = [];
+    const entryIds: number[] = [];
+    for (const { entryId, item } of await readDeletedEntriesOfItems(transaction, [...nextItems.keys()])) {
+        const copy = { previous: item, next: nextItems.get(item.id) as Item };
+        if (copy.next.deletedAt === null || addsLock(copy)) {
+            copies.push(copy);
+            entryIds.push(entryId);
+        }
+    }
     await removeHistoryEntries(transaction, entryIds);
-    return entries.map(({ item }) => ({ previous: item, next: revivedItems.get(item.id) as Item }));
+    return copies;
 }
 
 async function classifyVersions(replacements: readonly Replacement[]): Promise<ReplacedVersions> {
@@ -55,34 +67,22 @@ async function classifyVersions(replacements: readonly Replacement[]): Promise<R
     return versions;
 }
 
+/** A dropped twin's text lives on in the other twin, which another device may have locked since. */
+function needsErasure(replacement: Replacement): boolean {
+    const { previous, next } = replacement;
+    return addsLock(replacement) || isKeyChange(previous, next) || isTwinTombstone(next);
+}
+
 /** Erases the plaintext of newly locked items, and the ciphers that a password change replaced. */
 async function eraseExposedVersions(transaction: Transaction, replacements: readonly Replacement[]): Promise<void> {
-    const lockedIds = replacements
-        .filter(({ previous, next }) => next.locked && !previous.locked)
-        .map(({ next }) => next.id);
+    const lockedIds = replacements.filter(addsLock).map(({ next }) => next.id);
     if (lockedIds.length > 0) {
         await eraseUnlockedVersions(transaction, lockedIds);
         await eraseDraftsOfItems(transaction, lockedIds);
     }
-    if (lockedIds.length > 0 || replacements.some(({ previous, next }) => isKeyChange(previous, next))) {
+    if (replacements.some(needsErasure)) {
         await scheduleErasure(transaction);
     }
-}
-
-/** Stores `items` over `storedItems` and keeps no history. Only a tag change, which replaces no version, stops here. */
-export async function writeItemRows(
-    transaction: Transaction,
-    items: readonly Item[],
-    storedItems: ReadonlyMap<string, Item>,
-    onProgress?: ProgressListener,
-): Promise<{ previous: Item | undefined; next: Item }[]> {
-    const changes = await mapInBatches(items, BATCH_SIZE, (next) => ({ previous: storedItems.get(next.id), next }));
-    // A sync that changes nothing must not make a backup due.
-    if (changes.length > 0) {
-        await replaceItemRows(transaction, changes, onProgress);
-        await logItemChanges(transaction, items, storedItems);
-    }
-    return changes;
 }
 
 /**
@@ -96,10 +96,16 @@ export async function writeItems(
 ): Promise<ReplacedVersions> {
     const ids = items.map((item) => item.id);
     const previousItems = storedItems ?? (await readItemsById(transaction, ids));
-    const changes = await writeItemRows(transaction, items, previousItems, onProgress);
+    const writes = await mapInBatches(items, BATCH_SIZE, (next) => ({ previous: previousItems.get(next.id), next }));
+    // A sync that changes nothing must not make a backup due.
+    if (writes.length > 0) {
+        await replaceItemRows(transaction, writes, onProgress);
+        await logItemChanges(transaction, items, previousItems);
+    }
 
-    const replacements = changes.filter((change): change is Replacement => change.previous !== undefined);
-    const versions = await classifyVersions([...replacements, ...(await takeDeletedCopies(transaction, replacements))]);
+    const replacements = writes.filter((write): write is Replacement => write.previous !== undefined);
+    const deletedCopies = await takeDeletedCopies(transaction, replacements);
+    const versions = await classifyVersions([...replacements, ...deletedCopies]);
     await insertHistoryEntries(transaction, "deleted", versions.deleted, { isUnsynced: !isMerge });
     await insertHistoryEntries(transaction, "earlier", keepsVersion ? versions.earlier : []);
     await insertHistoryEntries(transaction, "conflict", versions.conflict);

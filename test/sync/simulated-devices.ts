@@ -49,8 +49,10 @@ export async function openSimulation(directory, seed) {
         exportTexts: [],
         /** The id of the item that each text was typed in. */
         typedTexts: new Map(),
-        /** The texts that a user saw and then replaced or deleted. */
+        /** The texts that a user saw and then replaced. */
         discardedTexts: new Set(),
+        /** The texts that a user deleted, which Recently deleted must keep. */
+        deletedTexts: new Set(),
     };
     for (const [index, offsetMs] of CLOCK_OFFSETS_MS.entries()) {
         const path = join(directory, `${index}.db`);
@@ -104,12 +106,21 @@ async function saveText({ crypto }, { store, key }, id, text, isLocked) {
     await editItem(store, id, { text, cipher: isLocked ? await encryptText(crypto, key, text) : null });
 }
 
+/** Locking a note that was restored from an older copy erases the deleted text, like any earlier version. */
+function discardDeletedTexts({ typedTexts, deletedTexts, discardedTexts }, itemId, lockedText) {
+    for (const text of deletedTexts) {
+        if (typedTexts.get(text) === itemId && text !== lockedText) {
+            discardedTexts.add(text);
+        }
+    }
+}
+
 function syncWithRandomPeer({ random, devices }, device, network) {
     const peers = devices.filter((peer) => peer !== device);
     return syncStores(device.store, pickValue(random, peers).store, network);
 }
 
-/** What the user does on one device. Only `edit`, `delete` and `review` discard a text on purpose. */
+/** What the user does on one device. Only `edit`, `toggleLock` and `review` discard a text on purpose. */
 export const ACTIONS = {
     async create(simulation, { store }) {
         const { id, text } = await createItem(store, { text: createText(simulation), tags: ["a"], cipher: null });
@@ -121,9 +132,13 @@ export const ACTIONS = {
         simulation.discardedTexts.add(await readText(simulation, item));
         await saveText(simulation, device, item.id, text, item.locked);
     }),
-    toggleLock: withRandomItem(async (simulation, device, item) =>
-        saveText(simulation, device, item.id, await readText(simulation, item), !item.locked),
-    ),
+    toggleLock: withRandomItem(async (simulation, device, item) => {
+        const text = await readText(simulation, item);
+        if (!item.locked) {
+            discardDeletedTexts(simulation, item.id, text);
+        }
+        await saveText(simulation, device, item.id, text, !item.locked);
+    }),
     editTags: withRandomItem(({ random }, { store }, item) =>
         editItem(store, item.id, { tags: [pickValue(random, TAGS)] }),
     ),
@@ -133,7 +148,7 @@ export const ACTIONS = {
     renameTag: ({ random }, { store }) => renameTag(store, pickValue(random, TAGS), pickValue(random, TAGS)),
     toggleDone: withRandomItem((_, { store }, item) => setItemDone(store, item.id, item.doneAt === null)),
     delete: withRandomItem(async (simulation, { store }, item) => {
-        simulation.discardedTexts.add(await readText(simulation, item));
+        simulation.deletedTexts.add(await readText(simulation, item));
         await deleteItems(store, [item.id]);
     }),
     async restore({ random }, { store }) {

@@ -1,17 +1,21 @@
 import type { ProgressListener } from "@/models/batches";
-import { buildItem, buildTombstone, deriveRevision, type Item } from "@/models/item";
 import { upgradeTags } from "@/models/tag-upgrade";
 
-import { insertRows, scanRows, updateRows } from "../bulk-sql";
+import { insertRows, scanRows } from "../bulk-sql";
 import { countItems } from "../item-queries";
-import { buildStoredItemRow, buildTombstoneRow, CURSOR_COLUMN, type CursorRow } from "../item-rows";
+import { buildItemRow, buildStoredItemRow, buildTombstoneRow, CURSOR_COLUMN } from "../item-rows";
 import { readSetting, writeSetting } from "../settings";
 import type { Transaction } from "../transaction";
 import { BACKUP_MIGRATION, BACKUP_SCHEMA } from "./backup";
-import { ITEM_COLUMN_DEFINITIONS } from "./columns";
 import { IMPORTS_SCHEMA } from "./imports";
-import { migrateHistory } from "./item-history";
 import type { Migration } from "./migration";
+import {
+    convertSchema1Item,
+    convertSchema1Tombstone,
+    SCHEMA_1_ITEM_COLUMNS,
+    type Schema1ItemRow,
+    type Schema1TombstoneRow,
+} from "./schema-1-rows";
 
 const REMOVE_SCHEMA_1 = `
     DROP TRIGGER index_item;
@@ -28,7 +32,21 @@ const REMOVE_SCHEMA_1 = `
     ALTER TABLE tombstones RENAME TO schema_1_tombstones;
 `;
 
-const ITEM_TABLES = `
+/** The definitions of `ITEM_COLUMNS`. The long columns come last, so that reading the others skips them. */
+const ITEM_COLUMN_DEFINITIONS = `
+    id TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    done_at TEXT,
+    done_changed_at TEXT,
+    revisions TEXT NOT NULL,
+    tags TEXT NOT NULL,
+    tag_changes TEXT NOT NULL,
+    title TEXT NOT NULL,
+    cipher TEXT,
+    text TEXT NOT NULL`;
+
+const ITEM_SCHEMA = `
     -- sort_key grows with updated_at and is shared with the derived tables, so no search sorts.
     CREATE TABLE items (
         sort_key INTEGER PRIMARY KEY,
@@ -52,9 +70,21 @@ const ITEM_TABLES = `
         revisions TEXT NOT NULL,
         hash TEXT NOT NULL
     ) WITHOUT ROWID;
+
+    -- is_unsynced marks a deletion that no other device can know of, which can therefore be undone exactly.
+    CREATE TABLE item_history (
+        entry_id INTEGER PRIMARY KEY AUTOINCREMENT,
+        kind TEXT NOT NULL CHECK (kind IN ('deleted', 'earlier', 'conflict')),
+        replaced_at INTEGER NOT NULL,
+        is_unsynced INTEGER NOT NULL,
+        ${ITEM_COLUMN_DEFINITIONS}
+    );
+    CREATE INDEX item_history_by_id ON item_history (id, kind);
+    CREATE INDEX item_history_by_kind ON item_history (kind);
+    CREATE INDEX expiring_item_history ON item_history (replaced_at) WHERE kind <> 'conflict';
 `;
 
-const DERIVED_TABLES = `
+const DERIVED_SCHEMA = `
     CREATE TABLE tags (
         id INTEGER PRIMARY KEY,
         key TEXT NOT NULL UNIQUE,
@@ -97,54 +127,49 @@ const DERIVED_TABLES = `
     END;
 `;
 
-type Schema1ItemRow = Pick<
-    CursorRow,
-    "cursor" | "id" | "text" | "tags" | "cipher" | "created_at" | "updated_at" | "done_at"
->;
+const DROP_SCHEMA_1_TABLES = `
+    DROP TABLE schema_1_items;
+    DROP TABLE schema_1_tombstones;
+    DROP TABLE recently_deleted;
+`;
 
-function convertSchema1Item(row: Schema1ItemRow): Item {
-    const content = { text: row.text, tags: upgradeTags(row.tags.split(" ")), cipher: row.cipher };
-    const item = buildItem(row.id, content, row.created_at, row.updated_at);
-    return { ...item, doneAt: row.done_at, doneChangedAt: row.done_at === null ? null : row.updated_at };
-}
+type Schema1EntryRow = Schema1ItemRow & { cursor: number; removed_at: number; is_live: number };
 
-async function copyItems(transaction: Transaction, totalCount: number, onProgress: ProgressListener): Promise<void> {
-    const columns = `${CURSOR_COLUMN}, id, text, tags, cipher, created_at, updated_at, done_at`;
+function copyItems(transaction: Transaction, totalCount: number, onProgress: ProgressListener): Promise<void> {
+    const source = { table: "schema_1_items", columns: `${CURSOR_COLUMN}, ${SCHEMA_1_ITEM_COLUMNS}`, key: "sort_key" };
     let completedCount = 0;
-    await scanRows<Schema1ItemRow>(
-        transaction,
-        { table: "schema_1_items", columns, key: "sort_key" },
-        async (batch) => {
-            const rows = batch.map((row) =>
-                buildStoredItemRow(row.cursor, convertSchema1Item(row), transaction.crypto),
-            );
-            await insertRows(transaction, "items", rows);
-            completedCount += rows.length;
-            onProgress(completedCount, totalCount);
-        },
-    );
+    return scanRows<Schema1ItemRow & { cursor: string }>(transaction, source, async (batch) => {
+        const rows = batch.map((row) => buildStoredItemRow(row.cursor, convertSchema1Item(row), transaction.crypto));
+        await insertRows(transaction, "items", rows);
+        completedCount += rows.length;
+        onProgress(completedCount, totalCount);
+    });
 }
 
 function copyTombstones(transaction: Transaction): Promise<void> {
-    const source = { table: "schema_1_tombstones", columns: "id AS cursor, created_at, deleted_at", key: "id" };
-    return scanRows<{ cursor: string; created_at: string; deleted_at: string }>(transaction, source, (batch) => {
-        const rows = batch.map((row) => {
-            const fields = { id: row.cursor, createdAt: row.created_at, locked: false };
-            const tombstone = buildTombstone(
-                { ...fields, revisions: [deriveRevision(row.deleted_at)] },
-                row.deleted_at,
-            );
-            return buildTombstoneRow(tombstone, transaction.crypto);
-        });
+    const columns = `id AS cursor, id, created_at, deleted_at, (
+        SELECT cipher IS NOT NULL FROM recently_deleted WHERE id = schema_1_tombstones.id ORDER BY entry_id DESC LIMIT 1
+    ) AS is_locked`;
+    const source = { table: "schema_1_tombstones", columns, key: "id" };
+    return scanRows<Schema1TombstoneRow & { cursor: string }>(transaction, source, (batch) => {
+        const rows = batch.map((row) => buildTombstoneRow(convertSchema1Tombstone(row), transaction.crypto));
         return insertRows(transaction, "tombstones", rows);
     });
 }
 
-function upgradeDeletedTags(transaction: Transaction): Promise<void> {
-    const source = { table: "recently_deleted", columns: "entry_id AS cursor, tags", key: "entry_id" };
-    return scanRows<{ cursor: number; tags: string }>(transaction, source, async (batch) => {
-        const rows = batch.map((row) => ({ entry_id: row.cursor, tags: upgradeTags(row.tags.split(" ")).join(" ") }));
-        await updateRows(transaction, "recently_deleted", rows);
+/** A copy of a live item becomes an earlier version. */
+function copyDeletedEntries(transaction: Transaction): Promise<void> {
+    const columns = `entry_id AS cursor, removed_at, ${SCHEMA_1_ITEM_COLUMNS},
+        EXISTS (SELECT 1 FROM items WHERE items.id = recently_deleted.id) AS is_live`;
+    return scanRows<Schema1EntryRow>(transaction, { table: "recently_deleted", columns, key: "entry_id" }, (batch) => {
+        const rows = batch.map((row) => ({
+            entry_id: row.cursor,
+            kind: row.is_live ? "earlier" : "deleted",
+            replaced_at: row.removed_at,
+            is_unsynced: 0,
+            ...buildItemRow(convertSchema1Item(row)),
+        }));
+        return insertRows(transaction, "item_history", rows);
     });
 }
 
@@ -159,12 +184,10 @@ async function upgradeProject(transaction: Transaction): Promise<void> {
 export const migrateToSchema2: Migration = async (transaction, onProgress) => {
     const itemCount = await countItems(transaction);
     onProgress(0, itemCount);
-    await transaction.execute(REMOVE_SCHEMA_1 + ITEM_TABLES + DERIVED_TABLES);
+    await transaction.execute(REMOVE_SCHEMA_1 + ITEM_SCHEMA + DERIVED_SCHEMA);
     await copyItems(transaction, itemCount, onProgress);
     await copyTombstones(transaction);
-    await upgradeDeletedTags(transaction);
+    await copyDeletedEntries(transaction);
     await upgradeProject(transaction);
-    await transaction.execute("DROP TABLE schema_1_items; DROP TABLE schema_1_tombstones;");
-    await migrateHistory(transaction);
-    await transaction.execute(BACKUP_SCHEMA + BACKUP_MIGRATION + IMPORTS_SCHEMA);
+    await transaction.execute(DROP_SCHEMA_1_TABLES + BACKUP_SCHEMA + BACKUP_MIGRATION + IMPORTS_SCHEMA);
 };
