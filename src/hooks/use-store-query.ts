@@ -40,7 +40,7 @@ export function usePagedQuery<Value, Cursor, Extra = unknown>(
     readPage: (reader: Reader, cursor: Cursor | null) => Promise<Page<Value, Cursor> & Extra>,
 ): PagedResult<Value, Extra> {
     const store = useStore();
-    const { data, error, fetchNextPage, hasNextPage, refetch } = useInfiniteQuery({
+    const { data, error, fetchNextPage, refetch } = useInfiniteQuery({
         queryKey,
         queryFn: (context) =>
             store.read(
@@ -51,6 +51,9 @@ export function usePagedQuery<Value, Cursor, Extra = unknown>(
         getNextPageParam: (page) => page.nextCursor,
         placeholderData: keepPreviousData,
     });
+    // The library's `hasNextPage` is false while a new `queryKey` loads, which would render the previous list again.
+    const lastPage = data?.pages.at(-1);
+    const hasNextPage = lastPage !== undefined && lastPage.nextCursor !== null;
     return {
         values: data?.pages.flatMap((page) => page.values) ?? [],
         firstPage: data?.pages[0],

@@ -1,6 +1,7 @@
 import type { ProgressListener } from "@/models/batches";
 import type { Item } from "@/models/item";
 import { readChangeCounters, recordCopy } from "@/storage/change-log";
+import { excludeFromImportUndo } from "@/storage/imports";
 import { countItems } from "@/storage/item-queries";
 import { mergeIncomingItems } from "@/storage/merge-items";
 import { writeSetting } from "@/storage/settings";
@@ -31,7 +32,8 @@ export async function commitTransfer(
     { receivedItems, sentIds }: Transfer,
     onProgress: ProgressListener,
 ): Promise<SyncCommit> {
-    const { items, pairCount, adoptedCount } = await resolveTwins(transaction, receivedItems, sentIds);
+    const { items, pairCount, adoptedCount, keptIds } = await resolveTwins(transaction, receivedItems, sentIds);
+    await excludeFromImportUndo(transaction, keptIds);
     const outcome = await mergeIncomingItems(transaction, items, onProgress);
     await writeSetting(transaction, "lastSyncAt", transaction.now);
     const addedCount = outcome.addedCount - adoptedCount;

@@ -12,6 +12,8 @@ export interface TwinResolution {
     pairCount: number;
     /** The pairs whose received twin stays. Storage adds it, though the user already had the note. */
     adoptedCount: number;
+    /** The ids of this device's twins that stay. */
+    keptIds: string[];
 }
 
 async function groupByTwinKey(items: readonly Item[]): Promise<Map<string, Item[]>> {
@@ -46,13 +48,13 @@ export async function resolveTwins(
     const ownIds = sentIds.filter((id) => !itemsById.has(id));
     const peerItems = receivedItems.filter((item) => !sentIdSet.has(item.id));
     if (ownIds.length === 0 || peerItems.length === 0) {
-        return { items: [...receivedItems], pairCount: 0, adoptedCount: 0 };
+        return { items: [...receivedItems], pairCount: 0, adoptedCount: 0, keptIds: [] };
     }
 
     const peerGroups = await groupByTwinKey(peerItems);
     const ownGroups = await groupByTwinKey(await readLiveItems(reader, ownIds));
     let pairCount = 0;
-    let adoptedCount = 0;
+    const keptIds: string[] = [];
     function resolveGroup([key, ownGroup]: [string, Item[]]): void {
         const peerGroup = sortById(peerGroups.get(key) ?? []);
         for (const [index, ownTwin] of sortById(ownGroup).slice(0, peerGroup.length).entries()) {
@@ -60,9 +62,11 @@ export async function resolveTwins(
             const removedTwin = ownTwin.id < peerTwin.id ? peerTwin : ownTwin;
             itemsById.set(removedTwin.id, buildTwinTombstone(removedTwin));
             pairCount += 1;
-            adoptedCount += Number(removedTwin === ownTwin);
+            if (removedTwin === peerTwin) {
+                keptIds.push(ownTwin.id);
+            }
         }
     }
     await processInBatches([...ownGroups], BATCH_SIZE, (batch) => batch.forEach(resolveGroup));
-    return { items: [...itemsById.values()], pairCount, adoptedCount };
+    return { items: [...itemsById.values()], pairCount, adoptedCount: pairCount - keptIds.length, keptIds };
 }

@@ -1,3 +1,4 @@
+import { buildTwinTombstone } from "@/models/twins";
 import { mergeIncomingItems } from "@/storage/merge-items";
 
 import { buildLockedItem, createRandomKey, lockItem } from "../lock/keys";
@@ -25,6 +26,7 @@ async function mergeAndReadFiles(version) {
 test.each([
     ["locked", () => lockVersion(item, LATER_MS)],
     ["locked and deleted", () => deleteVersion(lockVersion(item, LATER_MS), LATER_MS)],
+    ["joined with its twin", () => buildTwinTombstone(item)],
 ])("the text of a note that another device %s leaves the disk", async (_, buildVersion) => {
     expect(files.readAll()).toContain("hunter2");
     expect(await mergeAndReadFiles(buildVersion())).not.toContain("hunter2");

@@ -252,18 +252,23 @@ describe("an open store", () => {
     let store;
     let eventTypes;
 
-    async function openAndMeetDamage(page) {
-        overwritePage(files.path, page.pageNumber);
+    /** Opens the damaged file, reads it, and waits until the store has recorded the damage. */
+    async function openAndDetectDamage() {
         store = await openTestStore({ path: files.path });
         eventTypes = [];
         store.subscribe((event) => eventTypes.push(event.type));
         expect(await listItems(store).catch(isCorruptionError)).toBe(true);
-    }
-
-    async function restartAfterMarker() {
         while (!existsSync(`${files.path}.needs-repair`)) {
             await setImmediate();
         }
+    }
+
+    function openWithDamagedPage(page) {
+        overwritePage(files.path, page.pageNumber);
+        return openAndDetectDamage();
+    }
+
+    async function restartStore() {
         await store.close();
         store = await openTestStore({ path: files.path });
     }
@@ -272,18 +277,18 @@ describe("an open store", () => {
     afterEach(() => store.close());
 
     test("reports the first corruption error once", async () => {
-        await openAndMeetDamage(listItemPages("leaf")[0]);
+        await openWithDamagedPage(listItemPages("leaf")[0]);
         expect(await listItems(store).catch(isCorruptionError)).toBe(true);
         expect(eventTypes).toEqual(["damaged"]);
     });
 
     test("notices a zeroed last page of a long note, which SQLite does not", async () => {
-        await openAndMeetDamage(listItemPages("overflow").at(-1));
+        await openWithDamagedPage(listItemPages("overflow").at(-1));
         expect(store.isDamaged()).toBe(true);
     });
 
     test("loses the note with that zeroed last page, and only that one, in the repair", async () => {
-        await openAndMeetDamage(listItemPages("overflow").at(-1));
+        await openWithDamagedPage(listItemPages("overflow").at(-1));
         await repairStore(store, createServices());
         expect(listLostItems(await listItems(store))).toMatchObject([{ text: LONG_TEXT }]);
     });
@@ -293,8 +298,7 @@ describe("an open store", () => {
         const pageOffset = (listItemPages("leaf")[0].pageNumber - 1) * PAGE_SIZE;
         bytes.write("{", bytes.lastIndexOf("[]", pageOffset + PAGE_SIZE));
         writeFileSync(files.path, bytes);
-        store = await openTestStore({ path: files.path });
-        expect(await listItems(store).catch(isCorruptionError)).toBe(true);
+        await openAndDetectDamage();
 
         await repairStore(store, createServices());
 
@@ -302,27 +306,26 @@ describe("an open store", () => {
     });
 
     test("refuses every write after it", async () => {
-        await openAndMeetDamage(listItemPages("leaf")[0]);
+        await openWithDamagedPage(listItemPages("leaf")[0]);
         expect(await addItem(store, "new", "a").catch(isCorruptionError)).toBe(true);
     });
 
     test("still refuses writes after a restart", async () => {
-        await openAndMeetDamage(listItemPages("leaf")[0]);
-        await restartAfterMarker();
+        await openWithDamagedPage(listItemPages("leaf")[0]);
+        await restartStore();
         expect(await addItem(store, "new", "a").catch(isCorruptionError)).toBe(true);
     });
 
     test("is sound after a repair and a restart", async () => {
-        await openAndMeetDamage(listItemPages("leaf")[0]);
-        await restartAfterMarker();
+        await openWithDamagedPage(listItemPages("leaf")[0]);
+        await restartStore();
         await repairStore(store, createServices());
-        await store.close();
-        store = await openTestStore({ path: files.path });
+        await restartStore();
         expect(store.isDamaged()).toBe(false);
     });
 
     test("saves and searches again after a repair", async () => {
-        await openAndMeetDamage(listItemPages("leaf")[0]);
+        await openWithDamagedPage(listItemPages("leaf")[0]);
         await repairStore(store, createServices());
         await addItem(store, "written afterwards", "a");
         expect(await searchTexts(store, "afterwards")).toEqual(["written afterwards"]);

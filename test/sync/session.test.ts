@@ -144,8 +144,10 @@ describe("the first frames", () => {
 
         await channel.sendMessage({ ...HELLO, protocolVersion: 1 });
 
-        expect(await channel.receiveMessage("hello")).toMatchObject({ protocolVersion: 2 });
-        await expect(channel.receiveMessage("request")).rejects.toMatchObject({ reason: "version-differs" });
+        expect(await advanceUntilSettled(channel.receiveMessage("hello"))).toMatchObject({ protocolVersion: 2 });
+        await expect(advanceUntilSettled(channel.receiveMessage("request"))).rejects.toMatchObject({
+            reason: "version-differs",
+        });
     });
 
     test.each([

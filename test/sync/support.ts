@@ -56,9 +56,10 @@ export function installFakeTimeouts() {
 /** Advances the fake timers until `promise` settles, and returns its value. */
 export async function advanceUntilSettled(promise) {
     let isSettled = false;
-    const result = promise.finally(() => (isSettled = true));
+    const markSettled = () => (isSettled = true);
+    promise.then(markSettled, markSettled);
     while (!isSettled) {
         await jest.advanceTimersByTimeAsync(50);
     }
-    return result;
+    return promise;
 }

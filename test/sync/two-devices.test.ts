@@ -1,7 +1,7 @@
 import { encryptText } from "@/lock/cipher";
 import { changePassword, setPassword } from "@/lock/password";
 import { formatTimestamp, MAX_TIMESTAMP } from "@/models/item";
-import { deleteItems, editItem } from "@/storage/item-actions";
+import { deleteItems, editItem, restoreEntries } from "@/storage/item-actions";
 import { setItemDone } from "@/storage/item-tag-actions";
 import { addTagToItems, renameTag } from "@/storage/tag-actions";
 
@@ -164,6 +164,58 @@ describe("when A locks a note and then deletes it", () => {
     test("an import of B's export brings it back locked", async () => {
         await importContent(deviceA, await readExportText(deviceB));
         expect(await listItems(deviceA)).toMatchObject([{ id: item.id, locked: true }]);
+    });
+});
+
+describe("when A removes a note's lock, edits it and deletes it", () => {
+    let lockedExportText;
+
+    beforeEach(() =>
+        runInOrder(
+            () => lockItem(deviceA, item),
+            () => syncStores(deviceA, deviceB),
+            async () => (lockedExportText = await readExportText(deviceB)),
+            () => editItem(deviceA, item.id, { text: "Shed 2468", cipher: null }),
+            () => deleteItems(deviceA, [item.id]),
+            () => syncStores(deviceA, deviceB),
+        ),
+    );
+
+    async function restoreDeletedCopy() {
+        const [{ entryId }] = await readAllDeletedEntries(deviceB);
+        await restoreEntries(deviceB, [entryId]);
+    }
+
+    test.each([
+        ["restores", restoreDeletedCopy],
+        ["imports", () => importContent(deviceB, lockedExportText)],
+    ])("the deleted text is a conflict on A once B %s its locked copy", async (_, bringBack) => {
+        await bringBack();
+        await syncStores(deviceA, deviceB);
+        expect(await readAllConflicts(deviceA)).toMatchObject([
+            { item: { text: "Shed 2468" }, currentItem: { locked: true } },
+        ]);
+    });
+});
+
+describe("when B deletes a note, and A later locks and deletes its own copy", () => {
+    const deleteOnBothAndSync = () =>
+        runInOrder(
+            () => deleteItems(deviceB, [item.id]),
+            () => lockItem(deviceA, item),
+            () => deleteItems(deviceA, [item.id]),
+            () => syncStores(deviceA, deviceB),
+        );
+
+    test("B keeps no plaintext that A has locked", async () => {
+        await deleteOnBothAndSync();
+        expect([await readAllDeletedEntries(deviceB), await readAllConflicts(deviceB)]).toEqual([[], []]);
+    });
+
+    test("an edit that A never saw is a conflict on B", async () => {
+        await editItem(deviceB, item.id, { text: "Shed 2468" });
+        await deleteOnBothAndSync();
+        expect(await listConflictItems(deviceB)).toMatchObject([{ text: "Shed 2468" }]);
     });
 });
 
