@@ -38,6 +38,12 @@
     }
 }
 
+@container (width < 20rem) {
+    .toolbar > span.name {
+        visibility: hidden;
+    }
+}
+
 /* In a narrow pane, a button with an icon keeps its label for screen readers only. */
 @container (width < 27rem) {
     .toolbar .button:has(.icon) {

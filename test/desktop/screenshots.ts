@@ -16,6 +16,7 @@ for (const [name, showScene] of Object.entries(SCENES)) {
 test("overview", async ({ page, openApp }) => {
     await openApp(writeSampleItems);
     await SCENES.checklist(page);
+    await page.getByRole("button", { name: "Copy", exact: true }).blur();
     await page.locator(".note-list").evaluate((list) => list.scrollTo(0, 0));
     await captureVariants(page, "overview");
 });
