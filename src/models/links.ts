@@ -20,6 +20,16 @@ const WHOLE_LINK_PATTERN = new RegExp(
     `^(?:https?://|www\\.|mailto:[\\w.+-]+@)${HOST_SOURCE}(?:[/?#][^${LINK_BOUNDARY}]*)?$`,
     "i",
 );
+const PLAIN_HOST_SOURCE = "(?:[a-z\\d]+(?:-[a-z\\d]+)*\\.){1,8}[a-z]{2,24}";
+const PLAIN_PATH_SOURCE = "/(?:[\\w/#&=%+~-]|[.?](?=\\w))*";
+/** An ASCII address, then closing punctuation. Most are of this form, and need no call to linkify-it. */
+const PLAIN_ADDRESS_PATTERN = new RegExp(
+    `^((?:https?://|www\\.)${PLAIN_HOST_SOURCE}(?:${PLAIN_PATH_SOURCE})?)\\)?[.,;:!?]?$`,
+);
+/** The characters of one text that linkify-it may scan. It needs up to 20 µs for each without a JIT. */
+const MAX_SCANNED_LENGTH = 4000;
+/** How far linkify-it looks for the bracket that closes one in a path. */
+const MAX_BRACKET_LENGTH = 1000;
 /** Sentence punctuation that linkify-it leaves at the end of a path. */
 const TRAILING_PUNCTUATION_PATTERN = /[:’…]$/;
 const WWW_PREFIX_PATTERN = /^www\./i;
@@ -75,37 +85,58 @@ function buildPhoneUrl(number: string): string {
     return `tel:${number.replace("(0)", "").replace(/[^+\d]/g, "")}`;
 }
 
-function findLinksInLine(line: string, lineIndex: number): Link[] {
-    const trimmedLine = line.trim();
-    if (WHOLE_LINK_PATTERN.test(trimmedLine)) {
-        return [{ text: trimmedLine, url: addWebScheme(trimmedLine), index: lineIndex + line.indexOf(trimmedLine) }];
-    }
-    const links: Link[] = [];
-    for (const candidate of line.matchAll(CANDIDATE_PATTERN)) {
-        const [candidateText, phoneNumber] = candidate;
-        const candidateIndex = lineIndex + candidate.index;
-        if (phoneNumber !== undefined) {
-            links.push({ text: phoneNumber, url: buildPhoneUrl(phoneNumber), index: candidateIndex });
-            continue;
-        }
-        for (const match of getLinkify().match(candidateText) ?? []) {
-            links.push({
-                text: match.raw.replace(TRAILING_PUNCTUATION_PATTERN, ""),
-                url: addWebScheme(match.url.replace(TRAILING_PUNCTUATION_PATTERN, "")),
-                index: candidateIndex + match.index,
-            });
-        }
-    }
-    return links;
+function buildWebLink(address: string, index: number): Link {
+    return { text: address, url: addWebScheme(address), index };
 }
 
-/** Finds the web addresses, email addresses and phone numbers in `text`. A link alone on its line is taken whole. */
+/** Returns the links that linkify-it finds in the first `maxLength` characters of `candidate`, which starts at `index`. */
+function scanCandidate(candidate: string, index: number, maxLength: number): Link[] {
+    const matches = getLinkify().match(candidate.slice(0, maxLength)) ?? [];
+    const isTruncated = candidate.length > maxLength;
+    // A match that ends near the truncation may be only the start of an address.
+    const wholeMatches = matches.filter((match) => !isTruncated || match.lastIndex < maxLength - MAX_BRACKET_LENGTH);
+    return wholeMatches.map((match) => ({
+        text: match.raw.replace(TRAILING_PUNCTUATION_PATTERN, ""),
+        url: addWebScheme(match.url.replace(TRAILING_PUNCTUATION_PATTERN, "")),
+        index: index + match.index,
+    }));
+}
+
+/**
+ * Finds the web addresses, email addresses and phone numbers in `text`. A link alone on its line is taken whole.
+ * After `MAX_SCANNED_LENGTH` characters of other links, only those, plain addresses and phone numbers are found.
+ */
 export function findLinks(text: string): Link[] {
     const links: Link[] = [];
+    let remainingScanLength = MAX_SCANNED_LENGTH;
+
+    function addCandidate([candidate, phoneNumber]: RegExpExecArray, index: number): void {
+        const plainAddress = PLAIN_ADDRESS_PATTERN.exec(candidate)?.[1];
+        if (phoneNumber !== undefined) {
+            links.push({ text: phoneNumber, url: buildPhoneUrl(phoneNumber), index });
+        } else if (plainAddress !== undefined) {
+            links.push(buildWebLink(plainAddress, index));
+        } else if (remainingScanLength > 0) {
+            links.push(...scanCandidate(candidate, index, remainingScanLength));
+            remainingScanLength -= candidate.length;
+        }
+    }
+
+    function addLine(line: string, lineIndex: number): void {
+        const trimmedLine = line.trim();
+        if (WHOLE_LINK_PATTERN.test(trimmedLine)) {
+            links.push(buildWebLink(trimmedLine, lineIndex + line.indexOf(trimmedLine)));
+            return;
+        }
+        for (const match of line.matchAll(CANDIDATE_PATTERN)) {
+            addCandidate(match, lineIndex + match.index);
+        }
+    }
+
     let lineIndex = 0;
     for (const line of text.split("\n")) {
         if (LINK_HINT_PATTERN.test(line)) {
-            links.push(...findLinksInLine(line, lineIndex));
+            addLine(line, lineIndex);
         }
         lineIndex += line.length + 1;
     }

@@ -59,6 +59,16 @@ test.each([")", ".", ")].", "}"])("trims 100,000 trailing characters of %s", (su
     expect(findUrls(`https://a.example${suffix.repeat(100_000 / suffix.length)}`)).toEqual(["https://a.example"]);
 });
 
+test("finds a plain address after more bracketed ones than are scanned", () => {
+    const text = `${"https://a.example/x_(y) ".repeat(1000)}and https://b.example/last.`;
+
+    expect(findUrls(text).at(-1)).toBe("https://b.example/last");
+});
+
+test("never returns the start of an address that is too long to scan", () => {
+    expect(findUrls(`See https://a.example/${"é".repeat(5000)} now`)).toEqual([]);
+});
+
 test.each([
     ["https://WWW.A.example:8080/x", "a.example"],
     ["https://trusted.example@other.example/", "other.example"],
