@@ -61,6 +61,12 @@ test("text combines its type style with its color class", () => {
     });
 });
 
+test("live text reaches the platform as a live region", () => {
+    render(<Text aria-live="polite">3 notes</Text>);
+
+    expect(screen.getByText("3 notes")).toHaveProp("accessibilityLiveRegion", "polite");
+});
+
 test.each(["light", "dark"])("a color follows the %s scheme", (scheme) => {
     render(<View testID="card" className="bg-card" />);
 

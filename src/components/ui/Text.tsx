@@ -52,6 +52,8 @@ export type TextColor = keyof typeof TEXT_COLOR_CLASSES;
 interface TextProps extends NativeTextProps {
     variant?: keyof typeof TEXT_STYLES;
     color?: TextColor;
+    /** React Native's `Text` ignores this prop, so it is passed on under its older name. */
+    "aria-live"?: "polite";
 }
 
 /** Text in one of the app's type styles and colors. It follows the system's text size. */
@@ -60,11 +62,13 @@ export function Text({
     color = "foreground",
     className = "",
     style,
+    "aria-live": liveRegion,
     ...props
 }: TextProps): ReactNode {
     return (
         <NativeText
             maxFontSizeMultiplier={MAX_FONT_SCALE}
+            accessibilityLiveRegion={liveRegion}
             className={`${TEXT_COLOR_CLASSES[color]} ${className}`}
             style={[TEXT_STYLES[variant], style]}
             {...props}
