@@ -33,6 +33,8 @@ function scaleTexts({ systemScale, menuScale }) {
         }
     }
 
+    document.documentElement.dataset.fontScale = String(systemScale);
+    visualViewport.dispatchEvent(new Event("resize"));
     scaleNewTexts();
     new MutationObserver(scaleNewTexts).observe(document.body, { childList: true, subtree: true });
 }
