@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { activateControl, getButton, openApp, openTab, pressButton } from "./app-page";
-import { SAMPLE } from "./scene-steps";
+import { SAMPLE, search } from "./scene-steps";
 import { test } from "./strict-test";
 
 const MANY_NOTES = { seed: "large", itemCount: "300" };
@@ -66,4 +66,15 @@ test("a double tap on Mark done completes one reminder", async ({ page }) => {
     await expect(getButton(page, "Done, 1")).toBeVisible();
     await pressButton(page, "Undo");
     await expect(getButton(page, /^Done, /)).toBeHidden();
+});
+
+test("scrolling the suggestions reaches all twenty", async ({ page }) => {
+    await openApp(page, { seed: "large", itemCount: "5000" });
+    await search(page, "t");
+    const suggestions = getButton(page, /^Suggestion/);
+    await suggestions.first().hover();
+
+    await page.mouse.wheel(200, 0);
+
+    await expect(suggestions).toHaveCount(20);
 });

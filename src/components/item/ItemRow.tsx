@@ -24,58 +24,43 @@ const QUICK_ACTIONS = {
 interface ItemRowProps extends RowOptions {
     item: Item;
     actions: RowActions;
-    /** A control that replaces Open or Copy. */
-    trailing?: ReactNode;
     /** Controls under the content, inside the card. */
     footer?: ReactNode;
 }
 
 /** An item in a list. A tap opens it, a swipe copies it, and a long press shows its menu. */
-export function ItemRow({
-    item,
-    actions,
-    trailing,
-    footer,
-    caption,
-    highlightedTerms,
-    hidesDueMonth,
-}: ItemRowProps): ReactNode {
+export function ItemRow({ item, actions, footer, caption, highlightedTerms, hidesDueMonth }: ItemRowProps): ReactNode {
     const dates = useDateFormatter();
     const content = buildRowContent(item, { caption, highlightedTerms, hidesDueMonth });
-    const quickAction = trailing || content.quickAction === null ? null : QUICK_ACTIONS[content.quickAction];
+    const quickAction = content.quickAction === null ? null : QUICK_ACTIONS[content.quickAction];
     return (
         <View className="px-4 pb-2">
             <SwipeToCopy onCopy={() => actions.copyFromRow(item)}>
                 <View className="rounded-lg bg-card">
-                    <View className="flex-row items-center">
-                        <Touchable
-                            testID="item-row"
-                            aria-label={describeRow(content, dates)}
-                            accessibilityActions={ACCESSIBILITY_ACTIONS}
-                            onAccessibilityAction={({ nativeEvent }) =>
-                                nativeEvent.actionName === "copy"
-                                    ? actions.copyFromRow(item)
-                                    : actions.showItemMenu(item)
-                            }
-                            onPress={() => actions.openItem(item)}
-                            onLongPress={() => actions.showItemMenu(item)}
-                            className="flex-1 flex-row px-3 py-2.75"
-                        >
-                            <ItemPreview content={content} hasCornerButton={quickAction !== null} />
-                        </Touchable>
-                        {quickAction && (
-                            <View className="absolute top-0 right-0">
-                                <IconButton
-                                    icon={quickAction.icon}
-                                    label={`${quickAction.verb} “${getRowTitle(content)}”`}
-                                    color="muted"
-                                    size={20}
-                                    onPress={() => actions[quickAction.command](item)}
-                                />
-                            </View>
-                        )}
-                        {trailing ? <View className="pr-1.5">{trailing}</View> : null}
-                    </View>
+                    <Touchable
+                        testID="item-row"
+                        aria-label={describeRow(content, dates)}
+                        accessibilityActions={ACCESSIBILITY_ACTIONS}
+                        onAccessibilityAction={({ nativeEvent }) =>
+                            nativeEvent.actionName === "copy" ? actions.copyFromRow(item) : actions.showItemMenu(item)
+                        }
+                        onPress={() => actions.openItem(item)}
+                        onLongPress={() => actions.showItemMenu(item)}
+                        className="flex-row px-3 py-2.75"
+                    >
+                        <ItemPreview content={content} hasCornerButton={quickAction !== null} />
+                    </Touchable>
+                    {quickAction && (
+                        <View className="absolute top-0 right-0">
+                            <IconButton
+                                icon={quickAction.icon}
+                                label={`${quickAction.verb} “${getRowTitle(content)}”`}
+                                color="muted"
+                                size={20}
+                                onPress={() => actions[quickAction.command](item)}
+                            />
+                        </View>
+                    )}
                     {footer}
                 </View>
             </SwipeToCopy>

@@ -24,9 +24,10 @@ import { VoiceTooltip } from "./VoiceTooltip";
 /** Home: Pinned and Recent, or the results for the typed tags. */
 export function SearchScreen({ route }: TabScreenProps<"Search">): ReactNode {
     const search = useSearch(route.params);
-    const { results } = search;
+    const { results, completeTag } = search;
     const selection = useScreenSelection(results.outcome?.listKey ?? "");
     const voice = useVoiceSearch(search.state.query, search.setQuery);
+    const { cancelListening } = voice;
     const tagActions = useTagActions();
     const runAction = useRunAction();
     useTabListCheck(search.includesItem);
@@ -38,13 +39,13 @@ export function SearchScreen({ route }: TabScreenProps<"Search">): ReactNode {
     }
 
     function typeQuery(query: string): void {
-        voice.cancelListening();
+        cancelListening();
         search.setQuery(query);
     }
 
     function selectTag(tag: string): void {
-        voice.cancelListening();
-        search.completeTag(tag);
+        cancelListening();
+        completeTag(tag);
     }
 
     function clearProject(): void {
