@@ -53,7 +53,7 @@ test("a render error shows a screen from which the app recovers", async () => {
     await app.expectText("Nothing saved yet");
 });
 
-test.each(["Searching", "Locking", "Reminders", "Projects", "Sync", "Export and import"])(
+test.each(["Searching", "Locking", "Reminders", "Projects", "Sync", "Backup and export"])(
     "Help has the section %s",
     async (title) => {
         const app = await startApp();
