@@ -8,7 +8,7 @@ import type { Store } from "@/storage/store";
 import type { Reader } from "@/storage/transaction";
 
 /** A change without a copy gets a reminder after this long, and Later silences it for as long again. */
-export const REMINDER_DELAY_MS = 14 * 24 * 60 * 60 * 1000;
+const REMINDER_DELAY_MS = 14 * 24 * 60 * 60 * 1000;
 
 /** What the database knows about the copies of its notes. Times are in ms. */
 export interface BackupStatus extends PendingChanges {

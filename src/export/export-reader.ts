@@ -6,7 +6,7 @@ import { EmbeddedExportExtractor, isDesktopPage } from "./desktop-page";
 import type { ExportEntry } from "./export-entry";
 import { ExportParser, type ExportEnding } from "./export-parser";
 import { FORMAT_LINE } from "./export-syntax";
-import { UnreadableFileError } from "./unreadable-file-error";
+import { NOT_UTF8_MESSAGE, UnreadableFileError } from "./unreadable-file-error";
 
 /** In bytes or characters. One chunk takes under 30 ms in an engine with no JIT. */
 const CHUNK_LENGTH = 64 * 1024;
@@ -58,7 +58,7 @@ async function decodeFile(
         try {
             text = decoder.decode(bytes, { stream: true });
         } catch {
-            throw new UnreadableFileError("It is not UTF-8 text. Save it again with the UTF-8 encoding.");
+            throw new UnreadableFileError(NOT_UTF8_MESSAGE);
         }
         onText(text);
         onProgress?.(offset + bytes.length, file.byteCount);
@@ -89,17 +89,4 @@ export async function scanExportFile(
     }
     const endsInsideCharacter = await decodeFile(file, (text) => parser.pushText(text), onProgress);
     return parser.finish(endsInsideCharacter);
-}
-
-/** Yields the notes of the export `text` as they are needed, and returns its ending. Throws `UnreadableFileError`. */
-export function* iterateExportEntries(text: string): Generator<ExportEntry, ExportEnding> {
-    const entries: ExportEntry[] = [];
-    const parser = new ExportParser((entry) => entries.push(entry));
-    for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
-        parser.pushText(text.slice(offset, offset + CHUNK_LENGTH));
-        yield* entries.splice(0);
-    }
-    const ending = parser.finish();
-    yield* entries;
-    return ending;
 }

@@ -62,7 +62,11 @@ export function useImportFlow(onImported: (importId: number) => void): ImportFlo
     const showToast = useShowToast();
     const undoImport = useUndoImport();
 
-    useEffect(() => () => void (readingId.current += 1), []);
+    useEffect(() => {
+        return () => {
+            readingId.current += 1;
+        };
+    }, []);
 
     function buildPreview(
         file: ImportFile,

@@ -22,6 +22,8 @@ export interface ImportResult {
     changeCount: number;
 }
 
+type AddedItems = Record<"addedItems" | "created" | "copied", Item[]>;
+
 /** Returns the cipher of each secret among `entries`. `onProgress` counts secrets. */
 async function encryptSecrets(
     transaction: Transaction,
@@ -41,6 +43,25 @@ async function encryptSecrets(
         onProgress(ciphers.size, secrets.length);
     });
     return ciphers;
+}
+
+/** Builds the item of each of `entries`, and also lists them by `ImportOrigin`. A secret gets its cipher as content. */
+async function buildAddedItems(
+    { crypto, now }: Transaction,
+    entries: readonly ImportEntry[],
+    ciphers: ReadonlyMap<ImportEntry, string>,
+): Promise<AddedItems> {
+    const importedAt = formatTimestamp(now);
+    const items: AddedItems = { addedItems: [], created: [], copied: [] };
+    await visitValues(entries, (entry) => {
+        const cipher = ciphers.get(entry);
+        const content = cipher === undefined ? entry : { ...entry, text: "", cipher };
+        const item = buildEntryItem(content, () => crypto.createUuid(), importedAt);
+        const origin = entry.id === null ? "created" : "copied";
+        items.addedItems.push(item);
+        items[origin].push(item);
+    });
+    return items;
 }
 
 /** Merges `file` in one transaction, against the store as it is then. Secrets are locked before anything is written. */
@@ -65,16 +86,7 @@ export function applyImport(
         }
 
         const ciphers = await encryptSecrets(transaction, plan.addedEntries, key, bindPhase(onProgress, "locking"));
-        const importedAt = formatTimestamp(now);
-        const addedItems: Item[] = [];
-        const itemsByOrigin = { created: [] as Item[], copied: [] as Item[], changed: plan.restore.changedItems };
-        await visitValues(plan.addedEntries, (entry) => {
-            const cipher = ciphers.get(entry);
-            const content = cipher === undefined ? entry : { ...entry, text: "", cipher };
-            const item = buildEntryItem(content, () => crypto.createUuid(), importedAt);
-            addedItems.push(item);
-            itemsByOrigin[entry.id === null ? "created" : "copied"].push(item);
-        });
+        const { addedItems, created, copied } = await buildAddedItems(transaction, plan.addedEntries, ciphers);
 
         const restoredCount = changeCount - addedItems.length;
         await writeRestore(transaction, plan.restore, (count) => onProgress("saving", count, changeCount));
@@ -83,6 +95,8 @@ export function applyImport(
             storedItems: new Map(),
             onProgress: (count) => onProgress("saving", restoredCount + count, changeCount),
         });
-        return { importId: await insertImport(transaction, file.sourceName, itemsByOrigin), counts, changeCount };
+        const itemsByOrigin = { created, copied, changed: plan.restore.changedItems };
+        const importId = await insertImport(transaction, file.sourceName, itemsByOrigin);
+        return { importId, counts, changeCount };
     });
 }

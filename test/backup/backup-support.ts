@@ -1,7 +1,7 @@
 import { writeBackup } from "@/backup/write-backup";
-import { iterateExportEntries } from "@/export/export-reader";
 
 import { MEMORY_LOCATION } from "../../dev/memory-backup-directory";
+import { parseExportEntries } from "../support/parse-export";
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -13,7 +13,7 @@ export function backUpStore(store, directory, yieldControl = async () => undefin
 /** Returns the texts in the backup `content`. Throws unless the file is complete. */
 export function parseBackupTexts(content) {
     expect(content.endsWith("\n<!-- end -->\n")).toBe(true);
-    return Array.from(iterateExportEntries(content), (entry) => entry.text);
+    return parseExportEntries(content).map((entry) => entry.text);
 }
 
 /** Returns the texts in each file of a memory directory, oldest file first. */

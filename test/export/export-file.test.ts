@@ -3,7 +3,6 @@ import * as fc from "fast-check";
 import { buildBookmarksFile } from "@/export/bookmarks-file";
 import { buildEntryItem } from "@/export/export-entry";
 import { buildExportFile } from "@/export/export-file";
-import { iterateExportEntries } from "@/export/export-reader";
 import { scanLiveItems } from "@/export/item-scan";
 import { DatabaseDamagedError } from "@/models/damage";
 import { buildItem, formatTimestamp } from "@/models/item";
@@ -11,6 +10,7 @@ import { createItem, deleteItems, editItem } from "@/storage/item-actions";
 import { writeItems } from "@/storage/write-items";
 
 import { CIPHER, itemsArbitrary } from "../backup/arbitraries";
+import { parseExportEntries } from "../support/parse-export";
 import { readOutputFile } from "../support/read-output";
 import { addItem, listItems, openTestStore, START_TIME } from "../support/store";
 
@@ -33,7 +33,7 @@ function addItems(count, text = "body") {
 
 async function readExportedItems(source) {
     const text = await readOutputFile(buildExportFile(source));
-    return Array.from(iterateExportEntries(text), (entry) => buildEntryItem(entry, () => "unused", "unused"));
+    return parseExportEntries(text).map((entry) => buildEntryItem(entry, () => "unused", "unused"));
 }
 
 describe("buildExportFile", () => {

@@ -2,11 +2,11 @@ import * as fc from "fast-check";
 
 import { buildEntryItem } from "@/export/export-entry";
 import { ExportParser } from "@/export/export-parser";
-import { iterateExportEntries } from "@/export/export-reader";
 import { formatExportText } from "@/export/export-writer";
 import { buildItem } from "@/models/item";
 
 import { CIPHER, itemsArbitrary } from "../backup/arbitraries";
+import { parseExportEntries } from "../support/parse-export";
 
 const NOW = "2027-01-10T09:41:00.000Z";
 const METADATA = `<!-- id=a created=${NOW} updated=${NOW} -->`;
@@ -14,7 +14,7 @@ const FIRST_LINE = "<!-- tagleaf format=2 -->";
 const END_LINE = "<!-- end -->";
 
 const buildEntry = (entry) => buildEntryItem(entry, () => "new-id", NOW);
-const parseItems = (text) => Array.from(iterateExportEntries(text), buildEntry);
+const parseItems = (text) => parseExportEntries(text).map(buildEntry);
 const parseTexts = (text) => parseItems(text).map((item) => item.text);
 const buildNote = (text) => buildItem("a", { text, tags: ["one", "Two"], cipher: null }, NOW);
 const formatFirstBodyLine = (item) => formatExportText([item]).split("\n")[2];

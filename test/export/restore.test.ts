@@ -1,5 +1,4 @@
 import { buildExportFile } from "@/export/export-file";
-import { iterateExportEntries } from "@/export/export-reader";
 import { formatExportText } from "@/export/export-writer";
 import { planRestore, writeRestore } from "@/export/restore";
 import { formatTimestamp } from "@/models/item";
@@ -10,6 +9,7 @@ import { setItemDone, setItemTag } from "@/storage/item-tag-actions";
 import { writeItems } from "@/storage/write-items";
 
 import { buildCipher } from "../backup/arbitraries";
+import { parseExportEntries } from "../support/parse-export";
 import { readOutputFile } from "../support/read-output";
 import { addItem, createTestClock, listItems, openTestStore } from "../support/store";
 
@@ -38,7 +38,7 @@ async function addSharedItem(text, tags) {
 /** Restores the export `text` into `store`, and returns the counts that are not 0. */
 function restoreText(text, { takesOlder = false } = {}) {
     return store.write(async (transaction) => {
-        const plan = await planRestore(transaction, [...iterateExportEntries(text)], { ...transaction, takesOlder });
+        const plan = await planRestore(transaction, parseExportEntries(text), { ...transaction, takesOlder });
         await writeRestore(transaction, plan);
         const counts = { ...plan.counts, unknownCount: plan.unknownEntries.length };
         return Object.fromEntries(Object.entries(counts).filter(([, count]) => count !== 0));

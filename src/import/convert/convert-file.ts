@@ -32,6 +32,18 @@ function convertDate(date: string, dateOrder: DateOrder, now: number): string | 
     return time !== null && time >= 0 && time <= now ? formatTimestamp(time) : null;
 }
 
+/** One date stands in for the other, and `updatedAt` is never before `createdAt`. */
+function convertEntryDates(
+    entry: SourceEntry,
+    dateOrder: DateOrder,
+    now: number,
+): Pick<ImportEntry, "createdAt" | "updatedAt"> {
+    const editedAt = convertDate(entry.updatedDate, dateOrder, now);
+    const createdAt = convertDate(entry.createdDate, dateOrder, now) ?? editedAt;
+    const isEditedLater = editedAt !== null && createdAt !== null && editedAt > createdAt;
+    return { createdAt, updatedAt: isEditedLater ? editedAt : createdAt };
+}
+
 /** Returns the texts that `entry` gives, and counts the reason when it gives none or several. */
 function convertTexts(
     entry: SourceEntry,
@@ -75,9 +87,7 @@ export async function convertSourceFile(
             return;
         }
         const { tags, isTruncated } = convertTags(entry);
-        const editedAt = convertDate(entry.updatedDate, dateOrder, now);
-        const createdAt = convertDate(entry.createdDate, dateOrder, now) ?? editedAt;
-        const updatedAt = editedAt !== null && createdAt !== null && editedAt > createdAt ? editedAt : createdAt;
+        const { createdAt, updatedAt } = convertEntryDates(entry, dateOrder, now);
         const hasDate = !["", "0"].includes(entry.createdDate.trim());
         counts.invalidDateCount += Number(hasDate && createdAt === null);
         counts.truncatedCount += Number(isTruncated || texts.some((text) => text.isTruncated));

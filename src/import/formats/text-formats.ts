@@ -1,4 +1,4 @@
-import { UnreadableFileError } from "@/export/unreadable-file-error";
+import { NOT_UTF8_MESSAGE, UnreadableFileError } from "@/export/unreadable-file-error";
 import type { ProgressListener } from "@/models/batches";
 
 import { readHtmlBookmarks } from "../bookmarks/html-bookmarks";
@@ -10,7 +10,6 @@ import { isAisExport, readAisExport } from "../notes/ais";
 import { readEvernote } from "../notes/evernote";
 import { convertMarkdown, MARKDOWN_NAME_PATTERN } from "../notes/markdown";
 import { createJsonError, parseEmbeddedJson, parseJson, removeLeadingComments, startsLikeJson } from "../readers/json";
-import { NOT_UTF8_MESSAGE } from "../readers/text";
 import { findRootName } from "../readers/xml";
 import { buildSourceEntry, type SourceFile } from "../source-file";
 import { findCsvHeader, isTable, readCsvFile } from "./csv-formats";

@@ -1,10 +1,8 @@
-import { UnreadableFileError } from "@/export/unreadable-file-error";
+import { NOT_UTF8_MESSAGE, UnreadableFileError } from "@/export/unreadable-file-error";
 import { yieldToEventLoop, type ProgressListener } from "@/models/batches";
 
 /** In bytes or characters. One chunk takes a few ms in an engine with no JIT. */
 export const CHUNK_LENGTH = 16 * 1024;
-
-export const NOT_UTF8_MESSAGE = "It is not UTF-8 text. Save it again with the UTF-8 encoding.";
 
 /** Calls `visit` with the range of each chunk of `length` units, yielding to the event loop between chunks. */
 export async function visitChunks(
