@@ -11,6 +11,7 @@ import { renameTag } from "@/storage/tag-actions";
 
 import { buildLinksCsv, importContent } from "../support/import";
 import { addItem, listItems, openTestStore } from "../support/store";
+import { syncStores } from "../support/sync";
 
 let store;
 
@@ -82,6 +83,40 @@ test("leaves a deletion that loses a sync against the original of a restored not
     await undoImport(store, (await importContent(store, formatExportText([original]))).importId);
     expect(await listTexts()).toEqual([]);
     expect(mergeItems(await readVersion(original.id), original)).toEqual(original);
+});
+
+describe("after a sync", () => {
+    let otherStore;
+
+    beforeEach(async () => {
+        otherStore = await openTestStore();
+    });
+    afterEach(() => otherStore.close());
+
+    test("removes the notes from the other device too", async () => {
+        const { importId } = await importContent(store, buildLinksCsv(2));
+        await syncStores(store, otherStore);
+        await undoImport(store, importId);
+        await syncStores(store, otherStore);
+        expect(await listItems(otherStore)).toEqual([]);
+    });
+
+    test("keeps a note that the other device edited", async () => {
+        const { importId } = await importContent(store, buildLinksCsv(2));
+        await syncStores(store, otherStore);
+        await editItem(otherStore, (await listItems(otherStore))[0].id, { text: "Edited" });
+        await syncStores(store, otherStore);
+        expect(await undoImport(store, importId)).toEqual({ removedCount: 1, keptCount: 1 });
+    });
+
+    test("keeps the notes that the other device had on its own", async () => {
+        // Either twin of a pair may stay, so there are enough pairs for both cases.
+        await importContent(otherStore, buildLinksCsv(30));
+        const { importId } = await importContent(store, buildLinksCsv(31));
+        await syncStores(store, otherStore);
+        await undoImport(store, importId);
+        expect(await listItems(store)).toHaveLength(30);
+    });
 });
 
 test.each([
