@@ -1,4 +1,5 @@
 import { buildItem, type Item, type ItemContent, type TagChange } from "@/models/item";
+import { deriveDoneChangedAt } from "@/models/item-changes";
 
 /** The values of a metadata line. A field is null when the file omits it. */
 export interface EntryMetadata {
@@ -29,10 +30,13 @@ export const EMPTY_METADATA: Readonly<EntryMetadata> = {
 export function buildEntryItem(entry: ExportEntry, createId: () => string, defaultTimestamp: string): Item {
     const updatedAt = entry.updatedAt ?? entry.createdAt ?? defaultTimestamp;
     const item = buildItem(entry.id ?? createId(), entry, entry.createdAt ?? updatedAt, updatedAt);
+    // Format 1 has neither `revisions` nor `doneChangedAt`.
+    const defaultDoneChangedAt =
+        entry.revisions === null ? deriveDoneChangedAt({ ...item, doneAt: entry.doneAt }) : null;
     return {
         ...item,
         doneAt: entry.doneAt,
-        doneChangedAt: entry.doneChangedAt,
+        doneChangedAt: entry.doneChangedAt ?? defaultDoneChangedAt,
         revisions: entry.revisions ?? item.revisions,
         tagChanges: entry.tagChanges ?? item.tagChanges,
     };

@@ -81,7 +81,9 @@ function hasSameDoneState(first: Item, second: Item): boolean {
 }
 
 function takeOlderVersion(fileItem: Item, stored: Item, context: EditContext): Item {
-    const item = reviseItem(stored, getFileContent(fileItem, stored), context);
+    // A lock erases the unlocked versions that it follows, so this edit leaves `stored` as a conflict instead.
+    const revisions = fileItem.locked && !stored.locked ? fileItem.revisions : stored.revisions;
+    const item = reviseItem({ ...stored, revisions }, getFileContent(fileItem, stored), context);
     return hasSameDoneState(item, fileItem) ? item : changeDone(item, fileItem.doneAt !== null, context.now);
 }
 

@@ -1,3 +1,4 @@
+import { buildEntryItem } from "@/export/export-entry";
 import { buildExportFile } from "@/export/export-file";
 import { formatExportText } from "@/export/export-writer";
 import { planRestore, writeRestore } from "@/export/restore";
@@ -12,6 +13,7 @@ import { buildCipher } from "../backup/arbitraries";
 import { parseExportEntries } from "../support/parse-export";
 import { readOutputFile } from "../support/read-output";
 import { addItem, createTestClock, listItems, openTestStore } from "../support/store";
+import { readAllConflicts } from "../support/sync";
 
 const LOCKED_CONTENT = { text: "", cipher: buildCipher(1) };
 
@@ -186,6 +188,22 @@ describe("a file that was edited by hand", () => {
     });
 });
 
+describe("a newer file of format 1", () => {
+    const formatReminder = (fields) => `# due:2027-01\nbody\n<!-- id=x created=2026-01-01T08:00Z ${fields} -->\n`;
+    const DONE_IN_MARCH = "updated=2026-03-01T08:00Z done=2026-03-01T08:00Z";
+
+    test.each([
+        ["Mark done", "updated=2026-02-01T08:00Z", "2026-03-01T08:00:00.000Z", DONE_IN_MARCH],
+        ["Reopen", DONE_IN_MARCH, null, "updated=2026-04-01T08:00Z"],
+    ])("brings its %s over a migrated reminder", async (_, storedFields, expectedDoneAt, fileFields) => {
+        const [entry] = parseExportEntries(formatReminder(storedFields));
+        const item = buildEntryItem(entry, () => "unused", "unused");
+        await storeItem(store, { ...item, doneChangedAt: item.updatedAt });
+        await restoreText(formatReminder(fileFields));
+        expect(await readOnlyItem()).toMatchObject({ doneAt: expectedDoneAt });
+    });
+});
+
 describe("an older copy", () => {
     const CHANGES = [
         ["an edit", (id) => editItem(store, id, { text: "mistake" })],
@@ -226,6 +244,14 @@ describe("an older copy", () => {
     test("that is taken counts the lock that it removes", async () => {
         const text = await exportThenChange((id) => editItem(store, id, LOCKED_CONTENT));
         expect(await restoreText(text, { takesOlder: true })).toEqual({ updatedCount: 1, unlockedCount: 1 });
+    });
+
+    test("that is taken and locked leaves the unlocked text as a conflict", async () => {
+        const { id } = await createItem(store, { ...LOCKED_CONTENT, tags: ["a"] });
+        const text = await exportText();
+        await editItem(store, id, { text: "typed later", cipher: null });
+        await restoreText(text, { takesOlder: true });
+        expect(await readAllConflicts(store)).toMatchObject([{ item: { text: "typed later" } }]);
     });
 
     test("that is taken brings its own cipher when the text has changed since", async () => {
