@@ -30,6 +30,8 @@ export interface LockSession {
     applyReencryption(epoch: number, reencryption: Reencryption): boolean;
     /** Masks `item` again. */
     hideItem(item: Pick<Item, "cipher">): void;
+    /** Masks every item again. Masking one cipher is not enough, since the key of a revealed version opens the others. */
+    hideRevealedTexts(): void;
     clear(): void;
 }
 
@@ -88,6 +90,7 @@ export function createLockSession(): LockSession {
                 setState({ ...state, revealedCiphers });
             }
         },
+        hideRevealedTexts: () => setState({ ...state, revealedCiphers: new Map() }),
         clear: () => setState({ epoch: state.epoch + 1, deviceKey: null, revealedCiphers: new Map() }),
     };
 }

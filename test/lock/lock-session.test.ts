@@ -16,9 +16,10 @@ test("revealing one item reveals no other", () => {
     expect(texts).toEqual(["hunter2", null]);
 });
 
-test("Hide masks an item again", () => {
-    session.hideItem(buildItem("first"));
-    expect(getVisibleText(session.getState(), buildItem("first"))).toBeNull();
+test.each(["first", "edited"])("Hide masks the version %s of an edited item", (cipher) => {
+    session.addSecrets(0, { revealed: { cipher: "edited", text: "hunter3", key } });
+    session.hideRevealedTexts();
+    expect(getVisibleText(session.getState(), buildItem(cipher))).toBeNull();
 });
 
 test("clearing drops every text and key", () => {

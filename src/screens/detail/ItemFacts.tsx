@@ -82,7 +82,7 @@ export function ItemFacts({ item, text, actions }: ItemFactsProps): ReactNode {
                     icon="eye-outline"
                     tone="lock"
                     message="Shown until you leave the app"
-                    action={{ label: "Hide", onPress: () => session.hideItem(item) }}
+                    action={{ label: "Hide", onPress: session.hideRevealedTexts }}
                 />
             )}
             {isUnread(item) && (
