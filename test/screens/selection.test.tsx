@@ -27,7 +27,7 @@ test("a tag is removed from the selected notes", async () => {
     await app.press("Select all");
 
     await app.press("Remove tag");
-    await app.press("Suggestion old, 2 notes");
+    await app.press("Suggestion old");
     await app.press("Remove");
 
     await app.expectText("Removed from 2 notes.");

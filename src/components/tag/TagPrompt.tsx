@@ -41,7 +41,9 @@ export function TagPrompt({
     const prefix = buildSearchText(splitTags(input).join(""));
     const storedSuggestions = useTagSuggestions(input, [initialName]);
     const matchingChoices = choices?.filter((choice) => buildSearchText(choice.name).startsWith(prefix));
-    const suggestions = matchingChoices?.slice(0, MAX_VISIBLE_CHOICE_COUNT) ?? storedSuggestions;
+    const countedSuggestions = matchingChoices?.slice(0, MAX_VISIBLE_CHOICE_COUNT) ?? storedSuggestions;
+    // A count would read as the number of notes that the dialog changes, which it is not.
+    const suggestions = countedSuggestions.map(({ name }) => ({ name }));
     const submission = useSubmission(async () => {
         await onSubmit(requireSingleTag(input));
         onClose();
