@@ -4,6 +4,8 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { MOTION_TIMING } from "@/styles/motion";
+
 import { Icon } from "../ui/Icon";
 
 const ACTIVATION_DISTANCE = 16;
@@ -25,9 +27,7 @@ export function SwipeToCopy({ onCopy, children }: PropsWithChildren<{ onCopy(): 
         .onStart(() => scheduleOnRN(setIsSwiping, true))
         .onUpdate((event) => offset.set(Math.max(-MAX_DISTANCE, Math.min(MAX_DISTANCE, event.translationX))))
         .onEnd((event, isCompleted) => {
-            offset.set(
-                withTiming(0, { duration: 180 }, (isFinished) => isFinished && scheduleOnRN(setIsSwiping, false)),
-            );
+            offset.set(withTiming(0, MOTION_TIMING, (isFinished) => isFinished && scheduleOnRN(setIsSwiping, false)));
             if (isCompleted && Math.abs(event.translationX) >= COPY_DISTANCE) {
                 scheduleOnRN(onCopy);
             }

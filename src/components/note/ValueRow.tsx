@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { Text as InlineText, View } from "react-native";
+import { View } from "react-native";
 
-import { CHARACTER_CLASS_COLORS, classifyCharacters } from "@/models/character-classes";
 import { canShowInLargeType, isProseField, type ValueBlock } from "@/models/note-blocks";
 
 import { IconButton } from "../controls/IconButton";
-import { Text, TEXT_COLOR_CLASSES } from "../ui/Text";
+import { Text } from "../ui/Text";
+import { ClassifiedText } from "./ClassifiedText";
 import { LinkedText } from "./LinkedText";
 
 interface ValueRowProps {
@@ -19,17 +19,9 @@ interface ValueRowProps {
     onShowLargeType?(): void;
 }
 
-function renderCharacters(value: string): ReactNode {
-    return classifyCharacters(value).map(({ text, characterClass }, index) => (
-        <InlineText key={index} className={TEXT_COLOR_CLASSES[CHARACTER_CLASS_COLORS[characterClass]]}>
-            {text}
-        </InlineText>
-    ));
-}
-
 function ValueText({ block, isSelectable }: Pick<ValueRowProps, "block" | "isSelectable">): ReactNode {
     if (canShowInLargeType(block)) {
-        return <Text variant="codeLarge">{renderCharacters(block.value)}</Text>;
+        return <ClassifiedText value={block.value} />;
     }
     if (isProseField(block)) {
         return (

@@ -6,12 +6,12 @@ import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { SwitchRow } from "@/components/controls/Row";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
+import { ClassifiedText } from "@/components/note/ClassifiedText";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Text } from "@/components/ui/Text";
 import { useVisibilityEffect } from "@/context/use-visibility-effect";
 import { usePasswordGenerator } from "@/hooks/use-password-generator";
 import { GENERATED_PASSWORD_LENGTHS } from "@/lock/password-generator";
-import { CHARACTER_CLASS_COLORS, classifyCharacters } from "@/models/character-classes";
 
 const LENGTH_OPTIONS = GENERATED_PASSWORD_LENGTHS.map((length) => ({ value: length, label: String(length) }));
 
@@ -36,13 +36,7 @@ export function GeneratorPanel({ onInsert, onClose }: GeneratorPanelProps): Reac
             </View>
             <ScrollView contentContainerClassName="px-4 pb-4" keyboardShouldPersistTaps="always">
                 <View className="flex-row items-center rounded-lg bg-card py-1 pr-1 pl-3.5">
-                    <Text variant="codeLarge" className="flex-1 py-2">
-                        {classifyCharacters(password).map(({ text, characterClass }, index) => (
-                            <Text key={index} variant="codeLarge" color={CHARACTER_CLASS_COLORS[characterClass]}>
-                                {text}
-                            </Text>
-                        ))}
-                    </Text>
+                    <ClassifiedText value={password} className="flex-1 py-2" />
                     <IconButton
                         icon="refresh"
                         label="Generate another"
