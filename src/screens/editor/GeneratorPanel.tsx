@@ -36,7 +36,7 @@ export function GeneratorPanel({ onInsert, onClose }: GeneratorPanelProps): Reac
             </View>
             <ScrollView contentContainerClassName="px-4 pb-4" keyboardShouldPersistTaps="always">
                 <View className="flex-row items-center rounded-lg bg-card py-1 pr-1 pl-3.5">
-                    <ClassifiedText value={password} className="flex-1 py-2" />
+                    <ClassifiedText value={password} className="min-w-0 flex-1 py-2" />
                     <IconButton
                         icon="refresh"
                         label="Generate another"
