@@ -81,10 +81,8 @@ export function useConflictQueue(confirm: Confirm, firstEntryId = 0): ConflictQu
     const { data, error, refetch } = useStoreQuery(["conflict-queue", minEntryId], async (reader) => {
         const entryIds = await listConflictIds(reader);
         // After the last conflict come those that were skipped.
-        const index = Math.max(
-            0,
-            entryIds.findIndex((entryId) => entryId >= minEntryId),
-        );
+        const nextIndex = entryIds.findIndex((entryId) => entryId >= minEntryId);
+        const index = nextIndex === -1 ? 0 : nextIndex;
         const [conflict = null] = await readConflicts(reader, entryIds.slice(index, index + 1));
         return { entryIds, index, conflict };
     });
@@ -152,7 +150,9 @@ export function useConflictReview(conflict: Conflict, confirm: Confirm, onChange
 
     async function chooseVersion(chosen: Item, text: string): Promise<void> {
         const unlockedResolution = chosen.deletedAt === null ? { content: { ...chosen, text, cipher: null } } : {};
-        const resolution = locksResult && key !== null ? await buildLockedResolution(chosen, key) : unlockedResolution;
+        // A locked tombstone stays locked, so the other edit can reach Recently deleted only as a cipher.
+        const isLocked = locksResult || (chosen.deletedAt !== null && chosen.locked);
+        const resolution = isLocked && key !== null ? await buildLockedResolution(chosen, key) : unlockedResolution;
         if (await resolveConflict(store, entryId, resolution)) {
             onChanged();
         }

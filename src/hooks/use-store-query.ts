@@ -22,8 +22,8 @@ export interface PagedResult<Value, FirstPage = unknown> {
 }
 
 /**
- * Reads from the store, and again after each commit to a table or setting that `read` used. While a new `queryKey` loads, the previous data stays,
- * and a late reply for an earlier key is ignored.
+ * Reads from the store, and again after each commit to a table or setting that `read` used. While a new `queryKey`
+ * loads, the previous data stays, and a late reply for an earlier key is ignored.
  */
 export function useStoreQuery<Data>(queryKey: QueryKey, read: (reader: Reader) => Promise<Data>): UseQueryResult<Data> {
     const store = useStore();

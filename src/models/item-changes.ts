@@ -113,12 +113,17 @@ export function joinHistories(item: Item, other: Item): Item {
     return { ...item, updatedAt, revisions };
 }
 
+/** Returns `tombstone` without the revision of the version that was deleted, which is its second. */
+function omitDeletedRevision(tombstone: Item): Item {
+    return { ...tombstone, revisions: tombstone.revisions.filter((_, index) => index !== 1) };
+}
+
 /**
- * Returns the live `copy` as an edit that follows both `tombstone` and `copy`. A locked copy of a note that was deleted
- * unlocked follows the deletion alone: following the deleted text too would erase it unseen.
+ * Returns the live `copy` as an edit that follows `tombstone`, `copy` and the item's other `deletedCopies`. A locked
+ * copy of an item that was deleted unlocked follows no deleted version, because its lock would erase that text unseen.
  */
-export function reviveItem(tombstone: Item, copy: Item, context: EditContext): Item {
+export function reviveItem(tombstone: Item, copy: Item, context: EditContext, deletedCopies: Item[] = []): Item {
     const addsLock = copy.locked && !tombstone.locked;
-    const revisions = addsLock ? tombstone.revisions.slice(0, 1) : tombstone.revisions;
-    return { ...copy, ...createEditStamp(joinHistories({ ...tombstone, revisions }, copy), context) };
+    const history = addsLock ? omitDeletedRevision(tombstone) : deletedCopies.reduce(joinHistories, tombstone);
+    return { ...copy, ...createEditStamp(joinHistories(history, copy), context) };
 }

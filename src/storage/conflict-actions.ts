@@ -38,14 +38,23 @@ function buildResolvedItem({ currentItem, item }: Conflict, content: ItemContent
     return reviseItem(base, content, transaction);
 }
 
-/** Keeps the versions that were not chosen, under their item or in Recently deleted. Plaintext of a locked item goes. */
+/** Keeps the versions that were not chosen, under their item or in Recently deleted. Erases a locked item's plaintext. */
 async function storeUnchosenVersions(transaction: Transaction, pairs: readonly UnchosenVersion[]): Promise<void> {
-    const keptPairs = pairs.filter(({ version, result }) => version.locked || !result.locked);
-    const earlierVersions = keptPairs.filter(({ result }) => result.deletedAt === null).map(({ version }) => version);
-    const deletedVersions = keptPairs.filter(({ result }) => result.deletedAt !== null).map(({ version }) => version);
+    const earlierVersions: Item[] = [];
+    const deletedVersions: Item[] = [];
+    let needsErasure = false;
+    for (const { version, result } of pairs) {
+        if (result.locked && !version.locked) {
+            needsErasure = true;
+        } else if (result.deletedAt === null) {
+            earlierVersions.push(version);
+        } else {
+            deletedVersions.push(version);
+        }
+    }
     await insertHistoryEntries(transaction, "earlier", earlierVersions);
     await insertHistoryEntries(transaction, "deleted", deletedVersions);
-    if (keptPairs.length < pairs.length) {
+    if (needsErasure) {
         await scheduleErasure(transaction);
     }
 }
@@ -77,10 +86,8 @@ export function resolveConflict(
         const pairs: UnchosenVersion[] = [];
         for (const version of versions) {
             const needsLock = result.locked && !version.locked && encryptText !== undefined;
-            pairs.push({
-                version: needsLock ? lockVersion(version, await encryptText(version.text)) : version,
-                result,
-            });
+            const storedVersion = needsLock ? lockVersion(version, await encryptText(version.text)) : version;
+            pairs.push({ version: storedVersion, result });
         }
         await storeUnchosenVersions(transaction, pairs);
         if (result.locked && !otherItem.locked) {

@@ -7,7 +7,7 @@ import {
     type Item,
     type ItemContent,
 } from "@/models/item";
-import { buildDeletion, changeDone, joinHistories, reviseItem, reviveItem } from "@/models/item-changes";
+import { buildDeletion, changeDone, reviseItem, reviveItem } from "@/models/item-changes";
 import { parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 import { UserError } from "@/models/user-error";
@@ -125,16 +125,13 @@ export function deleteItems(store: Store, ids: readonly string[], onProgress?: P
     );
 }
 
-/** Returns each item's tombstone with the revisions of all its deleted copies, which a restore has then seen. */
-async function readTombstoneHistories(
-    reader: Reader,
-    tombstones: ReadonlyMap<string, Item>,
-): Promise<Map<string, Item>> {
-    const histories = new Map(tombstones);
-    for (const { item } of await readDeletedEntriesOfItems(reader, [...tombstones.keys()])) {
-        histories.set(item.id, joinHistories(histories.get(item.id) ?? item, item));
+/** Returns the copies in Recently deleted of the items in `itemIds`, by item id. */
+async function readDeletedCopies(reader: Reader, itemIds: readonly string[]): Promise<Map<string, Item[]>> {
+    const copiesById = new Map<string, Item[]>();
+    for (const { item } of await readDeletedEntriesOfItems(reader, itemIds)) {
+        copiesById.set(item.id, [...(copiesById.get(item.id) ?? []), item]);
     }
-    return histories;
+    return copiesById;
 }
 
 /**
@@ -158,11 +155,13 @@ export function restoreEntries(
                 `${subject} no longer in Recently deleted, so nothing was restored.`,
             );
         }
-        const storedItems = await readItemsById(transaction, [...entries.keys()]);
-        const histories = await readTombstoneHistories(transaction, storedItems);
-        const items = await mapInBatches([...entries.values()], BATCH_SIZE, ({ item, isUnsynced }) =>
-            isUnsynced ? item : reviveItem(histories.get(item.id) ?? item, item, transaction),
-        );
+        const itemIds = [...entries.keys()];
+        const storedItems = await readItemsById(transaction, itemIds);
+        const copiesById = await readDeletedCopies(transaction, itemIds);
+        const items = await mapInBatches([...entries.values()], BATCH_SIZE, ({ item, isUnsynced }) => {
+            const tombstone = storedItems.get(item.id) ?? item;
+            return isUnsynced ? item : reviveItem(tombstone, item, transaction, copiesById.get(item.id));
+        });
         await writeItems(transaction, items, { storedItems, onProgress });
         return items;
     });

@@ -1,7 +1,6 @@
 import { parseDueTag } from "@/models/due";
 import { buildSearchText } from "@/models/search-text";
 import { normalizeTagKey, removeDuplicateTags, type TagSummary } from "@/models/tags";
-import { compareStrings } from "@/models/text";
 
 import { IN_JSON_LIST } from "./bulk-sql";
 import { buildPage, PAGE_SIZE, type Page } from "./item-rows";
@@ -84,11 +83,13 @@ export async function listRecentTags(reader: Reader): Promise<string[]> {
 }
 
 /** Lists the tags that the items in `ids` carry, with the number of those items, the most used first. */
-export async function listTagsOfItems(reader: Reader, ids: readonly string[]): Promise<TagSummary[]> {
-    const rows = await reader.query<TagsRow>(`SELECT tags FROM items WHERE id ${IN_JSON_LIST}`, [JSON.stringify(ids)]);
-    const countsByKey = new Map(countTagsInRows(rows).map((tag) => [normalizeTagKey(tag.name), tag.itemCount]));
-    const storedTags = await readTagsByKey(reader, [...countsByKey.keys()]);
-    const tags = storedTags.map(({ key, name }) => ({ key, name, itemCount: countsByKey.get(key) ?? 0 }));
-    tags.sort((first, second) => second.itemCount - first.itemCount || compareStrings(first.key, second.key));
-    return tags.map(({ name, itemCount }) => ({ name, itemCount }));
+export function listTagsOfItems(reader: Reader, ids: readonly string[]): Promise<TagSummary[]> {
+    // SQLite does the counting: after "Select all" it would block the event loop.
+    return reader.query(
+        `SELECT name, itemCount FROM (
+             SELECT tag_id, count(*) AS itemCount FROM item_tags
+             WHERE sort_key IN (SELECT sort_key FROM items WHERE id ${IN_JSON_LIST}) GROUP BY tag_id
+         ) CROSS JOIN tags ON tags.id = tag_id ORDER BY itemCount DESC, key`,
+        [JSON.stringify(ids)],
+    );
 }

@@ -1,3 +1,4 @@
+import type { Item } from "@/models/item";
 import type { Clock } from "@/services/clock";
 import type { Store } from "@/storage/store";
 
@@ -31,6 +32,13 @@ function validateHello(hello: Hello, clock: Clock): void {
     }
     if (Math.abs(hello.now - clock.getNow()) > MAX_CLOCK_DIFFERENCE_MS) {
         throw new SyncError("clocks-differ");
+    }
+}
+
+/** Throws `SyncError` unless `items` are exactly those in `requestedIds`, in that order. */
+function validateReply(items: readonly Item[], requestedIds: readonly string[]): void {
+    if (items.length !== requestedIds.length || items.some((item, index) => item.id !== requestedIds[index])) {
+        throw new SyncError("invalid-data");
     }
 }
 
@@ -115,12 +123,7 @@ export async function exchangeAsReceiver(
     await sendList(channel, "request", incomingIds);
     await sendItems(channel, store, outgoingIds, session.startPhase("sending"));
     const receivedItems = await receiveItems(channel, session.startPhase("receiving"));
-    if (
-        receivedItems.length !== incomingIds.length ||
-        receivedItems.some((item, index) => item.id !== incomingIds[index])
-    ) {
-        throw new SyncError("invalid-data");
-    }
+    validateReply(receivedItems, incomingIds);
 
     const onProgress = session.startPhase("saving");
     const commit = await store.write((transaction) =>

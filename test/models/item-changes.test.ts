@@ -112,3 +112,11 @@ test("a revived item follows both its tombstone and its copy", () => {
         revisions: [expect.any(String), tombstone.revisions[0], copy.revisions[0], ORIGINAL.revisions[0]],
     });
 });
+
+test("a revived locked copy follows every edit but the unlocked one that was deleted", () => {
+    const copy = lockVersion(ORIGINAL, 1);
+    const laterLocked = lockVersion(copy, 2);
+    const tombstone = deleteVersion(editVersion(laterLocked, { text: "unlocked", cipher: null }, 3), 4);
+    const ancestorRevisions = [tombstone, copy, laterLocked, ORIGINAL].map((item) => item.revisions[0]);
+    expect(reviveItem(tombstone, copy, createContext(5)).revisions.slice(1)).toEqual(ancestorRevisions);
+});

@@ -7,7 +7,7 @@ import { deleteVersion, editVersion } from "../models/versions";
 import { setAppState, startApp } from "../support/app";
 import { PASSWORD } from "../support/locked-items";
 import { addItem, listItems } from "../support/store";
-import { readAllConflicts } from "../support/sync";
+import { readAllConflicts, readAllDeletedEntries } from "../support/sync";
 import { createTestDevice } from "../support/test-device";
 
 const MY_EDIT = { text: "Door codes\nGarage 9999", tags: ["home", "car"] };
@@ -181,6 +181,19 @@ describe("with a locked side", () => {
 
         await app.expectText("All reviewed");
         expect(await listItems(device.store)).toMatchObject([{ ...THEIR_EDIT, locked: false }]);
+    });
+
+    test("Keep deleted moves the edit of a locked note to Recently deleted, with the lock off too", async () => {
+        const theirEdit = await lockContent(THEIR_EDIT);
+        await addConflict(MY_EDIT, (item) => deleteVersion(editVersion(item, theirEdit, 20_000), 30_000));
+        const app = await openUnlockedReview();
+
+        await app.press(/^Lock the note/, "switch");
+        await app.press("Keep deleted");
+
+        await app.expectText("All reviewed");
+        const deletedItems = (await readAllDeletedEntries(device.store)).map((entry) => entry.item);
+        expect(await decryptItems(deletedItems, PASSWORD)).toEqual([MY_EDIT.text]);
     });
 
     test("Keep in use without Unlock warns that the unlocked edit is erased", async () => {

@@ -15,18 +15,7 @@ import {
     readEarlierVersions,
     syncStores,
 } from "../support/sync";
-import { buildTestItem, lockItem, openStorePair, storeItems } from "./support";
-
-const NO_CHANGES = {
-    addedCount: 0,
-    updatedCount: 0,
-    deletedCount: 0,
-    replacedCount: 0,
-    lockedCount: 0,
-    unlockedCount: 0,
-    conflictCount: 0,
-    duplicateCount: 0,
-};
+import { buildTestItem, lockItem, NO_CHANGES, openStorePair, storeItems } from "./support";
 
 const listTexts = async (store) => (await listItems(store)).map((item) => item.text);
 

@@ -38,6 +38,18 @@ export async function lockItem(store, item) {
     return editItem(store, item.id, { cipher: await encryptText(nodeCrypto, TEST_KEY, item.text) });
 }
 
+/** The counts of a merge that changed nothing, without `unchangedCount`. */
+export const NO_CHANGES = {
+    addedCount: 0,
+    updatedCount: 0,
+    deletedCount: 0,
+    replacedCount: 0,
+    lockedCount: 0,
+    unlockedCount: 0,
+    conflictCount: 0,
+    duplicateCount: 0,
+};
+
 export const HELLO = { type: "hello", protocolVersion: PROTOCOL_VERSION, now: START_TIME };
 
 /** Connects with a valid `code`, so that a test can play the sender message by message. */

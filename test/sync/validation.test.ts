@@ -8,23 +8,13 @@ import { nodeCrypto } from "../../dev/node/store";
 import { createFakeNetwork, FAKE_WIFI_ADDRESS } from "../support/fake-network";
 import { openTestStore } from "../support/store";
 import { readAllItems, startReceiver, startSender } from "../support/sync";
-import { buildTestItem, connectAsSender, HELLO, TEST_KEY } from "./support";
+import { buildTestItem, connectAsSender, HELLO, NO_CHANGES, TEST_KEY } from "./support";
 
 const VALID_ITEM = buildTestItem("valid");
 const OTHER_ITEM = buildTestItem("other");
 const TOMBSTONE = buildTombstone(OTHER_ITEM, OTHER_ITEM.updatedAt);
 const TAG_CHANGE = { name: "test", isPresent: true, changedAt: VALID_ITEM.updatedAt };
-const ZERO_COUNTS = {
-    addedCount: 0,
-    updatedCount: 0,
-    unchangedCount: 0,
-    deletedCount: 0,
-    replacedCount: 0,
-    lockedCount: 0,
-    unlockedCount: 0,
-    conflictCount: 0,
-    duplicateCount: 0,
-};
+const ZERO_COUNTS = { ...NO_CHANGES, unchangedCount: 0 };
 
 const buildList = (type, values, totalCount = values.length) => ({ type, totalCount, values });
 
