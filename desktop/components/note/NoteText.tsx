@@ -42,7 +42,7 @@ export function NoteText({ item, text, onReveal, ...handlers }: NoteTextProps): 
             <NoteBody text={text} isLocked={item.locked} {...handlers} />
             {item.locked && (
                 <Notice icon="show" tone="lock" message="Shown until you leave this tab">
-                    <Button variant="plain" onClick={() => session.hideItem(item)}>
+                    <Button variant="plain" onClick={session.hideRevealedTexts}>
                         Hide
                     </Button>
                 </Notice>

@@ -64,7 +64,7 @@ export function NoteView({ item, backButton, hasShortcuts }: NoteViewProps): Rea
     const toggleLock = (): void => commands.toggleLock(item);
     const deleteNote = (): void => commands.deleteItems([item.id]);
     const openLink = link && ((): void => void window.open(link.url, "_blank", "noreferrer"));
-    const toggleReveal = text === null ? reveal : (): void => session.hideItem(item);
+    const toggleReveal = text === null ? reveal : session.hideRevealedTexts;
 
     function showMenu(): void {
         const showQrCode = (): void => commands.runWithText(item, () => setDialog({ name: "qr" }));
