@@ -3,12 +3,17 @@ import { readFileSync } from "node:fs";
 import { basename, join } from "node:path";
 import type { TestContext } from "node:test";
 
-import { FONT_FAMILIES } from "@/styles/typography";
-
 import { runCommand } from "./project";
 
 const PLATFORMS = ["ios", "android"] as const;
-const EXPECTED_FONTS = ["Ionicons", ...Object.values(FONT_FAMILIES)].sort();
+const EXPECTED_FONTS = [
+    "IBMPlexMono_400Regular",
+    "Inter-Bold",
+    "Inter-Medium",
+    "Inter-Regular",
+    "Inter-SemiBold",
+    "Ionicons",
+];
 const DEVELOPMENT_SOURCE_PATTERN =
     /^\/(dev|test|bench)\/|\/node_modules\/(@sqlite\.org|better-sqlite3|react-native-web)\//;
 
