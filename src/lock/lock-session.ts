@@ -28,8 +28,6 @@ export interface LockSession {
     addSecrets(epoch: number, secrets: Secrets): boolean;
     /** Like `addSecrets` for the new device key. What was revealed stays revealed under its new cipher. */
     applyReencryption(epoch: number, reencryption: Reencryption): boolean;
-    /** Masks `item` again. */
-    hideItem(item: Pick<Item, "cipher">): void;
     /** Masks every item again. Masking one cipher is not enough, since the key of a revealed version opens the others. */
     hideRevealedTexts(): void;
     clear(): void;
@@ -82,13 +80,6 @@ export function createLockSession(): LockSession {
             }
             setState({ epoch, deviceKey: key, revealedCiphers });
             return true;
-        },
-        hideItem({ cipher }) {
-            if (cipher !== null) {
-                const revealedCiphers = new Map(state.revealedCiphers);
-                revealedCiphers.delete(cipher);
-                setState({ ...state, revealedCiphers });
-            }
         },
         hideRevealedTexts: () => setState({ ...state, revealedCiphers: new Map() }),
         clear: () => setState({ epoch: state.epoch + 1, deviceKey: null, revealedCiphers: new Map() }),
