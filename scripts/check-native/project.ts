@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process";
 import { cpSync, symlinkSync } from "node:fs";
 import { join } from "node:path";
 
-export const PROJECT_ROOT = join(__dirname, "..", "..");
+const PROJECT_ROOT = join(__dirname, "..", "..");
 
 /** Everything that app.config.ts and its plugins read. */
 const PREBUILD_INPUTS = ["app.config.ts", "package.json", "tsconfig.json", "assets", "modules", "plugins", "src"];

@@ -45,7 +45,7 @@ export const REMEDY_LABELS = {
     chooseDirectory: "Choose folder",
 } as const;
 
-function capitalize(text: string): string {
+function capitalizeFirstLetter(text: string): string {
     return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -92,7 +92,7 @@ export function summarizeStatus(status: BackupStatus, activity: BackupActivity, 
     }
     if (changedCount === 0 && lastCopy !== null) {
         const subject = itemCount === 1 ? "Your note is" : `All ${formatNumber(itemCount)} notes`;
-        const message = `${capitalize(dates.formatDateTime(lastCopy.copiedAt))} · ${COPY_DETAILS[lastCopy.kind]}`;
+        const message = `${capitalizeFirstLetter(dates.formatDateTime(lastCopy.copiedAt))} · ${COPY_DETAILS[lastCopy.kind]}`;
         return { kind: "safe", title: `${subject} ${COPY_VERBS[lastCopy.kind]}`, message, remedy: null };
     }
     const text = { title: describeChanges(status), message: describeLastCopy(status, dates) };

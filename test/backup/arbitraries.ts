@@ -38,7 +38,7 @@ const fragmentArbitrary = fc.oneof(
 );
 const timestampArbitrary = fc.integer({ min: Date.UTC(1969, 0, 1), max: MAX_TIMESTAMP }).map(formatTimestamp);
 
-export const textArbitrary = fc
+const textArbitrary = fc
     .string({ unit: fragmentArbitrary, maxLength: 16 })
     .map(normalizeText)
     .filter((text) => text.trim() !== "");

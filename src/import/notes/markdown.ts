@@ -40,8 +40,8 @@ export type TitlePreference = "fileName" | "heading";
 
 /** A file name lacks the characters that a file system forbids, so only letters and digits are compared. */
 function isSameTitle(first: string, second: string): boolean {
-    const simplify = (title: string): string => title.replace(/[^\p{L}\p{N}]/gu, "").toLowerCase();
-    return simplify(first.normalize("NFC")) === simplify(second.normalize("NFC"));
+    const buildTitleKey = (title: string): string => title.replace(/[^\p{L}\p{N}]/gu, "").toLowerCase();
+    return buildTitleKey(first.normalize("NFC")) === buildTitleKey(second.normalize("NFC"));
 }
 
 /** A string holds several tags, separated by commas or else by spaces. A list element is one tag. */
