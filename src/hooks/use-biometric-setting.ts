@@ -37,7 +37,7 @@ export function useBiometricSetting(biometrics: Biometrics): BiometricSetting {
     const availability = useBiometricAvailability(biometrics);
     const isOn = Boolean(useSetting("biometricUnlock"));
 
-    async function turnOn(): Promise<void> {
+    async function enableBiometrics(): Promise<void> {
         const key = await requestKey("biometrics");
         if (key === null || availability?.status !== "available") {
             return;
@@ -51,7 +51,7 @@ export function useBiometricSetting(biometrics: Biometrics): BiometricSetting {
     return {
         availability,
         isOn,
-        changeSetting: (shouldBeOn) => (shouldBeOn ? turnOn() : disableBiometricUnlock(store)),
+        changeSetting: (shouldBeOn) => (shouldBeOn ? enableBiometrics() : disableBiometricUnlock(store)),
     };
 }
 

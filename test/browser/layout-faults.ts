@@ -78,7 +78,7 @@ export function listLayoutFaults() {
         return false;
     }
 
-    function spillsOutOfControl({ element, boxes }) {
+    function overflowsControl({ element, boxes }) {
         const frame = element.parentElement.closest(CONTROLS)?.getBoundingClientRect();
         return frame !== undefined && boxes.some((box) => AXES.some((axis) => isOutside(box, frame, axis)));
     }
@@ -100,7 +100,7 @@ export function listLayoutFaults() {
         );
     }
 
-    function overlaps(first, second) {
+    function arePartsOverlapping(first, second) {
         const areControls = first.isControl && second.isControl;
         // Touch targets may touch, and what floats over a list can be scrolled clear of.
         if (areControls || first.scroller !== second.scroller || isLayered(first, second)) {
@@ -122,7 +122,7 @@ export function listLayoutFaults() {
         if (AXES.some((axis) => isCutOff(part, axis))) {
             faults.add(`cut off: ${getName(part.element)}`);
         }
-        if (spillsOutOfControl(part)) {
+        if (overflowsControl(part)) {
             faults.add(`outside its control: ${getName(part.element)}`);
         }
         if (part.scroller !== undefined && part.scroller.clientHeight < MIN_LIST_HEIGHT) {
@@ -130,7 +130,7 @@ export function listLayoutFaults() {
         }
     }
     for (const [index, part] of lastingParts.entries()) {
-        for (const other of lastingParts.slice(index + 1).filter((candidate) => overlaps(part, candidate))) {
+        for (const other of lastingParts.slice(index + 1).filter((candidate) => arePartsOverlapping(part, candidate))) {
             faults.add(`overlap: ${getName(part.element)} and ${getName(other.element)}`);
         }
     }

@@ -66,7 +66,7 @@ test("derives once per salt", async () => {
 
 describe("under one key", () => {
     const key = createRandomKey();
-    const decrypt = (cipher) => decryptCipher(nodeCrypto, async (header) => ({ ...key, header }), cipher);
+    const decryptWithKey = (cipher) => decryptCipher(nodeCrypto, async (header) => ({ ...key, header }), cipher);
     let cipher;
     beforeAll(async () => (cipher = await encryptText(nodeCrypto, key, "secret")));
 
@@ -75,7 +75,7 @@ describe("under one key", () => {
         ["a byte order mark", "\uFEFFtext"],
         ["100,000 emoji", "🙂".repeat(100_000)],
     ])("text with %s round-trips", async (_, text) => {
-        expect((await decrypt(await encryptText(nodeCrypto, key, text))).text).toBe(text);
+        expect((await decryptWithKey(await encryptText(nodeCrypto, key, text))).text).toBe(text);
     });
 
     test("equal texts get different IVs", async () => {
@@ -87,7 +87,7 @@ describe("under one key", () => {
         for (const index of bytes.keys()) {
             const flipped = alterCipher(cipher, (copy) => (copy[index] ^= 1));
             for (const altered of [flipped, bytes.subarray(0, index).toString("base64")]) {
-                const outcome = await decrypt(altered).catch((error) => error.message);
+                const outcome = await decryptWithKey(altered).catch((error) => error.message);
                 expect(outcome ?? "not authentic").toMatch(/^not authentic$|locked note is damaged/);
             }
         }

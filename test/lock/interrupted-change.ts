@@ -16,12 +16,12 @@ export const fastCrypto = {
 /** Opens a store that passes the SQL of each database call to `beforeCall`. */
 export function openObservedStore(path, beforeCall = (sql) => undefined) {
     const database = openNodeDatabase(path);
-    const observe = (method) => async (sql, parameters) => {
+    const observeMethod = (method) => async (sql, parameters) => {
         beforeCall(sql);
         return database[method](sql, parameters);
     };
     return openStore(
-        { ...database, execute: observe("execute"), run: observe("run"), query: observe("query") },
+        { ...database, execute: observeMethod("execute"), run: observeMethod("run"), query: observeMethod("query") },
         { clock: createTestClock(), crypto: fastCrypto },
     );
 }
