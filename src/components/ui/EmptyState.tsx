@@ -31,7 +31,8 @@ export function EmptyState({ icon, tone, title, message, children }: PropsWithCh
                 {message}
             </Text>
             <View className="mt-6 max-w-full min-w-50 gap-2">{children}</View>
-            <View className="min-h-14 grow-3" />
+            {/* The actions scroll clear of the round button, also while a toast raises it. */}
+            <View className="min-h-30 grow-3" />
         </ScrollView>
     );
 }
