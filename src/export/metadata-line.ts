@@ -19,6 +19,9 @@ const COMMENT_START = "<!--";
 const COMMENT_END = "-->";
 const MAX_QUOTED_LENGTH = 40;
 
+/** Each edit in version 1.0.0 could date a note 1 ms further past `MAX_TIMESTAMP`. */
+const MAX_OVERRUN_MS = 60_000;
+
 /** The form that the writer uses, which needs no formatting. */
 const WRITTEN_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
@@ -53,8 +56,11 @@ function createValueError(value: string, expectation: string): UserError {
 
 function parseTimestamp(value: string): string {
     const time = parseIsoDate(value);
-    if (time === null || time > MAX_TIMESTAMP) {
+    if (time === null || time > MAX_TIMESTAMP + MAX_OVERRUN_MS) {
         throw createValueError(value, "a date before 2200, like 2027-01-03T18:02Z");
+    }
+    if (time > MAX_TIMESTAMP) {
+        return formatTimestamp(MAX_TIMESTAMP);
     }
     return WRITTEN_TIMESTAMP_PATTERN.test(value) ? value : formatTimestamp(time);
 }

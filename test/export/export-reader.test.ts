@@ -192,3 +192,11 @@ describe("the desktop page", () => {
         await expect(readContent(page)).rejects.toThrow("damaged");
     });
 });
+
+test("a note that version 1.0.0 dated past 2199 reads with the last accepted time", async () => {
+    const text = "# far\nFuture\n<!-- id=a created=2027-01-10T09:41:00.000Z updated=2200-01-01T00:00:00.001Z -->\n";
+
+    const { entries } = await readContent(text);
+
+    expect(entries).toMatchObject([{ updatedAt: "2199-12-31T23:59:59.999Z" }]);
+});
