@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import { AccessibilityInfo, Platform, View } from "react-native";
 
 import { Text } from "../ui/Text";
 
@@ -10,6 +10,13 @@ interface FieldFrameProps {
 
 /** The box around an input, with the input's error beneath it. */
 export function FieldFrame({ isFocused, error, children }: PropsWithChildren<FieldFrameProps>): ReactNode {
+    useEffect(() => {
+        // iOS has no live regions.
+        if (Platform.OS === "ios" && error) {
+            AccessibilityInfo.announceForAccessibility(error);
+        }
+    }, [error]);
+
     const borderClass = isFocused ? "border-accent" : "border-border";
     const backgroundClass = isFocused ? "bg-background" : "bg-card";
     return (
