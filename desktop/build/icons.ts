@@ -1,10 +1,11 @@
 import { readFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 
+import { PUSHPIN_PATH } from "@/styles/icon-names";
+
 import { ICON_FILE_NAMES } from "../icons";
 
 const SVG_DIRECTORY = join(dirname(require.resolve("ionicons/package.json")), "dist/svg");
-const PUSHPIN_PATH = "M8 3h8M9.5 3v6.5L6 15h12l-3.5-5.5V3zM12 15v6.5";
 
 function buildPushpinSvg(fill: string): string {
     const stroke = 'stroke="black" stroke-width="1.6" stroke-linecap="round" stroke-linejoin="round"';

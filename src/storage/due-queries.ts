@@ -17,7 +17,7 @@ const OPEN_ITEMS = "items WHERE due_month IS NOT NULL AND done_at IS NULL";
 const DONE_ITEMS = "items WHERE due_month IS NOT NULL AND done_at IS NOT NULL";
 
 /** Sorts after every timestamp. */
-const MAX_TIMESTAMP = "~";
+const MAX_DONE_AT = "~";
 
 /** `due` holds the open items up to the current month, and `later` holds the rest. */
 export type DueSection = "due" | "later";
@@ -51,7 +51,7 @@ export async function listDoneItems(reader: Reader, cursor: DoneCursor | null): 
         `SELECT ${ITEM_COLUMNS}, ${CURSOR_COLUMN} FROM ${DONE_ITEMS}
              AND (done_at, sort_key) < (?, CAST(? AS INTEGER))
          ORDER BY done_at DESC, sort_key DESC LIMIT ${PAGE_SIZE + 1}`,
-        cursor ?? [MAX_TIMESTAMP, MAX_SORT_KEY],
+        cursor ?? [MAX_DONE_AT, MAX_SORT_KEY],
     );
     return buildPage(rows, convertItemRow, (row) => [row.done_at, row.cursor]);
 }

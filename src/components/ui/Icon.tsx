@@ -4,11 +4,9 @@ import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/context/theme-context";
 import type { ColorName } from "@/styles/colors";
-import type { IconName } from "@/styles/icon-names";
+import { PUSHPIN_PATH, type IconName } from "@/styles/icon-names";
 
 export type { IconName };
-
-const PUSHPIN_PATH = "M8 3h8M9.5 3v6.5L6 15h12l-3.5-5.5V3zM12 15v6.5";
 
 interface IconProps {
     name: IconName;
