@@ -88,7 +88,7 @@ async function readSingleFile(file: ReadableFile, start: Uint8Array, context: Re
 
 async function readArchive(file: ReadableFile, context: ReadContext): Promise<ImportFile> {
     const members = await listZipMembers(file);
-    const [member, ...otherMembers] = selectContentMembers(members);
+    const [member, ...otherMembers] = await selectContentMembers(members);
     // One zipped file is that file, whatever it is. A Markdown note still takes tags from its directories.
     if (member !== undefined && otherMembers.length === 0 && !MARKDOWN_NAME_PATTERN.test(member.path)) {
         const bytes = await unpackZipMember(file, member);

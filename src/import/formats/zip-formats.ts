@@ -1,5 +1,5 @@
 import { UnreadableFileError } from "@/export/unreadable-file-error";
-import type { ProgressListener } from "@/models/batches";
+import { yieldToEventLoop, type ProgressListener } from "@/models/batches";
 import type { ReadableFile } from "@/services/file-system";
 
 import { UnknownFormatError } from "../import-errors";
@@ -44,11 +44,12 @@ const NOTE_MEMBER_PATTERN = /\.(?:md|markdown|txt)$/i;
 const README_PATTERN = /(?:^|\/)readme[^/]*$/i;
 
 /** Returns the members that can hold something to import. Refuses an archive that is known to be unreadable. */
-export function selectContentMembers(members: readonly ZipMember[]): ZipMember[] {
+export async function selectContentMembers(members: readonly ZipMember[]): Promise<ZipMember[]> {
     for (const { pattern, explanation } of UNREADABLE_ARCHIVES) {
         if (members.some((member) => pattern.test(member.path))) {
             throw new UnreadableFileError(explanation);
         }
+        await yieldToEventLoop();
     }
     // Where Keep's directory has a translated name, only this tells its pages from a bookmarks file.
     const paths = new Set(members.map((member) => member.path));
@@ -115,6 +116,7 @@ async function readFirstGroup(
     refusals: UnknownFormatError[],
 ): Promise<SourceFile | null> {
     for (const pattern of patterns) {
+        await yieldToEventLoop();
         const group = members.filter((member) => pattern.test(member.path));
         const file = await readGroup(archive, group, refusals);
         if (file !== null) {
@@ -139,7 +141,7 @@ export async function readZipFile(
             return readMember(member, () => decodeText(bytes));
         },
     };
-    const members = selectContentMembers(allMembers);
+    const members = await selectContentMembers(allMembers);
     const notes = members.filter((member) => NOTE_MEMBER_PATTERN.test(member.path));
     // Beside Markdown notes, a page or a table is an attachment.
     const hasMarkdown = notes.some(({ path }) => MARKDOWN_NAME_PATTERN.test(path) && !README_PATTERN.test(path));
