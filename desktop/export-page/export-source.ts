@@ -45,11 +45,18 @@ export function createFileSource(file: ReadableFile): ExportSource {
     return { id: crypto.randomUUID(), name: file.name, read: () => readFile(file) };
 }
 
+/** Gives the same result as `outerHTML`, which is slow for megabytes of text. */
+function serializeScript(element: HTMLElement): string {
+    const emptyHtml = (element.cloneNode() as HTMLElement).outerHTML;
+    const contentIndex = emptyHtml.lastIndexOf("</");
+    return emptyHtml.slice(0, contentIndex) + element.textContent + emptyHtml.slice(contentIndex);
+}
+
 /** Returns the export inside this page, or null for the page without notes. */
 export function findEmbeddedSource(): ExportSource | null {
     const element = document.getElementById(EMBEDDED_EXPORT_ID);
     if (!element?.hasChildNodes()) {
         return null;
     }
-    return { id: EMBEDDED_EXPORT_ID, name: "Exported notes", read: async () => describePage(element.outerHTML) };
+    return { id: EMBEDDED_EXPORT_ID, name: "Exported notes", read: async () => describePage(serializeScript(element)) };
 }
