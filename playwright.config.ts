@@ -50,7 +50,7 @@ const previewServer = {
 export default defineConfig({
     reporter: "list",
     fullyParallel: true,
-    workers: 2,
+    workers: "100%",
     timeout: 120_000,
     expect: { timeout: 15_000 },
     projects: [
