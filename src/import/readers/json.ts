@@ -2,6 +2,7 @@ import { TRUNCATED_FILE_MESSAGE, UnreadableFileError } from "@/export/unreadable
 
 import { createOffsetError } from "../import-errors";
 import { validateEntryCount } from "../limits";
+import { parseJsonIncrementally } from "./incremental-json";
 import { visitChunks } from "./text";
 
 /** Real exports have 10 to 15 values in an entry. */
@@ -55,7 +56,7 @@ export async function parseJson(text: string): Promise<unknown> {
         validateEntryCount(valueCount, VALUES_PER_ENTRY);
     });
     try {
-        return JSON.parse(text);
+        return await parseJsonIncrementally(text);
     } catch {
         throw createJsonError(text);
     }
