@@ -87,16 +87,17 @@ async function readSingleFile(file: ReadableFile, start: Uint8Array, context: Re
 }
 
 async function readArchive(file: ReadableFile, context: ReadContext): Promise<ImportFile> {
-    const members = await listZipMembers(file);
-    const [member, ...otherMembers] = await selectContentMembers(members);
+    const allMembers = await listZipMembers(file);
+    const members = await selectContentMembers(allMembers);
+    const [member] = members;
     // One zipped file is that file, whatever it is. A Markdown note still takes tags from its directories.
-    if (member !== undefined && otherMembers.length === 0 && !MARKDOWN_NAME_PATTERN.test(member.path)) {
+    if (member !== undefined && members.length === 1 && !MARKDOWN_NAME_PATTERN.test(member.path)) {
         const bytes = await unpackZipMember(file, member);
         const readRange = async (offset: number, byteCount: number): Promise<Uint8Array> =>
             bytes.subarray(offset, offset + byteCount);
         return readSingleFile({ name: member.path, byteCount: bytes.length, readRange }, bytes, context);
     }
-    const sourceFile = await readZipFile(file, members, bindPhase(context.onProgress, "reading"));
+    const sourceFile = await readZipFile(file, allMembers, members, bindPhase(context.onProgress, "reading"));
     return convertSourceFile(sourceFile, context.now, bindPhase(context.onProgress, "converting"));
 }
 

@@ -126,10 +126,14 @@ async function readFirstGroup(
     return null;
 }
 
-/** Reads the ZIP `file` as one export. `onProgress` counts members. Throws `UnreadableFileError`. */
+/**
+ * Reads the ZIP `file` as one export. `members` is the result of `selectContentMembers(allMembers)`, and `onProgress`
+ * counts them. Throws `UnreadableFileError`.
+ */
 export async function readZipFile(
     file: ReadableFile,
     allMembers: readonly ZipMember[],
+    members: readonly ZipMember[],
     onProgress: ProgressListener,
 ): Promise<SourceFile> {
     const archive: Archive = {
@@ -141,7 +145,6 @@ export async function readZipFile(
             return readMember(member, () => decodeText(bytes));
         },
     };
-    const members = await selectContentMembers(allMembers);
     const notes = members.filter((member) => NOTE_MEMBER_PATTERN.test(member.path));
     // Beside Markdown notes, a page or a table is an attachment.
     const hasMarkdown = notes.some(({ path }) => MARKDOWN_NAME_PATTERN.test(path) && !README_PATTERN.test(path));
