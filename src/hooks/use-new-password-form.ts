@@ -10,18 +10,13 @@ import type { LockPrompt, PasswordRequest } from "@/lock/prompt-controller";
 import { describePasswordChange, getPasswordTexts, type PasswordTexts } from "@/lock/prompt-texts";
 
 import { useExistingPassword } from "./use-existing-password";
-import { usePasswordAttempt, type FormField } from "./use-password-attempt";
+import { usePasswordAttempt, type FormField, type PasswordForm } from "./use-password-attempt";
 
-export interface NewPasswordForm extends PasswordTexts {
+export interface NewPasswordForm extends PasswordTexts, PasswordForm {
     /** Null unless the password is being changed. */
     oldPassword: FormField | null;
     newPassword: FormField;
     confirmation: FormField;
-    /** How long password checks stay blocked. A new password can be set meanwhile, but none can be changed. */
-    blockedMs: number;
-    isPending: boolean;
-    canSubmit: boolean;
-    submit(): void;
     onForgot(): void;
 }
 
@@ -56,14 +51,16 @@ export function useNewPasswordForm(prompt: LockPrompt<PasswordRequest>): NewPass
         return session.addSecrets(epoch, { deviceKey }) ? deviceKey : null;
     }
 
-    const attempt = usePasswordAttempt(async () => {
+    async function saveIfValid(): Promise<void> {
         setHasSubmitted(true);
         if (oldPasswordError === null && newPasswordError === null && confirmationError === null) {
             const key = await savePassword();
             prompt.finish(key === null ? { status: "canceled" } : { status: "password-set", key });
         }
-    });
-    const canSubmit = !attempt.isPending && !(isChange && attempt.blockedMs > 0);
+    }
+
+    // While checks are blocked, a new password can be set, but none can be changed.
+    const attempt = usePasswordAttempt(saveIfValid, { isLimited: isChange });
 
     function buildField(value: string, setValue: (value: string) => void, error: string | null): FormField {
         return attempt.buildField(value, setValue, hasSubmitted ? error : null);
@@ -74,17 +71,10 @@ export function useNewPasswordForm(prompt: LockPrompt<PasswordRequest>): NewPass
     const saveError = isOldPasswordWrong ? null : attempt.error;
     return {
         ...getPasswordTexts(request),
+        ...attempt.form,
         oldPassword: isChange ? buildField(oldPassword, setOldPassword, wrongPasswordError ?? oldPasswordError) : null,
         newPassword: buildField(newPassword, setNewPassword, newPasswordError),
         confirmation: buildField(confirmation, setConfirmation, confirmationError ?? saveError),
-        blockedMs: attempt.blockedMs,
-        isPending: attempt.isPending,
-        canSubmit,
-        submit() {
-            if (canSubmit) {
-                attempt.submit();
-            }
-        },
         onForgot: () => prompt.redirect({ type: "password", mode: "forgot" }),
     };
 }

@@ -14,7 +14,7 @@ import type { LockPrompt } from "@/lock/prompt-controller";
 import { describeMove, describeOtherCiphers } from "@/lock/prompt-texts";
 
 import { useExistingPassword } from "./use-existing-password";
-import { usePasswordAttempt, type FormField } from "./use-password-attempt";
+import { usePasswordAttempt, type FormField, type PasswordForm } from "./use-password-attempt";
 import { useSetting } from "./use-setting";
 import { useStoreQuery } from "./use-store-query";
 
@@ -22,17 +22,13 @@ type KeptPassword = PasswordUnification["keptPassword"];
 
 const EMPTY_SUMMARY: OtherPasswordSummary = { itemCount: 0, copyCount: 0, hasNewerKey: false };
 
-export interface UnifyPasswordsForm {
+export interface UnifyPasswordsForm extends PasswordForm {
     message: string;
     otherPassword: FormField;
     /** Null on a device with no password, which takes the other one. */
     devicePassword: FormField | null;
     keptPassword: KeptPassword;
     setKeptPassword(keptPassword: KeptPassword): void;
-    blockedMs: number;
-    isPending: boolean;
-    canSubmit: boolean;
-    submit(): void;
 }
 
 /** Counts what is locked under a key other than this device's. The counts are 0 while they load. */
@@ -53,7 +49,7 @@ export function useUnifyPasswordsForm(prompt: LockPrompt): UnifyPasswordsForm {
     const [chosenPassword, setKeptPassword] = useState<KeptPassword | null>(null);
     const keptPassword = chosenPassword ?? (summary.hasNewerKey ? "other" : "device");
 
-    const attempt = usePasswordAttempt(async () => {
+    async function applyPasswords(): Promise<void> {
         const { epoch } = session.getState();
         const passwords = { otherPassword, devicePassword: hasPassword ? devicePassword : null, keptPassword };
         const reencryption = await runLongTask("Moving notes…", (onProgress) =>
@@ -62,9 +58,10 @@ export function useUnifyPasswordsForm(prompt: LockPrompt): UnifyPasswordsForm {
         showToast({ message: describeMove(reencryption) });
         const isKeyKept = session.applyReencryption(epoch, reencryption);
         prompt.finish(isKeyKept ? { status: "password-set", key: reencryption.key } : { status: "canceled" });
-    });
+    }
+
     const isFilled = otherPassword !== "" && (!hasPassword || devicePassword !== "");
-    const canSubmit = isFilled && !attempt.isPending && attempt.blockedMs === 0;
+    const attempt = usePasswordAttempt(applyPasswords, { isFilled });
     const isDevicePasswordWrong = attempt.errorCode === "wrong-password";
     const otherPasswordError = isDevicePasswordWrong ? null : attempt.error;
     const devicePasswordError = isDevicePasswordWrong ? attempt.error : null;
@@ -73,18 +70,11 @@ export function useUnifyPasswordsForm(prompt: LockPrompt): UnifyPasswordsForm {
         ? "Enter it and your current one, even if they are the same, to use one for everything."
         : "Enter it to use it on this device too.";
     return {
+        ...attempt.form,
         message: `A password that was set earlier or on another device locks ${describeOtherCiphers(summary)}. ${advice}`,
         otherPassword: attempt.buildField(otherPassword, setOtherPassword, otherPasswordError),
         devicePassword: hasPassword ? attempt.buildField(devicePassword, setDevicePassword, devicePasswordError) : null,
         keptPassword,
         setKeptPassword,
-        blockedMs: attempt.blockedMs,
-        isPending: attempt.isPending,
-        canSubmit,
-        submit() {
-            if (canSubmit) {
-                attempt.submit();
-            }
-        },
     };
 }

@@ -14,15 +14,31 @@ export interface FormField {
     onChangeText(value: string): void;
 }
 
-export interface PasswordAttempt extends Submission {
+/** What every password form has. */
+export interface PasswordForm {
+    /** How long password checks stay blocked. 0 when they are not. */
+    blockedMs: number;
+    isPending: boolean;
+    canSubmit: boolean;
+    /** Has no effect unless `canSubmit` is true. */
+    submit(): void;
+}
+
+interface AttemptOptions {
+    /** Whether the inputs are complete enough to submit. */
+    isFilled?: boolean;
+    /** False when no existing password is checked, so that the attempt limit does not apply. */
+    isLimited?: boolean;
+}
+
+export interface PasswordAttempt extends Pick<Submission, "error" | "errorCode"> {
+    form: PasswordForm;
     /** Returns the props of an input whose change also clears the last failure. */
     buildField(value: string, setValue: (value: string) => void, error: string | null): FormField;
-    /** How long input stays blocked. 0 when it is not. */
-    blockedMs: number;
 }
 
 /** Runs `checkPassword` on submit, and tracks the stored attempt limit. */
-export function usePasswordAttempt(checkPassword: () => Promise<void>): PasswordAttempt {
+export function usePasswordAttempt(checkPassword: () => Promise<void>, { isFilled = true, isLimited = true }: AttemptOptions): PasswordAttempt {
     const store = useStore();
     const [blockedUntil, setBlockedUntil] = useState<number | null>(null);
 
@@ -47,7 +63,17 @@ export function usePasswordAttempt(checkPassword: () => Promise<void>): Password
         };
     }
 
+    const { isPending, errorCode } = submission;
+    const blockedMs = useRemainingTime(blockedUntil);
+    const canSubmit = isFilled && !isPending && !(isLimited && blockedMs > 0);
+
+    function submitForm(): void {
+        if (canSubmit) {
+            submission.submit();
+        }
+    }
+
     // The live countdown already says it, and the message of that error would stand still.
-    const error = submission.errorCode === "attempts-blocked" ? null : submission.error;
-    return { ...submission, error, buildField, blockedMs: useRemainingTime(blockedUntil) };
+    const error = errorCode === "attempts-blocked" ? null : submission.error;
+    return { form: { blockedMs, isPending, canSubmit, submit: submitForm }, error, errorCode, buildField };
 }
