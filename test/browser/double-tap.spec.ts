@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { getButton, openApp, pressButton } from "./app-page";
-import { openNote, SAMPLE, search } from "./scene-steps";
+import { openNote, SAMPLE, typeQuery } from "./scene-steps";
 import { test } from "./strict-test";
 
 test("a double tap on Next month postpones by one month", async ({ page }) => {
@@ -16,7 +16,7 @@ test("a double tap on Next month postpones by one month", async ({ page }) => {
 
 test("several boxes can be ticked in quick succession", async ({ page }) => {
     await openApp(page, SAMPLE);
-    await search(page, "release");
+    await typeQuery(page, "release");
     await openNote(page, /^Release checklist/);
 
     await page.getByRole("checkbox", { name: "Restart the API" }).click();

@@ -1,6 +1,6 @@
 import { MAX_FONT_SCALE, MENU_FONT_SCALE } from "../../src/styles/typography";
 
-export const NARROW_VIEWPORT = { width: 320, height: 640 };
+const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 /** Runs in the page. A browser has no system text size, so this scales each text as its React props allow. */
 function scaleTexts({ systemScale, menuScale }) {

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { activateControl, getButton, openApp, openTab, pressButton } from "./app-page";
-import { SAMPLE, search } from "./scene-steps";
+import { SAMPLE, typeQuery } from "./scene-steps";
 import { test } from "./strict-test";
 
 const MANY_NOTES = { seed: "large", itemCount: "300" };
@@ -70,7 +70,7 @@ test("a double tap on Mark done completes one reminder", async ({ page }) => {
 
 test("scrolling the suggestions reaches all twenty", async ({ page }) => {
     await openApp(page, { seed: "large", itemCount: "5000" });
-    await search(page, "t");
+    await typeQuery(page, "t");
     const suggestions = getButton(page, /^Suggestion/);
     await suggestions.first().hover();
 

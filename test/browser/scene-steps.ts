@@ -22,7 +22,7 @@ export const buildBookmarks = (linkCount) =>
 
 export const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible({ timeout: 30_000 });
 
-export const search = (page, query) => getField(page, "Search notes").fill(query);
+export const typeQuery = (page, query) => getField(page, "Search notes").fill(query);
 
 export const openNote = (page, title) => activateControl(getButton(page, title).first());
 

@@ -56,9 +56,9 @@ test("the newest notes show while the rest load", async ({ page, pageHtml, openH
     const hasRowsWithProgress = page.evaluate(
         () =>
             new Promise((resolve) => {
-                const check = () =>
+                const checkRows = () =>
                     document.querySelector(".note-row") && resolve(!!document.querySelector("progress"));
-                new MutationObserver(check).observe(document.body, { childList: true, subtree: true });
+                new MutationObserver(checkRows).observe(document.body, { childList: true, subtree: true });
             }),
     );
     await dropFile(page, "# many\nword\n---\n".repeat(5000));

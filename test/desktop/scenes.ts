@@ -23,7 +23,7 @@ async function showPage(page, key, text) {
     await page.getByRole("main").getByText(text).first().waitFor();
 }
 
-async function search(page, query) {
+async function typeQuery(page, query) {
     await page.keyboard.press("/");
     await page.keyboard.type(query);
     await page.getByRole("heading", { name: "Notes", exact: true }).waitFor({ state: "detached" });
@@ -40,9 +40,9 @@ async function revealLogin(page) {
 export const SCENES = {
     checklist: (page) => openNote(page, "Release checklist"),
     reminder: (page) => openNote(page, "Weeknight chicken curry"),
-    "tag-search": (page) => search(page, "work "),
-    "text-search": (page) => search(page, "coconut"),
-    "no-results": (page) => search(page, "qxq"),
+    "tag-search": (page) => typeQuery(page, "work "),
+    "text-search": (page) => typeQuery(page, "coconut"),
+    "no-results": (page) => typeQuery(page, "qxq"),
     async selection(page) {
         await pressKeys(page, "x", "Shift+ArrowDown", "ArrowDown");
     },

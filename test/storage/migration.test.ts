@@ -46,15 +46,15 @@ function dumpSchema1File(path) {
 /** Returns a connection to `files.path` that calls `onStatement` before each statement. */
 function openObservedDatabase(onStatement) {
     const database = openNodeDatabase(files.path);
-    const observe = (method) => async (sql, parameters) => {
+    const observeCalls = (method) => async (sql, parameters) => {
         onStatement(sql);
         return method(sql, parameters);
     };
     return {
         ...database,
-        execute: observe(database.execute),
-        run: observe(database.run),
-        query: observe(database.query),
+        execute: observeCalls(database.execute),
+        run: observeCalls(database.run),
+        query: observeCalls(database.query),
     };
 }
 

@@ -10,7 +10,7 @@ let store;
 beforeEach(async () => (store = await openTestStore()));
 afterEach(() => store.close());
 
-const encrypt = () => encryptText(store.crypto, createRandomKey(), "secret");
+const createCipher = () => encryptText(store.crypto, createRandomKey(), "secret");
 
 describe("by tag", () => {
     beforeEach(async () => {
@@ -131,13 +131,13 @@ describe("by text", () => {
             title: "Home router",
             text: "",
             tags: ["a"],
-            cipher: await encrypt(),
+            cipher: await createCipher(),
         });
         expect((await searchFirstPage(store, "rout")).values).toMatchObject([{ id }]);
     });
 
     test("a locked note is not found by its cipher", async () => {
-        const cipher = await encrypt();
+        const cipher = await createCipher();
         await createItem(store, { text: "", tags: ["a"], cipher });
         expect(await searchTexts(store, cipher.slice(0, 6))).toEqual([]);
     });

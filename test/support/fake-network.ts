@@ -5,7 +5,7 @@ export const FAKE_WIFI_ADDRESS = { host: "192.168.1.20", subnetMask: "255.255.25
  * writes of both directions. `link.deliver(bytes)` passes bytes to the other end, and `link.drop()` cuts the
  * connection. Later writes in the same direction wait for the promise that a fault returns.
  */
-export const deliverIntact = (write, link) => link.deliver(write.bytes);
+const deliverIntact = (write, link) => link.deliver(write.bytes);
 
 /** Applies `fault` to the write at `index` only. */
 export const applyToWrite = (index, fault) => (write, link) =>

@@ -1,10 +1,10 @@
 import { SAMPLE_PASSWORD } from "../../../dev/sample-items";
 import { chooseAction, enterPassword, getButton, pressButton } from "../app-page";
-import { openNote, openUnlock, SAMPLE, search, waitForText } from "../scene-steps";
+import { openNote, openUnlock, SAMPLE, typeQuery, waitForText } from "../scene-steps";
 
 /** Searches first, since a list renders only the rows in view. */
 async function findNote(page, query, title) {
-    await search(page, query);
+    await typeQuery(page, query);
     await openNote(page, title);
 }
 

@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 import { SAMPLE_PASSWORD } from "../../../dev/sample-items";
 import { activateControl, enterPassword, getField, pressButton } from "../app-page";
-import { LONG_TAG, openNote, openUnlock, SAMPLE, search, waitForText } from "../scene-steps";
+import { LONG_TAG, openNote, openUnlock, SAMPLE, typeQuery, waitForText } from "../scene-steps";
 
 const RECIPE =
     "Apple cake\n\nHeat the oven to 180 degrees. Beat the butter and sugar until pale, then add the eggs one by one.\n\n" +
@@ -45,7 +45,7 @@ export const EDITOR_SCENES = {
     "editor-generator": [SAMPLE, startNote(LOGIN, "login "), (page) => pressButton(page, "Generate a password")],
     "editor-saved-elsewhere": [
         SAMPLE,
-        (page) => search(page, "server"),
+        (page) => typeQuery(page, "server"),
         startNote("Call the plumber about the boiler", "home"),
         (page) => pressButton(page, "Save"),
         (page) => waitForText(page, "Note saved"),

@@ -1,22 +1,22 @@
 import { getButton, openTab, pressButton, saveNote } from "../app-page";
-import { deleteNote, LONG_TAG, SAMPLE, search, setProject } from "../scene-steps";
+import { deleteNote, LONG_TAG, SAMPLE, setProject, typeQuery } from "../scene-steps";
 
 export const SEARCH_SCENES = {
     "search-empty": [{}],
     "search-recent": [SAMPLE],
-    "search-suggestions": [SAMPLE, (page) => search(page, "tr")],
-    "search-project": [SAMPLE, (page) => setProject(page, "work"), (page) => search(page, "server")],
-    "search-tags": [SAMPLE, (page) => search(page, "recipe ")],
+    "search-suggestions": [SAMPLE, (page) => typeQuery(page, "tr")],
+    "search-project": [SAMPLE, (page) => setProject(page, "work"), (page) => typeQuery(page, "server")],
+    "search-tags": [SAMPLE, (page) => typeQuery(page, "recipe ")],
     "search-outside-project": [
         SAMPLE,
         (page) => setProject(page, "work"),
         (page) => openTab(page, "Tags"),
         (page) => pressButton(page, /^admin, /),
     ],
-    "search-project-no-results": [SAMPLE, (page) => setProject(page, "work"), (page) => search(page, "recipe")],
+    "search-project-no-results": [SAMPLE, (page) => setProject(page, "work"), (page) => typeQuery(page, "recipe")],
     "search-project-empty": [{}, (page) => setProject(page, "thesis")],
-    "search-full-text": [SAMPLE, (page) => search(page, "deploy")],
-    "search-no-results": [SAMPLE, (page) => search(page, "zebra")],
+    "search-full-text": [SAMPLE, (page) => typeQuery(page, "deploy")],
+    "search-no-results": [SAMPLE, (page) => typeQuery(page, "zebra")],
     "search-overflow": [
         SAMPLE,
         (page) => saveNote(page, "מתכון לשקשוקה של יום שישי\nעגבניות, פלפל, כמון וביצים", `${LONG_TAG} מתכון`),
