@@ -21,11 +21,11 @@ const SHARED_REACT_LAYERS = ["context", "hooks"];
 const PHONE_LAYERS = ["routing", "actions", "components", "screens", "navigation"];
 const LAYERS = [...LOGIC_LAYERS, ...SHARED_REACT_LAYERS, ...PHONE_LAYERS];
 
-/** Refuses, in the directories `layers` of src/, value imports whose path matches `regex`. */
-function restrictImports(layers, regex, message) {
+/** Refuses, in the directories `layers` of src/ and in `otherFiles`, value imports whose path matches `regex`. */
+function restrictImports(layers, regex, message, otherFiles = []) {
     const pattern = { regex, message, allowTypeImports: true };
     return {
-        files: layers.map((layer) => `src/${layer}/**`),
+        files: [...layers.map((layer) => `src/${layer}/**`), ...otherFiles],
         rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns: [pattern] }] },
     };
 }
@@ -68,7 +68,9 @@ module.exports = defineConfig([
         // Only the phone uses it.
         ignores: ["src/context/theme-context.tsx"],
     },
-    restrictImports(PHONE_LAYERS, "(^@|\\.\\.)/storage/", "Screens read and write through hooks."),
+    restrictImports(PHONE_LAYERS, "(^@|\\.\\.)/storage/", "Screens read and write through hooks.", [
+        "desktop/components/**",
+    ]),
     require("./scripts/eslint-hermes"),
     { files: ["**/*.js"], languageOptions: { globals: globals.node } },
     { files: ["test/**"], languageOptions: { globals: globals.jest } },

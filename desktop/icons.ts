@@ -59,4 +59,4 @@ export const ICON_FILE_NAMES = {
 } as const;
 
 /** Ionicons has no pushpin, so the build draws the phone's. */
-export type IconName = keyof typeof ICON_FILE_NAMES | "pin" | "pinned";
+export type DesktopIconName = keyof typeof ICON_FILE_NAMES | "pin" | "pinned";

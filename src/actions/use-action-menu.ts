@@ -1,4 +1,5 @@
 import { createRequiredContext } from "@/context/required-context";
+import type { Confirmation } from "@/models/confirmation";
 import type { IconName } from "@/styles/icon-names";
 
 export interface MenuAction {
@@ -16,11 +17,6 @@ export interface Menu {
     onCancel?(): void;
 }
 
-export interface Confirmation extends Pick<Menu, "title" | "message" | "cancelLabel"> {
-    confirmLabel: string;
-    icon?: IconName;
-}
-
 const [ShowMenuContext, useActionMenu] = createRequiredContext<(menu: Menu) => void>("ShowMenuContext");
 const [MenuStateContext, useMenuState] = createRequiredContext<{ isMenuOpen: boolean }>("MenuStateContext");
 
@@ -28,7 +24,7 @@ const [MenuStateContext, useMenuState] = createRequiredContext<{ isMenuOpen: boo
 export { MenuStateContext, ShowMenuContext, useActionMenu, useMenuState };
 
 /** Returns a function that asks before a destructive action, and resolves to the answer. */
-export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
+export function useConfirm(): (confirmation: Confirmation & { icon?: IconName }) => Promise<boolean> {
     const showMenu = useActionMenu();
     return ({ confirmLabel, icon = "alert-circle-outline", ...menu }) =>
         new Promise((resolve) => {

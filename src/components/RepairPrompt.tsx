@@ -7,14 +7,14 @@ import { REPAIR_OFFER } from "@/models/repair-report";
 
 /** Offers Repair over whichever screen is open at the first corruption error. */
 export function RepairPrompt(): ReactNode {
-    const { isDamaged, repair } = useRepair();
+    const { isDamaged, runRepair } = useRepair();
     const showMenu = useActionMenu();
     const runAction = useRunAction();
 
     const offerRepair = useEffectEvent(() =>
         showMenu({
             ...REPAIR_OFFER,
-            actions: [{ label: "Repair", icon: "construct-outline", onSelect: () => runAction(repair) }],
+            actions: [{ label: "Repair", icon: "construct-outline", onSelect: () => runAction(runRepair) }],
             cancelLabel: "Not now",
         }),
     );

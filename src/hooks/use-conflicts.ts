@@ -5,7 +5,8 @@ import { useRunLongTask } from "@/context/progress-context";
 import { useStore } from "@/context/store-context";
 import { encryptText, type LockKey } from "@/lock/cipher";
 import { getVisibleText } from "@/lock/lock-session";
-import { buildDismissalQuestion, countConflict, type Question } from "@/models/conflict-text";
+import type { Confirm } from "@/models/confirmation";
+import { buildDismissalQuestion, countConflict } from "@/models/conflict-text";
 import type { Conflict, ConflictCounts } from "@/models/history";
 import type { Item } from "@/models/item";
 import { markDifferences, markNothing, type MarkedVersion } from "@/models/version-diff";
@@ -50,8 +51,6 @@ export interface ConflictReview {
     keepCurrent(): Promise<void>;
     chooseOther(): Promise<void>;
 }
-
-type Confirm = (question: Question) => Promise<boolean>;
 
 /** Counts the items that have a conflict. */
 export function useConflictCounts(): ConflictCounts {

@@ -7,7 +7,7 @@ import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
 import { useDateFormatter } from "@/context/today-context";
 import { getVisibleText } from "@/lock/lock-session";
-import type { Question } from "@/models/conflict-text";
+import type { Confirm } from "@/models/confirmation";
 import { describeTimeLeft, type HistoryEntry } from "@/models/history";
 import type { Item } from "@/models/item";
 import { formatCount } from "@/models/text";
@@ -90,7 +90,7 @@ export function useDescribeTimeLeft(): (entry: HistoryEntry) => string {
 }
 
 /** Returns the actions on Recently deleted and earlier versions. `confirm` asks the user a question. */
-export function useHistoryActions(confirm: (question: Question) => Promise<boolean>): HistoryActions {
+export function useHistoryActions(confirm: Confirm): HistoryActions {
     const store = useStore();
     const showToast = useShowToast();
     const runLongTask = useRunLongTask();

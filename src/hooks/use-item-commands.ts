@@ -6,6 +6,7 @@ import { useShowToast } from "@/context/toast-context";
 import { useDateFormatter } from "@/context/today-context";
 import { getVisibleText } from "@/lock/lock-session";
 import { toggleCheckbox } from "@/models/checklist";
+import type { Confirm } from "@/models/confirmation";
 import { buildBlockCopy, buildRowCopy, buildTextCopy, type CopyRequest } from "@/models/copy-request";
 import { INBOX_TAG } from "@/models/draft";
 import { findDueMonth } from "@/models/due";
@@ -24,8 +25,7 @@ import { useToggleLock } from "./use-toggle-lock";
 
 /** What each platform supplies to the commands. */
 export interface ItemCommandOptions {
-    /** Asks before a destructive action, and resolves to the answer. */
-    confirm(confirmation: { title: string; message: string; confirmLabel: string }): Promise<boolean>;
+    confirm: Confirm;
     /** Called after a copy or a Mark done, for a haptic. */
     onSuccess?(): void;
 }

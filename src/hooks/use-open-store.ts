@@ -14,7 +14,7 @@ export type StoreStatus =
     /** A migration or a repair is running. */
     | { status: "working"; progress: StorageProgress }
     | { status: "open"; store: Store }
-    | { status: "damaged"; repair(): void }
+    | { status: "damaged"; startRepair(): void }
     | { status: "failed"; error: unknown; retry(): void };
 
 /** One attempt to open the store. Each is a new object, so that a retry runs again. */
@@ -44,13 +44,13 @@ export function useOpenStore(): StoreStatus {
     const [attempt, setAttempt] = useState<Attempt>({ isRepair: false });
 
     useEffect(() => {
-        // One object for every call of `repair`, so that a double tap starts one repair.
+        // One object for every call of `startRepair`, so that a double tap starts one repair.
         const repairAttempt = { isRepair: true };
         const retryAttempt = { isRepair: false };
 
         function reportFailure(error: unknown): void {
             if (isCorruptionError(error)) {
-                setStatus({ status: "damaged", repair: () => setAttempt(repairAttempt) });
+                setStatus({ status: "damaged", startRepair: () => setAttempt(repairAttempt) });
             } else {
                 setStatus({ status: "failed", error, retry: () => setAttempt(retryAttempt) });
             }

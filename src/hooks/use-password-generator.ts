@@ -7,7 +7,7 @@ export interface PasswordGenerator {
     password: string;
     options: GeneratorOptions;
     /** Draws a new password, with `changes` applied to the options. */
-    regenerate(changes?: Partial<GeneratorOptions>): void;
+    regeneratePassword(changes?: Partial<GeneratorOptions>): void;
 }
 
 /** Holds a generated password and the options that it was drawn with. */
@@ -16,11 +16,11 @@ export function usePasswordGenerator(): PasswordGenerator {
     const [options, setOptions] = useState(DEFAULT_GENERATOR_OPTIONS);
     const [password, setPassword] = useState(() => generatePassword(crypto, options));
 
-    function regenerate(changes: Partial<GeneratorOptions> = {}): void {
+    function regeneratePassword(changes: Partial<GeneratorOptions> = {}): void {
         const nextOptions = { ...options, ...changes };
         setOptions(nextOptions);
         setPassword(generatePassword(crypto, nextOptions));
     }
 
-    return { password, options, regenerate };
+    return { password, options, regeneratePassword };
 }

@@ -15,7 +15,7 @@ export interface Repair {
     /** Null unless a damaged file is being kept. Undefined while it loads. */
     report: StoredRepairReport | null | undefined;
     /** Repairs behind the progress overlay. Every screen stays mounted, so an open draft can be saved afterwards. */
-    repair(): Promise<void>;
+    runRepair(): Promise<void>;
     markReportShown(): Promise<void>;
     /** Deletes the damaged file, and the report with it. */
     deleteDamagedFile(): Promise<void>;
@@ -27,7 +27,7 @@ export function useRepair(): Repair {
     const services = useCoreServices();
     const runLongTask = useRunLongTask();
 
-    function repair(): Promise<void> {
+    function runRepair(): Promise<void> {
         return runLongTask(
             STORAGE_PHASE_LABELS.recovering,
             (onProgress) =>
@@ -41,7 +41,7 @@ export function useRepair(): Repair {
     return {
         isDamaged: useSyncExternalStore(store.subscribe, store.isDamaged),
         report: useSetting("repairReport"),
-        repair,
+        runRepair,
         markReportShown: () => markReportShown(store),
         deleteDamagedFile: () => finishRepair(store, services),
     };

@@ -2,6 +2,7 @@ import { useRunLongTask } from "@/context/progress-context";
 import { useStore } from "@/context/store-context";
 import { useShowToast } from "@/context/toast-context";
 import type { ProgressListener } from "@/models/batches";
+import type { Confirm } from "@/models/confirmation";
 import { isSameTag, MAX_TAG_COUNT, normalizeTagKey, type TagSummary } from "@/models/tags";
 import { formatCount } from "@/models/text";
 import {
@@ -16,9 +17,6 @@ import {
 import { listTagsOfItems, readTagsByKey } from "@/storage/tag-queries";
 
 import { useRunAction } from "./use-run-action";
-
-/** Asks before a change that cannot be undone, and resolves to the answer. */
-export type ConfirmChange = (question: { title: string; message: string; confirmLabel: string }) => Promise<boolean>;
 
 /**
  * A bulk change reports its result or failure in a toast. Its function returns before the change ends, so that the
@@ -59,7 +57,7 @@ function describeRemoval({ lastTagCount }: BulkResult): string {
 }
 
 /** Returns the actions that change the project, or the tags of many items at once. */
-export function useTagChanges(confirm: ConfirmChange): TagChanges {
+export function useTagChanges(confirm: Confirm): TagChanges {
     const store = useStore();
     const showToast = useShowToast();
     const runAction = useRunAction();

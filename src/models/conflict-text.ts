@@ -1,14 +1,8 @@
+import type { Confirmation } from "./confirmation";
 import type { Conflict, ConflictCounts } from "./history";
 import { formatCount } from "./text";
 
 export const CONFLICT_TITLE = "Changed on both";
-
-/** The question before a step that cannot be undone. */
-export interface Question {
-    title: string;
-    message: string;
-    confirmLabel: string;
-}
 
 /** Returns the notice that Search and the sync summary show until every conflict is reviewed. */
 export function describeConflicts({ itemCount, unlockedCopyCount }: ConflictCounts): string {
@@ -35,7 +29,7 @@ export function countConflict({ currentItem, item }: Conflict): ConflictCounts {
 }
 
 /** Returns the question before conflicts end unread. */
-export function buildDismissalQuestion({ itemCount, unlockedCopyCount, lostLockCount }: ConflictCounts): Question {
+export function buildDismissalQuestion({ itemCount, unlockedCopyCount, lostLockCount }: ConflictCounts): Confirmation {
     const sentences: string[] = [];
     if (itemCount > unlockedCopyCount) {
         sentences.push("Each other edit goes to its note’s Earlier versions, or to Recently deleted.");

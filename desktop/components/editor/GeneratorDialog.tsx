@@ -13,9 +13,9 @@ const LENGTH_OPTIONS = GENERATED_PASSWORD_LENGTHS.map((length) => ({ value: leng
 
 /** Generates a password. `onClose` receives it, or null when the user cancels. */
 export function GeneratorDialog({ onClose }: { onClose: (password: string | null) => void }): ReactNode {
-    const { password, options, regenerate } = usePasswordGenerator();
-    const cancel = (): void => onClose(null);
-    useVisibilityEffect("background", cancel);
+    const { password, options, regeneratePassword } = usePasswordGenerator();
+    const cancelDialog = (): void => onClose(null);
+    useVisibilityEffect("background", cancelDialog);
 
     const actions = (
         <Button type="submit" variant="primary" icon="locked" data-autofocus>
@@ -28,7 +28,7 @@ export function GeneratorDialog({ onClose }: { onClose: (password: string | null
             icon="key"
             tone="lock"
             actions={actions}
-            onDismiss={cancel}
+            onDismiss={cancelDialog}
             onSubmit={() => onClose(password)}
         >
             <div className="value-row">
@@ -37,19 +37,19 @@ export function GeneratorDialog({ onClose }: { onClose: (password: string | null
                         <ClassifiedText value={password} />
                     </code>
                 </div>
-                <IconButton icon="refresh" label="Generate another" isRepeatable onClick={() => regenerate()} />
+                <IconButton icon="refresh" label="Generate another" isRepeatable onClick={() => regeneratePassword()} />
             </div>
             <div className="section-header">
                 <Segments
                     label="Length"
                     options={LENGTH_OPTIONS}
                     value={options.length}
-                    onChange={(length) => regenerate({ length })}
+                    onChange={(length) => regeneratePassword({ length })}
                 />
                 <Switch
                     label="Symbols"
                     isOn={options.hasSymbols}
-                    onChange={(hasSymbols) => regenerate({ hasSymbols })}
+                    onChange={(hasSymbols) => regeneratePassword({ hasSymbols })}
                 />
             </div>
         </Dialog>

@@ -27,8 +27,8 @@ function DeletedNoteView({ entry, backButton }: { entry: HistoryEntry; backButto
     const restoreNote = (): void => runAction(() => actions.restoreEntry({ ...entry, currentItem: null }));
     const deleteNote = (): void => runAction(() => actions.eraseEntry({ ...entry, currentItem: null }));
     const copyNote = (): void => commands.copyItem(item);
-    const reveal = (): void => commands.revealItem(item);
-    useShortcuts({ restoreNote, deleteNote, copyNote, toggleReveal: reveal });
+    const revealNote = (): void => commands.revealItem(item);
+    useShortcuts({ restoreNote, deleteNote, copyNote, toggleReveal: revealNote });
 
     return (
         <>
@@ -42,7 +42,7 @@ function DeletedNoteView({ entry, backButton }: { entry: HistoryEntry; backButto
                 </Button>
             </div>
             <article key={entry.entryId} className="note-content" aria-label="Note text" tabIndex={0}>
-                <NoteText item={item} text={text} onReveal={reveal} />
+                <NoteText item={item} text={text} onReveal={revealNote} />
                 <p className="hint">{item.tags.map((tag) => `#${tag}`).join(" ")}</p>
             </article>
         </>

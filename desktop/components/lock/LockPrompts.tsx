@@ -47,7 +47,7 @@ function TitleDialog({ prompt }: { prompt: LockPrompt<TitleRequest> }): ReactNod
     const canSubmit = getTitleValidationError(title) === null;
     const firstLine = splitFirstLine(prompt.request.text)?.title;
 
-    function submit(): void {
+    function submitTitle(): void {
         if (canSubmit) {
             prompt.finish({ status: "title-chosen", title });
         }
@@ -58,7 +58,7 @@ function TitleDialog({ prompt }: { prompt: LockPrompt<TitleRequest> }): ReactNod
             title="Lock note"
             message="Its text will show only after your password. A title helps you find it again."
             submitLabel="Lock note"
-            form={{ canSubmit, blockedMs: 0, submit }}
+            form={{ canSubmit, blockedMs: 0, submit: submitTitle }}
             onCancel={prompt.cancel}
         >
             <TitleField

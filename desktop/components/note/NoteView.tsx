@@ -58,13 +58,13 @@ export function NoteView({ item, backButton, hasShortcuts }: NoteViewProps): Rea
     }
 
     const closeDialog = (): void => setDialog(null);
-    const reveal = (): void => commands.revealItem(item);
+    const revealNote = (): void => commands.revealItem(item);
     const editNote = (): void => commands.runWithText(item, () => openEditor({ itemId: item.id }));
     const togglePin = (): void => commands.setPinned(item, !isPinned(item));
     const toggleLock = (): void => commands.toggleLock(item);
     const deleteNote = (): void => commands.deleteItems([item.id]);
     const openLink = link && ((): void => void window.open(link.url, "_blank", "noreferrer"));
-    const toggleReveal = text === null ? reveal : session.hideRevealedTexts;
+    const toggleReveal = text === null ? revealNote : session.hideRevealedTexts;
 
     function showMenu(): void {
         const showQrCode = (): void => commands.runWithText(item, () => setDialog({ name: "qr" }));
@@ -133,7 +133,7 @@ export function NoteView({ item, backButton, hasShortcuts }: NoteViewProps): Rea
                 <NoteText
                     item={item}
                     text={text}
-                    onReveal={reveal}
+                    onReveal={revealNote}
                     onCopyValue={(block) => commands.copyBlock(block, item.locked)}
                     onEnlargeValue={(block) => setDialog({ name: "large-type", block })}
                     onToggleCheckbox={canEdit ? (block) => commands.toggleCheckbox(item, block) : undefined}

@@ -26,7 +26,7 @@ const EXPORT_ROWS = [
 function ExportRows(): ReactNode {
     const { isExporting, startExport } = useExport();
 
-    function download(format: ExportFormat): void {
+    function downloadExport(format: ExportFormat): void {
         if (!isExporting) {
             startExport(format, (file) => downloadFile(file).then(() => "handedOver"));
         }
@@ -35,7 +35,7 @@ function ExportRows(): ReactNode {
     return (
         <RowGroup label="Export" footnote="Locked notes stay encrypted. Anyone with the file can read the others.">
             {EXPORT_ROWS.map(({ format, ...row }) => (
-                <Row key={format} {...row} onClick={() => download(format)} />
+                <Row key={format} {...row} onClick={() => downloadExport(format)} />
             ))}
         </RowGroup>
     );

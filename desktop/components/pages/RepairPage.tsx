@@ -87,8 +87,8 @@ function ReportView({ report }: { report: Report }): ReactNode {
 
 /** Offers to repair a damaged database, and then reports what the repair could and could not read. */
 export function RepairPage(): ReactNode {
-    const { isDamaged, report, repair } = useRepair();
-    const submission = useSubmission(repair);
+    const { isDamaged, report, runRepair } = useRepair();
+    const submission = useSubmission(runRepair);
     return (
         <Page title="Repair">
             {isDamaged ? <RepairOffer onRepair={submission.submit} /> : report && <ReportView report={report} />}
@@ -116,7 +116,7 @@ export function RepairNotice(): ReactNode {
 
 /** Offers Repair over whatever is open at the first corruption error, and opens each new report once. */
 export function RepairPrompt(): ReactNode {
-    const { isDamaged, report, repair, markReportShown } = useRepair();
+    const { isDamaged, report, runRepair, markReportShown } = useRepair();
     const { showView } = useNavigation();
     const confirm = useConfirm();
     const runAction = useRunAction();
@@ -127,7 +127,7 @@ export function RepairPrompt(): ReactNode {
             if (
                 await confirm({ ...REPAIR_OFFER, confirmLabel: "Repair", cancelLabel: "Not now", isDestructive: false })
             ) {
-                await repair();
+                await runRepair();
             }
         }),
     );

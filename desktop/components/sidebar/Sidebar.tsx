@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 
 import { useDueCounts } from "@/hooks/use-due-items";
-import { useStoreQuery } from "@/hooks/use-store-query";
+import { useItemCount } from "@/hooks/use-item";
 import { parseTags } from "@/models/tags";
 import { formatNumber } from "@/models/text";
-import { countItems } from "@/storage/item-queries";
 
 import { useNavigation, useNavigationState } from "../../context/navigation-context";
 import { useCanEdit } from "../../context/read-only-context";
@@ -74,7 +73,7 @@ interface SidebarProps {
 export function Sidebar({ query, project, footer, onShowKeys }: SidebarProps): ReactNode {
     const canEdit = useCanEdit();
     const dueCount = useDueCounts().due;
-    const { data: itemCount = 0 } = useStoreQuery(["item-count"], countItems);
+    const itemCount = useItemCount();
     const queryTags = parseTags(query);
     const [notesView, dueView, timelineView] = READING_VIEWS;
     return (

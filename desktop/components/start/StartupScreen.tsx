@@ -57,7 +57,7 @@ export function StartupScreen({ opening }: { opening: StoreStatus }): ReactNode 
         case "damaged":
             return (
                 <StartLayout>
-                    <RepairOffer onRepair={opening.repair} />
+                    <RepairOffer onRepair={opening.startRepair} />
                 </StartLayout>
             );
         case "failed":

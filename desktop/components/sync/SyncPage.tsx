@@ -19,7 +19,7 @@ import { SyncSummaryView } from "./SyncSummaryView";
 const FIREWALL_ADVICE = "A firewall can block a sync: allow Node to accept connections on your local network.";
 const FIREWALL_REASONS: SyncFailureReason[] = ["expired", "cannot-listen", "cannot-connect", "connection-lost"];
 
-/** The pasted code to connect to, or null to show this computer's own. */
+/** Starts a new session, which connects to `pastedCode` or else shows this computer's own code. */
 type Restart = (pastedCode?: string) => void;
 
 /** The addresses are read again for each `code`. */

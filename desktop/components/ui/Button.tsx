@@ -1,6 +1,6 @@
 import type { ComponentProps, MouseEvent, ReactNode } from "react";
 
-import type { IconName } from "../../icons";
+import type { DesktopIconName } from "../../icons";
 import { formatShortcut, type ShortcutName } from "../../shortcuts";
 import { Icon } from "./Icon";
 
@@ -27,7 +27,7 @@ function buildTooltip(label: ReactNode, shortcut: ShortcutName | undefined): str
 
 interface ButtonProps extends PressableProps {
     variant?: "primary" | "secondary" | "plain" | "danger";
-    icon?: IconName;
+    icon?: DesktopIconName;
     /** Named in the tooltip. The caller binds it. */
     shortcut?: ShortcutName;
 }
@@ -43,7 +43,7 @@ export function Button({ variant = "secondary", icon, shortcut, children, ...pro
 }
 
 interface IconButtonProps extends PressableProps {
-    icon: IconName;
+    icon: DesktopIconName;
     /** The accessible name and the tooltip. */
     label: string;
     shortcut?: ShortcutName;

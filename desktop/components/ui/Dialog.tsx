@@ -2,7 +2,7 @@ import { useId, useLayoutEffect, useRef, type ComponentProps, type ReactNode, ty
 import { createPortal } from "react-dom";
 
 import { useDocumentEvent } from "../../hooks/use-document-event";
-import type { IconName } from "../../icons";
+import type { DesktopIconName } from "../../icons";
 import { IconButton } from "./Button";
 import { IconTile, type Tone } from "./Icon";
 
@@ -49,7 +49,7 @@ export function Modal({ onDismiss, onKey, ...props }: ModalProps): ReactNode {
 
 interface DialogProps {
     title: string;
-    icon?: IconName;
+    icon?: DesktopIconName;
     tone?: Tone;
     message?: ReactNode;
     isWide?: boolean;

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 
 import { describeError } from "@/models/user-error";
 
-import type { IconName } from "../../icons";
+import type { DesktopIconName } from "../../icons";
 import { Button } from "./Button";
 import { IconTile, type Tone } from "./Icon";
 
 interface EmptyStateProps {
-    icon: IconName;
+    icon: DesktopIconName;
     tone?: Tone;
     title: string;
     message: ReactNode;

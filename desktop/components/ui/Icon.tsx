@@ -2,18 +2,18 @@ import type { ReactNode } from "react";
 
 import type { ItemTile, TileTone } from "@/models/item-tile";
 
-import type { IconName } from "../../icons";
+import type { DesktopIconName } from "../../icons";
 
 /** A color with a soft counterpart. */
 export type Tone = TileTone | "error";
 
 /** A decorative glyph in the current text color. */
-export function Icon({ name }: { name: IconName }): ReactNode {
+export function Icon({ name }: { name: DesktopIconName }): ReactNode {
     return <span className="icon" data-icon={name} aria-hidden />;
 }
 
 interface IconTileProps {
-    name: IconName;
+    name: DesktopIconName;
     tone?: Tone;
     isLarge?: boolean;
 }

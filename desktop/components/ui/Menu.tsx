@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useOpenDialog } from "../../context/dialog-context";
-import type { IconName } from "../../icons";
+import type { DesktopIconName } from "../../icons";
 import { formatShortcut, type ShortcutName } from "../../shortcuts";
 import { Pressable } from "./Button";
 import { Modal } from "./Dialog";
@@ -11,9 +11,9 @@ import { moveFocusByArrow } from "./move-focus";
 /** The least distance between a menu and the window's edge. */
 const EDGE_MARGIN = "8px";
 
-export interface MenuAction {
+export interface MenuItem {
     label: string;
-    icon: IconName;
+    icon: DesktopIconName;
     shortcut?: ShortcutName;
     isDestructive?: boolean;
     onSelect(): unknown;
@@ -22,8 +22,8 @@ export interface MenuAction {
 interface MenuProps {
     label: string;
     anchor: DOMRect;
-    actions: MenuAction[];
-    onClose: (action: MenuAction | null) => void;
+    actions: MenuItem[];
+    onClose: (action: MenuItem | null) => void;
 }
 
 function Menu({ label, anchor, actions, onClose }: MenuProps): ReactNode {
@@ -57,7 +57,7 @@ function Menu({ label, anchor, actions, onClose }: MenuProps): ReactNode {
 }
 
 /** Shows a menu under `anchorElement`. Entries of `actions` that are false are left out. */
-type OpenMenu = (label: string, anchorElement: Element | null, actions: (MenuAction | false)[]) => Promise<void>;
+type OpenMenu = (label: string, anchorElement: Element | null, actions: (MenuItem | false)[]) => Promise<void>;
 
 /** Returns the function that opens a menu. The chosen action runs once the focus is back where it was. */
 export function useOpenMenu(): OpenMenu {
@@ -65,7 +65,7 @@ export function useOpenMenu(): OpenMenu {
     return async (label, anchorElement, actions) => {
         const anchor = (anchorElement ?? document.body).getBoundingClientRect();
         const availableActions = actions.filter((action) => action !== false);
-        const action = await openDialog<MenuAction>((close) => (
+        const action = await openDialog<MenuItem>((close) => (
             <Menu label={label} anchor={anchor} actions={availableActions} onClose={close} />
         ));
         action?.onSelect();

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { formatNumber } from "@/models/text";
 
-import type { IconName } from "../../icons";
+import type { DesktopIconName } from "../../icons";
 import { Pressable } from "./Button";
 import { Icon, type Tone } from "./Icon";
 
@@ -24,7 +24,7 @@ export function RowGroup({ label, footnote, children }: RowGroupProps): ReactNod
 }
 
 interface RowProps {
-    icon?: IconName;
+    icon?: DesktopIconName;
     label: string;
     description?: string;
     value?: string | number;
@@ -60,7 +60,7 @@ export function Row({ icon, label, description, value, onClick, children }: RowP
 }
 
 interface NoticeProps {
-    icon: IconName;
+    icon: DesktopIconName;
     tone: Tone;
     title?: string;
     message?: ReactNode;

@@ -1,17 +1,11 @@
+import type { Confirmation } from "@/models/confirmation";
+
 import { useOpenDialog } from "../../context/dialog-context";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 
-export interface Confirmation {
-    title: string;
-    message?: string;
-    confirmLabel: string;
-    cancelLabel?: string;
-    isDestructive?: boolean;
-}
-
 /** Returns a function that asks a question and resolves to whether the user agreed. */
-export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
+export function useConfirm(): (confirmation: Confirmation & { isDestructive?: boolean }) => Promise<boolean> {
     const openDialog = useOpenDialog();
     return async ({ title, message, confirmLabel, cancelLabel, isDestructive }) => {
         const answer = await openDialog<true>((close) => (

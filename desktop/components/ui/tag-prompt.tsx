@@ -37,7 +37,7 @@ function TagDialog({
         setError(null);
     }
 
-    function submit(): void {
+    function submitTag(): void {
         const validationError = getSingleTagValidationError(input);
         setError(validationError);
         if (validationError === null) {
@@ -51,7 +51,7 @@ function TagDialog({
         </Button>
     );
     return (
-        <Dialog title={title} message={message} actions={actions} onDismiss={() => onClose(null)} onSubmit={submit}>
+        <Dialog title={title} message={message} actions={actions} onDismiss={() => onClose(null)} onSubmit={submitTag}>
             <TextField
                 label="Tag"
                 value={input}

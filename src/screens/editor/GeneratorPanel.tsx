@@ -22,7 +22,7 @@ interface GeneratorPanelProps {
 
 /** Generates a password where the keyboard was. It is no dialog, which on Android has a window to protect of its own. */
 export function GeneratorPanel({ onInsert, onClose }: GeneratorPanelProps): ReactNode {
-    const { password, options, regenerate } = usePasswordGenerator();
+    const { password, options, regeneratePassword } = usePasswordGenerator();
     useScreenProtection(true);
     useVisibilityEffect("background", onClose);
 
@@ -42,7 +42,7 @@ export function GeneratorPanel({ onInsert, onClose }: GeneratorPanelProps): Reac
                         label="Generate another"
                         color="accent"
                         isRepeatable
-                        onPress={() => regenerate()}
+                        onPress={() => regeneratePassword()}
                     />
                 </View>
                 <SectionLabel label="Length" />
@@ -50,13 +50,13 @@ export function GeneratorPanel({ onInsert, onClose }: GeneratorPanelProps): Reac
                     label="Length"
                     options={LENGTH_OPTIONS}
                     value={options.length}
-                    onChange={(length) => regenerate({ length })}
+                    onChange={(length) => regeneratePassword({ length })}
                 />
                 <View className="mt-2 rounded-lg bg-card">
                     <SwitchRow
                         label="Symbols"
                         isOn={options.hasSymbols}
-                        onChange={(hasSymbols) => regenerate({ hasSymbols })}
+                        onChange={(hasSymbols) => regeneratePassword({ hasSymbols })}
                     />
                 </View>
                 <Button

@@ -29,7 +29,7 @@ export function StartupScreen({ opening }: { opening: StoreStatus }): ReactNode 
         case "working":
             return <StorageProgressScreen progress={opening.progress} />;
         case "damaged":
-            return <DamagedScreen onRepair={opening.repair} />;
+            return <DamagedScreen onRepair={opening.startRepair} />;
         case "failed":
             return <FailureScreen title="Could not open your notes" error={opening.error} onRetry={opening.retry} />;
         default:

@@ -12,7 +12,7 @@ import { useStackNavigation } from "@/routing/routes";
 import { RepairReportView } from "./RepairReportView";
 
 function RepairOffer(): ReactNode {
-    const { submit, isPending, error } = useSubmission(useRepair().repair);
+    const { submit, isPending, error } = useSubmission(useRepair().runRepair);
     return (
         <EmptyState icon="construct-outline" tone="due" title={REPAIR_OFFER.title} message={REPAIR_OFFER.message}>
             <Button label="Repair" icon="construct-outline" disabled={isPending} onPress={submit} />
