@@ -33,8 +33,9 @@ function buildPhoneProject(platform) {
         setupFilesAfterEnv: ["<rootDir>/test/support/phone-setup.ts"],
         moduleNameMapper: { "/global\\.css$": "<rootDir>/test/support/inject-styles.ts" },
         transform: {
+            // As in Metro, React Compiler skips the libraries.
+            "/node_modules/.+\\.m?[jt]sx?$": ["babel-jest", { caller: { ...caller, isNodeModule: true } }],
             "\\.[jt]sx?$": ["babel-jest", { caller, overrides }],
-            "\\.mjs$": ["babel-jest", { caller }],
         },
         transformIgnorePatterns: [
             `/node_modules/(?!@?react-native|@?expo|@react-navigation|@shopify|nativewind|react-error-boundary|standard-navigation|yaml|${ES_MODULE_PACKAGES})`,
