@@ -22,8 +22,11 @@ async function loadSqlite(): Promise<Sqlite> {
     return sqlite3InitModule({ wasmBinary: await response.arrayBuffer() });
 }
 
-/** Opens SQLite in memory, from and to a snapshot named `fileName` in the origin's private file system. */
-export async function openBrowserDatabase(fileName: string): Promise<Database> {
+/**
+ * Opens SQLite in memory, from a snapshot named `fileName` in the origin's private file system. Each commit rewrites
+ * the whole snapshot, unless `savesSnapshot` is false.
+ */
+export async function openBrowserDatabase(fileName: string, { savesSnapshot = true } = {}): Promise<Database> {
     const { oo1, capi, wasm } = await (sqlitePromise ??= loadSqlite());
     const connection = new oo1.DB(":memory:");
     const snapshot = await readOriginFile(fileName);
@@ -51,7 +54,9 @@ export async function openBrowserDatabase(fileName: string): Promise<Database> {
 
     async function runStatement(sql: string, parameters: readonly SqlValue[] = []): Promise<void> {
         connection.exec({ sql, bind: [...parameters] });
-        await saveSnapshotIfChanged();
+        if (savesSnapshot) {
+            await saveSnapshotIfChanged();
+        }
     }
 
     return {

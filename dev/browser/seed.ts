@@ -91,7 +91,7 @@ export function createDatabaseServices(
                 await zeroPage(fileName, pageQuery);
             }
         }
-        const database = await openBrowserDatabase(fileName);
+        const database = await openBrowserDatabase(fileName, { savesSnapshot: parameters.get("snapshot") !== "off" });
         return parameters.get("migration") === "paused" ? pauseMigration(database) : database;
     }
     return { openDatabase, databaseFiles };
