@@ -2,10 +2,11 @@ import { Directory, File, FileMode } from "expo-file-system";
 import { defaultDatabaseDirectory, openDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 
-import type { Database, SqlValue } from "@/services/database";
+import type { Database } from "@/services/database";
 import type { DatabaseFiles } from "@/services/database-files";
 
 import { Privacy } from "../../modules/privacy";
+import { wrapConnection } from "./sqlite-connection";
 
 const DATABASE_NAME = "tagleaf.db";
 
@@ -15,17 +16,7 @@ export async function openNativeDatabase(): Promise<Database> {
         await Privacy.excludeDirectoryFromBackupAsync(defaultDatabaseDirectory);
     }
     // By default, closing also finalizes FTS5's internal statements, which SQLite then frees a second time.
-    // runAsync and getAllAsync finalize their own.
-    const connection = await openDatabaseAsync(DATABASE_NAME, { finalizeUnusedStatementsBeforeClosing: false });
-    return {
-        execute: (sql) => connection.execAsync(sql),
-        async run(sql, parameters = []) {
-            await connection.runAsync(sql, [...parameters]);
-        },
-        query: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-            connection.getAllAsync<Row>(sql, [...parameters]),
-        close: () => connection.closeAsync(),
-    };
+    return wrapConnection(await openDatabaseAsync(DATABASE_NAME, { finalizeUnusedStatementsBeforeClosing: false }));
 }
 
 function getDirectory(): Directory {

@@ -1,10 +1,16 @@
-import { openNodeDatabase } from "../../desktop/host/database";
+import { wrapConnection } from "@/native/sqlite-connection";
 
-describe("Database on better-sqlite3", () => {
+import { openNodeDatabase } from "../../desktop/host/database";
+import { openFakeConnection } from "./fake-sqlite";
+
+describe.each([
+    ["better-sqlite3", () => openNodeDatabase(":memory:")],
+    ["expo-sqlite", () => wrapConnection(openFakeConnection())],
+])("Database on %s", (_, openDatabase) => {
     let database;
 
     beforeEach(async () => {
-        database = openNodeDatabase(":memory:");
+        database = openDatabase();
         await database.execute("CREATE TABLE entries (id INTEGER PRIMARY KEY, content UNIQUE)");
     });
 
@@ -52,6 +58,27 @@ describe("Database on better-sqlite3", () => {
         });
     });
 
+    test("a statement that has failed runs again", async () => {
+        const sql = "INSERT INTO entries (id) VALUES (?)";
+        await expect(database.run(sql, ["not an integer"])).rejects.toBeDefined();
+        await database.run(sql, [1]);
+        expect(await database.query("SELECT id FROM entries")).toEqual([{ id: 1 }]);
+    });
+
+    test("two overlapping calls of one statement each get their own rows", async () => {
+        const sql = "SELECT ? AS value";
+        await database.query(sql, ["earlier"]);
+        const results = await Promise.all([database.query(sql, ["first"]), database.query(sql, ["second"])]);
+        expect(results).toEqual([[{ value: "first" }], [{ value: "second" }]]);
+    });
+
+    test("a repeated statement sees a change of the schema", async () => {
+        await database.run("INSERT INTO entries VALUES (1, 'a')");
+        await database.query("SELECT * FROM entries");
+        await database.execute("ALTER TABLE entries ADD COLUMN size DEFAULT 2");
+        expect(await database.query("SELECT * FROM entries")).toEqual([{ id: 1, content: "a", size: 2 }]);
+    });
+
     test("a transaction spans calls", async () => {
         await database.execute("BEGIN IMMEDIATE");
         await database.run("INSERT INTO entries (id) VALUES (1)");
@@ -70,5 +97,24 @@ describe("Database on better-sqlite3", () => {
         expect(await database.query("SELECT value ->> 1 AS tag FROM json_each(?)", ['[[1, "é"]]'])).toEqual([
             { tag: "é" },
         ]);
+    });
+});
+
+describe("the prepared statements of expo-sqlite", () => {
+    test("are reused", async () => {
+        const connection = openFakeConnection();
+        const database = wrapConnection(connection);
+        await database.query("SELECT ?", [1]);
+        await database.query("SELECT ?", [2]);
+        expect(connection.prepareAsync).toHaveBeenCalledTimes(1);
+    });
+
+    test("are limited in number", async () => {
+        const connection = openFakeConnection();
+        const database = wrapConnection(connection);
+        for (let index = 0; index < 100; index += 1) {
+            await database.query(`SELECT ${index}`);
+        }
+        expect(connection.openStatements.size).toBe(64);
     });
 });
