@@ -57,6 +57,9 @@ export function createMemoryBackupDirectory(fault: DirectoryFault | null = null)
         },
         async writeFile(_location, { name, writeContent }) {
             checkAccess();
+            if (files.has(name)) {
+                throw new Error(`The directory already has a file "${name}".`);
+            }
             files.set(name, "");
             await writeContent((text) => {
                 files.set(name, readText(name) + (directory.fault === "corrupt" ? text.replace("#", "%") : text));
