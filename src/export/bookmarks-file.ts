@@ -2,6 +2,7 @@ import type { ProgressListener } from "@/models/batches";
 import type { Item } from "@/models/item";
 import { findLinks } from "@/models/links";
 import type { OutputFile } from "@/services/file-system";
+import { readBatchItems } from "@/storage/export-queries";
 import type { Store } from "@/storage/store";
 
 import { buildFileName } from "./export-file";
@@ -71,8 +72,9 @@ export function buildBookmarksFile(store: Store, onProgress?: ProgressListener):
         name: buildFileName(store, "links", "html"),
         mimeType: "text/html",
         async writeContent(appendText) {
+            const appendItems = (items: Item[]): void => appendText(items.map(formatItemBookmarks).join(""));
             appendText(FILE_START);
-            await scanLiveItems(store, (items) => appendText(items.map(formatItemBookmarks).join("")), { onProgress });
+            await scanLiveItems(store, readBatchItems, appendItems, { onProgress });
             appendText(FILE_END);
         },
     };

@@ -10,7 +10,7 @@ const FORMAT_LINE_PATTERN = /^<!--\s*tagleaf format=(\d+)\s*-->\s*$/;
 const METADATA_START_PATTERN = /^<!--\s*(?:id|created|updated|done)=/;
 
 /** Every line that needs an escape contains one of these. */
-const RESERVED_TEXT_PATTERN = /---|<!--|locked:/;
+export const RESERVED_FRAGMENTS = [SEPARATOR, "<!--", LOCKED_PREFIX];
 
 /** Returns the version that a first line declares, or null for any other line. */
 export function parseFormatLine(line: string): number | null {
@@ -41,9 +41,6 @@ function isReservedLine(line: string, formatVersion: number): boolean {
 
 /** Adds a backslash to each line of `text` that would read as anything but text. */
 export function escapeText(text: string): string {
-    if (!RESERVED_TEXT_PATTERN.test(text)) {
-        return text;
-    }
     const lines = text.split("\n").map((line) => (isReservedLine(line, FORMAT_VERSION) ? `\\${line}` : line));
     return lines.join("\n");
 }

@@ -1,27 +1,44 @@
-import type { Item } from "@/models/item";
+import { DatabaseDamagedError } from "@/models/damage";
 
-import { END_LINE, escapeText, FORMAT_LINE, LOCKED_PREFIX, SEPARATOR } from "./export-syntax";
-import { formatMetadataLine } from "./metadata-line";
+import { END_LINE, escapeText, FORMAT_LINE, LOCKED_PREFIX, RESERVED_FRAGMENTS, SEPARATOR } from "./export-syntax";
+import { METADATA_LINE_SQL } from "./metadata-line";
 
 export const EXPORT_START = `${FORMAT_LINE}\n`;
 export const EXPORT_END = `${END_LINE}\n`;
 
-function formatBody({ title, text, cipher }: Item): string {
-    if (cipher === null) {
-        return escapeText(text);
+const SEPARATOR_LINE = `${SEPARATOR}\n`;
+
+/** Stands on both sides of a text that may need an escape. No stored value contains a carriage return. */
+const ESCAPE_DELIMITER = "\r";
+
+/** Returns SQL for the text in `column`, between two `ESCAPE_DELIMITER`s if it may need an escape. */
+function buildTextSql(column: string): string {
+    const conditions = RESERVED_FRAGMENTS.map((fragment) => `${column} GLOB '*${fragment}*'`);
+    return `iif(${conditions.join(" OR ")}, '${ESCAPE_DELIMITER}' || ${column} || '${ESCAPE_DELIMITER}', ${column})`;
+}
+
+const LOCKED_BODY_SQL = `concat(iif(title = '', '', ${buildTextSql("title")} || '\n'), '${LOCKED_PREFIX}', cipher)`;
+
+/**
+ * Formats a row of `items` as a block of the file: separator, tag line, body and metadata line. The result must pass
+ * through `escapeBlocks`. In SQL, an export takes half as long as with an `Item` for each row.
+ */
+export const BLOCK_SQL = `concat(
+    '${SEPARATOR_LINE}# ', tags, '\n',
+    iif(cipher IS NULL, ${buildTextSql("text")}, ${LOCKED_BODY_SQL}), '\n',
+    ${METADATA_LINE_SQL}, '\n'
+)`;
+
+/** Escapes the delimited texts in `blocks`, which are joined values of `BLOCK_SQL`. */
+export function escapeBlocks(blocks: string): string {
+    const parts = blocks.split(ESCAPE_DELIMITER);
+    if (parts.length % 2 === 0) {
+        throw new DatabaseDamagedError("a stored value contains a carriage return");
     }
-    const titleLine = title === "" ? "" : `${escapeText(title)}\n`;
-    return `${titleLine}${LOCKED_PREFIX}${cipher}`;
+    return parts.map((part, index) => (index % 2 === 1 ? escapeText(part) : part)).join("");
 }
 
-/** Formats live `items` as the part of an export file that follows `precedingCount` other items. */
-export function formatExportItems(items: readonly Item[], precedingCount: number): string {
-    const blocks = items.map((item) => `# ${item.tags.join(" ")}\n${formatBody(item)}\n${formatMetadataLine(item)}\n`);
-    const leadingSeparator = precedingCount > 0 && items.length > 0 ? `${SEPARATOR}\n` : "";
-    return leadingSeparator + blocks.join(`${SEPARATOR}\n`);
-}
-
-/** Formats live `items` as a whole export file. */
-export function formatExportText(items: readonly Item[]): string {
-    return EXPORT_START + formatExportItems(items, 0) + EXPORT_END;
+/** Returns `blocks` as they start a file. */
+export function removeFirstSeparator(blocks: string): string {
+    return blocks.slice(SEPARATOR_LINE.length);
 }

@@ -1,10 +1,9 @@
 import { yieldToEventLoop, type ProgressListener } from "@/models/batches";
-import type { Item } from "@/models/item";
 import { readChangeCounters } from "@/storage/change-log";
-import { listItemIds, readExportBatch } from "@/storage/export-queries";
-import { countItems, readItemsById } from "@/storage/item-queries";
-import type { Page } from "@/storage/item-rows";
+import { findBatchOfIds, findNextBatch, listItemIds, type ItemBatch } from "@/storage/export-queries";
+import { countItems } from "@/storage/item-queries";
 import type { Store } from "@/storage/store";
+import type { Reader } from "@/storage/transaction";
 
 const CATCH_UP_BATCH_SIZE = 100;
 
@@ -15,58 +14,66 @@ export interface ScanOptions {
     yieldControl?(): Promise<void>;
 }
 
-/** Passes the live items that are not in `scannedIds` to `onBatch`. */
-async function scanMissedItems(
-    store: Store,
-    scannedIds: ReadonlySet<string>,
-    onBatch: (items: Item[]) => Promise<void>,
-): Promise<void> {
-    const missedIds = (await store.read(listItemIds)).filter((id) => !scannedIds.has(id));
-    for (let index = 0; index < missedIds.length; index += CATCH_UP_BATCH_SIZE) {
-        const ids = missedIds.slice(index, index + CATCH_UP_BATCH_SIZE);
-        const itemsById = await store.read((reader) => readItemsById(reader, ids));
-        await onBatch([...itemsById.values()].filter((item) => item.deletedAt === null));
-    }
+function listBatchIds({ itemCount, joinedIds }: ItemBatch): string[] {
+    return itemCount === 0 ? [] : joinedIds.split(" ");
 }
 
 /**
- * Passes each live item to `onItems` once, newest first. Each batch is a read of its own, so
- * other reads and writes run in between. An item that a write moves out of the scan's way comes last.
+ * Reads each live item once, newest first, with `readContent`, and passes each result to `onContent`. Each batch is a
+ * read of its own, so other reads and writes run in between. An item that a write moves out of the scan's way comes
+ * last. Returns the item count.
  */
-export async function scanLiveItems(
+export async function scanLiveItems<Content>(
     store: Store,
-    onItems: (items: Item[]) => void,
+    readContent: (reader: Reader, batch: ItemBatch) => Promise<Content>,
+    onContent: (content: Content) => void,
     { onProgress, yieldControl = yieldToEventLoop }: ScanOptions = {},
-): Promise<void> {
+): Promise<number> {
     const startCounters = await store.read(readChangeCounters);
     const totalCount = await store.read(countItems);
-    const scannedIds: string[] = [];
-    // Only a write can make the scan repeat or miss an item. Until one, a set would add a fifth to its time.
-    let scannedIdSet: Set<string> | undefined;
+    const scannedBatches: ItemBatch[] = [];
+    let scannedCount = 0;
+    let cursor: string | null = null;
+    // Only a write can make the scan repeat or miss an item. Until one, a set would add half to its time.
+    let scannedIds: Set<string> | undefined;
 
-    async function passItems(items: readonly Item[]): Promise<void> {
-        const newItems = items.filter((item) => !scannedIdSet?.has(item.id));
-        for (const { id } of newItems) {
-            scannedIds.push(id);
-            scannedIdSet?.add(id);
+    async function findUnscannedBatch(reader: Reader): Promise<ItemBatch> {
+        const { batch, nextCursor } = await findNextBatch(reader, cursor);
+        cursor = nextCursor;
+        if ((await readChangeCounters(reader)).changeNumber === startCounters.changeNumber) {
+            return batch;
         }
-        onItems(newItems);
-        onProgress?.(Math.min(scannedIds.length, totalCount), totalCount);
+        scannedIds ??= new Set(scannedBatches.flatMap(listBatchIds));
+        return findBatchOfIds(reader, omitScannedIds(listBatchIds(batch)));
+    }
+
+    function omitScannedIds(ids: string[]): string[] {
+        return ids.filter((id) => !scannedIds?.has(id));
+    }
+
+    async function scanBatch(findBatch: (reader: Reader) => Promise<ItemBatch>): Promise<void> {
+        const { batch, content } = await store.read(async (reader) => {
+            const foundBatch = await findBatch(reader);
+            return { batch: foundBatch, content: await readContent(reader, foundBatch) };
+        });
+        if (scannedIds === undefined) {
+            scannedBatches.push(batch);
+        } else {
+            listBatchIds(batch).forEach((id) => scannedIds?.add(id));
+        }
+        scannedCount += batch.itemCount;
+        onContent(content);
+        onProgress?.(Math.min(scannedCount, totalCount), totalCount);
         await yieldControl();
     }
 
-    let cursor: string | null = null;
     do {
-        const batch: Page<Item, string> = await store.read((reader) => readExportBatch(reader, cursor));
-        const { changeNumber } = await store.read(readChangeCounters);
-        if (changeNumber !== startCounters.changeNumber) {
-            scannedIdSet ??= new Set(scannedIds);
-        }
-        await passItems(batch.values);
-        cursor = batch.nextCursor;
+        await scanBatch(findUnscannedBatch);
     } while (cursor !== null);
 
-    if (scannedIdSet !== undefined) {
-        await scanMissedItems(store, scannedIdSet, passItems);
+    const missedIds = scannedIds === undefined ? [] : omitScannedIds(await store.read(listItemIds));
+    for (let index = 0; index < missedIds.length; index += CATCH_UP_BATCH_SIZE) {
+        await scanBatch((reader) => findBatchOfIds(reader, missedIds.slice(index, index + CATCH_UP_BATCH_SIZE)));
     }
+    return scannedCount;
 }

@@ -5,7 +5,6 @@ import {
     MAX_REVISION_COUNT,
     MAX_TIMESTAMP,
     REVISION_PATTERN,
-    type Item,
     type TagChange,
 } from "@/models/item";
 import { indexTagChanges, sortTagChanges } from "@/models/item-changes";
@@ -28,27 +27,25 @@ const WRITTEN_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 /** `+name@time` for an added tag, `-name@time` for a removed one. */
 const TAG_CHANGE_PATTERN = /^([+-])(.+)@([^@]+)$/;
 
-/** `>` is encoded so that a tag cannot end the comment. */
-function formatTagChange({ name, isPresent, changedAt }: TagChange): string {
-    const encodedName = name.replaceAll("%", "%25").replaceAll(">", "%3E");
-    return `${isPresent ? "+" : "-"}${encodedName}@${changedAt}`;
-}
+/** Formats the entries of the column `tag_changes`. `>` is encoded so that a tag cannot end the comment. */
+const TAG_CHANGES_SQL = `(
+    SELECT group_concat(concat(
+        iif(value ->> 'isPresent', '+', '-'),
+        replace(replace(value ->> 'name', '%', '%25'), '>', '%3E'),
+        '@', value ->> 'changedAt'
+    ), ',')
+    FROM json_each(tag_changes)
+)`;
 
-/** Formats the metadata line of a live `item`, without a line end. */
-export function formatMetadataLine(item: Item): string {
-    let fields = `id=${item.id} created=${item.createdAt} updated=${item.updatedAt}`;
-    if (item.doneAt !== null) {
-        fields += ` done=${item.doneAt}`;
-    }
-    if (item.doneChangedAt !== null) {
-        fields += ` doneChanged=${item.doneChangedAt}`;
-    }
-    fields += ` revisions=${item.revisions.join()}`;
-    if (item.tagChanges.length > 0) {
-        fields += ` tagChanges=${item.tagChanges.map(formatTagChange).join()}`;
-    }
-    return `${COMMENT_START} ${fields} ${COMMENT_END}`;
-}
+/** Formats the metadata line of a row of `items`, without a line end. `||` drops the name of a field that is NULL. */
+export const METADATA_LINE_SQL = `concat(
+    '${COMMENT_START} id=', id, ' created=', created_at, ' updated=', updated_at,
+    ' done=' || done_at,
+    ' doneChanged=' || done_changed_at,
+    ' revisions=', replace(revisions, ' ', ','),
+    iif(tag_changes = '[]', '', ' tagChanges=' || ${TAG_CHANGES_SQL}),
+    ' ${COMMENT_END}'
+)`;
 
 function createValueError(value: string, expectation: string): UserError {
     return new UserError("invalid-metadata", `“${truncateText(value, MAX_QUOTED_LENGTH)}” is not ${expectation}.`);

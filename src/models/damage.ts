@@ -1,4 +1,7 @@
-/** SQLite's messages for SQLITE_NOTADB and SQLITE_CORRUPT, then FTS5's own. Not every driver gives the code. */
+/**
+ * SQLite's messages for SQLITE_NOTADB and SQLITE_CORRUPT, for a damaged FTS5 index, and for a damaged JSON column.
+ * Not every driver gives the code.
+ */
 const CORRUPTION_MESSAGES = [
     "file is not a database",
     "disk image is malformed",
@@ -7,6 +10,7 @@ const CORRUPTION_MESSAGES = [
     "fts5: corrupt",
     "fts5: missing row",
     "invalid fts5 file format",
+    "malformed JSON",
 ];
 
 /** Damage that the app has found itself, or that an earlier error has shown. */

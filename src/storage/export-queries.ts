@@ -1,77 +1,95 @@
 import { DatabaseDamagedError } from "@/models/damage";
 import type { Item } from "@/models/item";
 
-import { BATCH_SIZE, convertItemRow, MAX_SORT_KEY, type Page } from "./item-rows";
-import { queryCount, type Reader } from "./transaction";
+import { IN_JSON_LIST } from "./bulk-sql";
+import { BATCH_SIZE, convertItemRow, ITEM_COLUMNS, MAX_SORT_KEY, type ItemRow } from "./item-rows";
+import type { Reader } from "./transaction";
 
 /** Bounds the memory and the time of one batch. A single item may exceed it. */
 const MAX_BATCH_BYTE_COUNT = 512 * 1024;
 
-const BATCH_CLAUSE = "FROM items WHERE sort_key < CAST(? AS INTEGER) ORDER BY sort_key DESC LIMIT ?";
+/** Ends a joined text, to show that all of it has arrived. No stored value contains a carriage return. */
+const TERMINATOR = "\r\r";
 
-/** No stored value contains a carriage return. */
-const FIELD_SEPARATOR = "\r";
-const FIELD_COUNT = 11;
+/** `octet_length` does not load the text. */
+const RANGE_SQL = `
+    SELECT count(*) AS itemCount, sum(size) AS byteCount, group_concat(id, ' ') AS joinedIds,
+        CAST(min(sort_key) AS TEXT) AS lastSortKey
+    FROM (
+        SELECT sort_key, id, coalesce(octet_length(cipher), octet_length(text)) AS size FROM items
+        WHERE sort_key < CAST(? AS INTEGER) ORDER BY sort_key DESC LIMIT ?
+    )`;
 
-/** One joined value crosses from native code much faster than a row for each item. */
-const BATCH_SQL = `
-    SELECT count(*) AS itemCount, CAST(min(sort_key) AS TEXT) AS cursor, group_concat(concat_ws(char(13),
-        id, title, text, tags, ifnull(cipher, ''), created_at, updated_at,
-        ifnull(done_at, ''), ifnull(done_changed_at, ''), revisions, tag_changes
-    ), char(13)) AS fields
-    FROM (SELECT * ${BATCH_CLAUSE})`;
-
-/** `cursor` and `fields` are null when `itemCount` is 0. */
-interface BatchRow {
+/** The other fields are null when `itemCount` is 0. */
+interface RangeRow {
     itemCount: number;
-    cursor: string | null;
-    fields: string | null;
+    byteCount: number;
+    joinedIds: string;
+    lastSortKey: string;
 }
 
-/** Converts the `FIELD_COUNT` fields from `start`, in the order of `BATCH_SQL`. */
-function convertFields(fields: readonly string[], start: number): Item {
-    const getField = (index: number): string => fields[start + index] ?? "";
-    return convertItemRow({
-        id: getField(0),
-        title: getField(1),
-        text: getField(2),
-        tags: getField(3),
-        cipher: getField(4) || null,
-        created_at: getField(5),
-        updated_at: getField(6),
-        done_at: getField(7) || null,
-        done_changed_at: getField(8) || null,
-        revisions: getField(9),
-        tag_changes: getField(10),
-    });
+/** Live items that one statement can read. It holds only within the read task that found it. */
+export interface ItemBatch {
+    itemCount: number;
+    /** Separated by spaces. One value crosses from native code much faster than a row for each item. */
+    joinedIds: string;
+    /** Selects the items from `items`, with `parameters`. */
+    condition: string;
+    parameters: string[];
 }
 
-/** Returns how many items after `cursor` fit in one batch. `octet_length` does not load the text. */
-async function findBatchSize(reader: Reader, cursor: string): Promise<number> {
-    const sizeSql = `SELECT sum(size) AS count
-                     FROM (SELECT coalesce(octet_length(cipher), octet_length(text)) AS size ${BATCH_CLAUSE})`;
-    let batchSize = BATCH_SIZE;
-    while (batchSize > 1 && (await queryCount(reader, sizeSql, [cursor, batchSize])) > MAX_BATCH_BYTE_COUNT) {
-        batchSize = Math.ceil(batchSize / 4);
+/** Finds the next live items, newest first, within a limit on their size. A null `cursor` starts at the newest. */
+export async function findNextBatch(
+    reader: Reader,
+    cursor: string | null,
+    batchSize: number = BATCH_SIZE,
+): Promise<{ batch: ItemBatch; nextCursor: string | null }> {
+    const startSortKey = cursor ?? MAX_SORT_KEY;
+    const [range] = (await reader.query<RangeRow>(RANGE_SQL, [startSortKey, batchSize])) as [RangeRow];
+    if (range.itemCount === 0) {
+        return { batch: buildBatchOfIds([]), nextCursor: null };
     }
-    return batchSize;
+    if (range.itemCount > 1 && range.byteCount > MAX_BATCH_BYTE_COUNT) {
+        return findNextBatch(reader, cursor, Math.ceil(batchSize / 4));
+    }
+    const { itemCount, joinedIds, lastSortKey } = range;
+    const condition = "sort_key < CAST(? AS INTEGER) AND sort_key >= CAST(? AS INTEGER)";
+    return {
+        batch: { itemCount, joinedIds, condition, parameters: [startSortKey, lastSortKey] },
+        nextCursor: itemCount === batchSize ? lastSortKey : null,
+    };
 }
 
-/** Reads the next live items, newest first, within a limit on their size. A null `cursor` starts at the newest. */
-export async function readExportBatch(reader: Reader, cursor: string | null): Promise<Page<Item, string>> {
-    const startCursor = cursor ?? MAX_SORT_KEY;
-    const batchSize = await findBatchSize(reader, startCursor);
-    const [row] = (await reader.query<BatchRow>(BATCH_SQL, [startCursor, batchSize])) as [BatchRow];
-    const fields = row.fields?.split(FIELD_SEPARATOR) ?? [];
-    // On iOS a value ends at its first NUL, which only a damaged page leaves in it.
-    if (fields.length !== row.itemCount * FIELD_COUNT) {
-        throw new DatabaseDamagedError(`${row.itemCount} items after ${startCursor} have ${fields.length} fields`);
+function buildBatchOfIds(ids: readonly string[]): ItemBatch {
+    const parameters = [JSON.stringify(ids)];
+    return { itemCount: ids.length, joinedIds: ids.join(" "), condition: `id ${IN_JSON_LIST}`, parameters };
+}
+
+/** Finds the live items among `ids`. */
+export async function findBatchOfIds(reader: Reader, ids: readonly string[]): Promise<ItemBatch> {
+    const sql = `SELECT id FROM items WHERE id ${IN_JSON_LIST}`;
+    const rows = await reader.query<{ id: string }>(sql, [JSON.stringify(ids)]);
+    return buildBatchOfIds(rows.map((row) => row.id));
+}
+
+/** Reads the items of `batch`, newest first. */
+export async function readBatchItems(reader: Reader, { condition, parameters }: ItemBatch): Promise<Item[]> {
+    const sql = `SELECT ${ITEM_COLUMNS} FROM items WHERE ${condition} ORDER BY sort_key DESC`;
+    return (await reader.query<ItemRow>(sql, parameters)).map(convertItemRow);
+}
+
+/** Joins the values of the SQL `expression` for the rows of `batch`, newest first. */
+export async function readBatchText(reader: Reader, batch: ItemBatch, expression: string): Promise<string> {
+    // Only a damaged page leaves a NUL in a value. `format` ends the text there, as iOS would.
+    const [{ text }] = (await reader.query(
+        `SELECT format('%s', concat(group_concat(part, ''), ?)) AS text
+         FROM (SELECT ${expression} AS part FROM items WHERE ${batch.condition} ORDER BY sort_key DESC)`,
+        [TERMINATOR, ...batch.parameters],
+    )) as [{ text: string }];
+    if (!text.endsWith(TERMINATOR)) {
+        throw new DatabaseDamagedError(`the text of ${batch.itemCount} items contains a NUL`);
     }
-    const items: Item[] = [];
-    for (let start = 0; start < fields.length; start += FIELD_COUNT) {
-        items.push(convertFields(fields, start));
-    }
-    return { values: items, nextCursor: row.itemCount === batchSize ? row.cursor : null };
+    return text.slice(0, -TERMINATOR.length);
 }
 
 /** Lists the ids of all live items. */

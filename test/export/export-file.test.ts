@@ -4,8 +4,9 @@ import { buildBookmarksFile } from "@/export/bookmarks-file";
 import { buildEntryItem } from "@/export/export-entry";
 import { buildExportFile } from "@/export/export-file";
 import { scanLiveItems } from "@/export/item-scan";
-import { DatabaseDamagedError } from "@/models/damage";
+import { DatabaseDamagedError, isCorruptionError } from "@/models/damage";
 import { buildItem, formatTimestamp } from "@/models/item";
+import { readBatchItems } from "@/storage/export-queries";
 import { createItem, deleteItems, editItem } from "@/storage/item-actions";
 import { writeItems } from "@/storage/write-items";
 
@@ -67,12 +68,22 @@ describe("buildExportFile", () => {
 
     test("fails when the platform returns only a part of a batch", async () => {
         await addItems(2);
-        const truncateFields = (row) => ({ ...row, fields: row.fields?.slice(0, 20) });
+        const truncateFields = (row) => ({ ...row, text: row.text?.slice(0, 20) });
         const readTruncated = (task) =>
             store.read((reader) =>
                 task({ query: async (...query) => (await reader.query(...query)).map(truncateFields) }),
             );
         await expect(readExportedItems({ ...store, read: readTruncated })).rejects.toThrow(DatabaseDamagedError);
+    });
+
+    test.each([
+        ["a NUL in its text", "text = 'a' || char(0) || 'b'"],
+        ["a carriage return in its text", "text = 'a' || char(13) || 'b'"],
+        ["malformed tag changes", "tag_changes = '{]'"],
+    ])("reports an item with %s as damage", async (_, assignment) => {
+        await addItems(2);
+        await store.write((transaction) => transaction.run(`UPDATE items SET ${assignment} WHERE id = 'id1'`));
+        expect(await readOutputFile(buildExportFile(store)).catch(isCorruptionError)).toBe(true);
     });
 
     test("counts items as progress", async () => {
@@ -96,7 +107,9 @@ describe("a write between two batches of a scan", () => {
         await addItems(1500);
         const ids = [];
         const yieldControl = jest.fn(async () => undefined).mockImplementationOnce(write);
-        await scanLiveItems(store, (items) => ids.push(...items.map((item) => item.id)), { yieldControl });
+        await scanLiveItems(store, readBatchItems, (items) => ids.push(...items.map((item) => item.id)), {
+            yieldControl,
+        });
         return ids;
     }
 
@@ -114,7 +127,7 @@ describe("a write between two batches of a scan", () => {
             async () => undefined,
             () => deleteItems(store, movedIds),
         ];
-        await scanLiveItems(store, (items) => passedItems.push(...items), {
+        await scanLiveItems(store, readBatchItems, (items) => passedItems.push(...items), {
             yieldControl: async () => writes.shift()?.(),
         });
         expect(passedItems).toHaveLength(1100);

@@ -2,9 +2,9 @@ import * as fc from "fast-check";
 
 import { buildEntryItem } from "@/export/export-entry";
 import { ExportParser } from "@/export/export-parser";
-import { formatExportText } from "@/export/export-writer";
 import { buildItem } from "@/models/item";
 
+import { formatExportText } from "../../dev/node/export-text";
 import { CIPHER, itemsArbitrary } from "../backup/arbitraries";
 import { parseExportEntries } from "../support/parse-export";
 

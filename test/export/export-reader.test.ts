@@ -3,11 +3,11 @@ import { join } from "node:path";
 
 import { buildDesktopFile, EMPTY_EXPORT_ELEMENT } from "@/export/desktop-page";
 import { detectExportKind, scanExportFile } from "@/export/export-reader";
-import { formatExportText } from "@/export/export-writer";
 import { UnreadableFileError } from "@/export/unreadable-file-error";
 import { readImportFile } from "@/import/read-file";
 import { buildItem } from "@/models/item";
 
+import { formatExportText } from "../../dev/node/export-text";
 import { CIPHER } from "../backup/arbitraries";
 import { createMemoryFile } from "../support/memory-file";
 import { readOutputFile } from "../support/read-output";

@@ -1,6 +1,5 @@
 import { buildEntryItem } from "@/export/export-entry";
 import { buildExportFile } from "@/export/export-file";
-import { formatExportText } from "@/export/export-writer";
 import { planRestore, writeRestore } from "@/export/restore";
 import { formatTimestamp } from "@/models/item";
 import { eraseDeletedEntries } from "@/storage/history";
@@ -9,6 +8,7 @@ import { createItem, deleteItems, editItem } from "@/storage/item-actions";
 import { setItemDone, setItemTag } from "@/storage/item-tag-actions";
 import { writeItems } from "@/storage/write-items";
 
+import { formatExportText } from "../../dev/node/export-text";
 import { buildCipher } from "../backup/arbitraries";
 import { parseExportEntries } from "../support/parse-export";
 import { readOutputFile } from "../support/read-output";

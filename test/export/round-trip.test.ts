@@ -2,13 +2,13 @@ import * as fc from "fast-check";
 
 import { buildBookmarksFile } from "@/export/bookmarks-file";
 import { buildExportFile } from "@/export/export-file";
-import { formatExportText } from "@/export/export-writer";
 import { encryptText } from "@/lock/cipher";
 import { setPassword } from "@/lock/password";
 import { unlockCipher } from "@/lock/unlock";
 import { createItem } from "@/storage/item-actions";
 import { writeItems } from "@/storage/write-items";
 
+import { formatExportText } from "../../dev/node/export-text";
 import { buildCipher, itemsArbitrary } from "../backup/arbitraries";
 import { buildLinksCsv, getNonZeroCounts, importContent } from "../support/import";
 import { readOutputFile } from "../support/read-output";

@@ -1,4 +1,3 @@
-import { formatExportText } from "@/export/export-writer";
 import { undoImport } from "@/import/undo";
 import { RETENTION_MS } from "@/models/history";
 import { mergeItems } from "@/models/item-merge";
@@ -9,6 +8,7 @@ import { readItemsById } from "@/storage/item-queries";
 import { listSearchResultIds } from "@/storage/search";
 import { renameTag } from "@/storage/tag-actions";
 
+import { formatExportText } from "../../dev/node/export-text";
 import { buildLinksCsv, importContent } from "../support/import";
 import { addItem, listItems, openTestStore } from "../support/store";
 import { syncStores } from "../support/sync";

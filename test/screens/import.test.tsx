@@ -1,7 +1,7 @@
-import { formatExportText } from "@/export/export-writer";
 import { editItem } from "@/storage/item-actions";
 import { writeSetting } from "@/storage/settings";
 
+import { formatExportText } from "../../dev/node/export-text";
 import { startApp, startAppWithNotes, startAppWithSecret } from "../support/app";
 import { PASSWORD } from "../support/locked-items";
 import { addItem, listItems } from "../support/store";
