@@ -7,8 +7,7 @@ import {
     type ItemContent,
     type TagChange,
 } from "./item";
-import { normalizeTagKey } from "./tags";
-import { compareStrings } from "./text";
+import { normalizeTagKey, subtractSpellings } from "./tags";
 
 const REVISION_LENGTH = 10;
 
@@ -28,22 +27,27 @@ export function indexTagChanges(tagChanges: readonly TagChange[]): Map<string, T
 
 /** Returns the entries of `changesByKey` in key order, the form that `Item.tagChanges` has. */
 export function sortTagChanges(changesByKey: ReadonlyMap<string, TagChange>): TagChange[] {
-    return [...changesByKey].sort(([first], [second]) => compareStrings(first, second)).map(([, change]) => change);
+    return [...changesByKey.keys()].sort().map((key) => changesByKey.get(key) as TagChange);
 }
 
 /** Returns `item.tagChanges` with a new entry for each of `names` whose entry does not describe `tags`. */
 function recordTagChanges(item: TagState, names: readonly string[], tags: readonly string[], now: number): TagChange[] {
     const changesByKey = indexTagChanges(item.tagChanges);
     const tagsByKey = new Map(tags.map((tag) => [normalizeTagKey(tag), tag]));
-    for (const name of [...item.tagChanges.map((change) => change.name), ...names]) {
-        const key = normalizeTagKey(name);
+
+    function recordTag(key: string, name: string): void {
         const previous = changesByKey.get(key);
-        const change = { name: tagsByKey.get(key) ?? name, isPresent: tagsByKey.has(key) };
-        const isRespelled = change.isPresent && previous?.name !== change.name;
-        if (previous?.isPresent !== change.isPresent || isRespelled) {
-            changesByKey.set(key, { ...change, changedAt: getNextTimestamp(previous?.changedAt ?? null, now) });
+        const spelling = tagsByKey.get(key);
+        const isPresent = spelling !== undefined;
+        const isRespelled = isPresent && previous?.name !== spelling;
+        if (previous?.isPresent !== isPresent || isRespelled) {
+            const changedAt = getNextTimestamp(previous?.changedAt ?? null, now);
+            changesByKey.set(key, { name: spelling ?? name, isPresent, changedAt });
         }
     }
+
+    changesByKey.forEach((change, key) => recordTag(key, change.name));
+    names.forEach((name) => recordTag(normalizeTagKey(name), name));
     return sortTagChanges(changesByKey);
 }
 
@@ -64,15 +68,16 @@ export function deriveDoneChangedAt(item: Pick<Item, "tags" | "createdAt" | "upd
 
 /** Stamps an open reminder too, so that an earlier Mark done on another device cannot complete the new month. */
 function reopenIfRescheduled<State extends TagState>(item: State, tags: readonly string[], now: number): State {
-    const isRescheduled = listDueMonths(tags).join() !== listDueMonths(item.tags).join();
+    const removedMonths = listDueMonths(subtractSpellings(item.tags, tags));
+    const addedMonths = listDueMonths(subtractSpellings(tags, item.tags));
+    const isRescheduled = removedMonths.join() !== addedMonths.join();
     return isRescheduled ? changeDone(item, false, now) : item;
 }
 
 /** Returns `item` after a tag change, which leaves `updatedAt` and `revisions` unchanged. */
 export function changeTags<State extends TagState>(item: State, tags: string[], now: number): State {
-    const removedTags = item.tags.filter((tag) => !tags.includes(tag));
-    const addedTags = tags.filter((tag) => !item.tags.includes(tag));
-    const tagChanges = recordTagChanges(item, [...removedTags, ...addedTags], tags, now);
+    const changedTags = [...subtractSpellings(item.tags, tags), ...subtractSpellings(tags, item.tags)];
+    const tagChanges = recordTagChanges(item, changedTags, tags, now);
     return { ...reopenIfRescheduled(item, tags, now), tags, tagChanges };
 }
 

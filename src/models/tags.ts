@@ -72,6 +72,11 @@ export function includesTag(tags: readonly string[], tag: string): boolean {
     return tags.some((candidate) => normalizeTagKey(candidate) === key);
 }
 
+/** Returns the `tags` whose exact spelling is not in `otherTags`. */
+export function subtractSpellings(tags: readonly string[], otherTags: readonly string[]): string[] {
+    return tags.filter((tag) => !otherTags.includes(tag));
+}
+
 /** Returns the user's message for the first limit that `tags` breaks, or null. */
 export function getTagsValidationError(tags: readonly string[]): string | null {
     if (tags.length === 0) {

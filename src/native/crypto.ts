@@ -13,7 +13,7 @@ interface GcmCipher {
 /** The part of `node:crypto` that react-native-quick-crypto also implements. */
 export interface CryptoModule {
     randomBytes(byteCount: number): Uint8Array;
-    createHash(algorithm: "sha256"): { update(text: string): { digest(encoding: "hex"): string } };
+    hash(algorithm: "sha256", text: string, encoding: "hex"): string;
     pbkdf2(
         password: Uint8Array,
         salt: Uint8Array,
@@ -49,7 +49,7 @@ export function createCrypto(cryptoModule: CryptoModule, createUuid: () => strin
     return {
         createUuid,
         createRandomBytes: (byteCount) => new Uint8Array(cryptoModule.randomBytes(byteCount)),
-        computeSha256: (text) => cryptoModule.createHash("sha256").update(text).digest("hex"),
+        computeSha256: (text) => cryptoModule.hash("sha256", text, "hex"),
         deriveKey: (password, salt, iterationCount) =>
             new Promise((resolve, reject) => {
                 cryptoModule.pbkdf2(password, salt, iterationCount, KEY_LENGTH, "sha256", (error, key) =>

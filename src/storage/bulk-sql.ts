@@ -29,7 +29,7 @@ export async function insertRows(
     }
     const columns = Object.keys(rows[0]);
     const insertClause = `${verb} INTO ${table} (${columns.join()})`;
-    // Compiling the JSON form would put a single save over its budget.
+    // The JSON form would put a single save over its budget.
     if (rows.length === 1) {
         await transaction.run(`${insertClause} VALUES (${columns.map(() => "?").join()})`, Object.values(rows[0]));
         return;
@@ -38,24 +38,29 @@ export async function insertRows(
     await transaction.run(`${SOURCE_ROWS} ${insertClause} SELECT ${values.join()} FROM source`, [serializeRows(rows)]);
 }
 
-/**
- * Updates rows in one statement. The first key of each of `rows` selects the row, and the others are assigned.
- * Returns `resultColumns` of the updated rows, in no defined order.
- */
-export async function updateRows<Result>(
+function buildUpdateSql(table: string, row: SqlRow): string {
+    const [condition, ...assignments] = Object.keys(row).map((column, index) => `${column} = fields ->> ${index}`);
+    return `${SOURCE_ROWS} UPDATE ${table} SET ${assignments.join()} FROM source WHERE ${condition}`;
+}
+
+/** Updates rows in one statement. The first key of each of `rows` selects the row, and the others are assigned. */
+export async function updateRows(transaction: Transaction, table: string, rows: readonly SqlRow[]): Promise<void> {
+    if (rows[0] !== undefined) {
+        await transaction.run(buildUpdateSql(table, rows[0]), [serializeRows(rows)]);
+    }
+}
+
+/** Like `updateRows`, and returns `resultColumns` of the updated rows, in no defined order. */
+export async function updateAndReadRows<Result>(
     transaction: Transaction,
     table: string,
     rows: readonly SqlRow[],
-    resultColumns = "NULL",
+    resultColumns: string,
 ): Promise<Result[]> {
     if (rows[0] === undefined) {
         return [];
     }
-    const [condition, ...assignments] = Object.keys(rows[0]).map((column, index) => `${column} = fields ->> ${index}`);
-    return transaction.query<Result>(
-        `${SOURCE_ROWS} UPDATE ${table} SET ${assignments.join()} FROM source WHERE ${condition} RETURNING ${resultColumns}`,
-        [serializeRows(rows)],
-    );
+    return transaction.query(`${buildUpdateSql(table, rows[0])} RETURNING ${resultColumns}`, [serializeRows(rows)]);
 }
 
 /** A table to scan. `columns` must select the unique column `key` under the name `cursor`. */

@@ -1,7 +1,7 @@
 import { processInBatches, type ProgressListener } from "@/models/batches";
 import type { Item } from "@/models/item";
 
-import { IN_JSON_LIST, insertRows, updateRows } from "./bulk-sql";
+import { IN_JSON_LIST, insertRows, updateAndReadRows } from "./bulk-sql";
 import { getTextWeight, indexTexts, unindexTexts } from "./item-indexes";
 import { BATCH_SIZE, buildMutableColumns, buildStoredItemRow, buildTombstoneRow, CURSOR_COLUMN } from "./item-rows";
 import { allocateSortKeys } from "./sort-keys";
@@ -84,7 +84,7 @@ async function insertLiveItems({ transaction, tagChanges }: RowWriter, items: re
 
 async function updateLiveItems({ transaction, tagChanges }: RowWriter, changes: readonly Replacement[]): Promise<void> {
     const rows = changes.map(({ next }) => buildMutableColumns(next, transaction.crypto));
-    const keyRows = await updateRows<KeyRow>(transaction, "items", rows, `id, ${CURSOR_COLUMN}`);
+    const keyRows = await updateAndReadRows<KeyRow>(transaction, "items", rows, `id, ${CURSOR_COLUMN}`);
     const sortKeys = new Map(keyRows.map((row) => [row.id, row.cursor]));
     for (const { previous, next } of changes) {
         recordTagDifference(tagChanges, sortKeys.get(next.id) as string, previous.tags, next.tags);

@@ -6,7 +6,7 @@ import { UserError } from "@/models/user-error";
 
 import { requireItem } from "./item-actions";
 import type { Store } from "./store";
-import { scanTagStates, writeTagStates } from "./tag-states";
+import { updateTagStates } from "./tag-states";
 
 /** One item before and after a tag change. `undoItemChange` takes it. */
 export interface ItemChange {
@@ -24,10 +24,7 @@ function changeItem(store: Store, id: string, change: (item: Item, now: number) 
             throw new UserError("invalid-content", validationError);
         }
         if (item !== previous) {
-            await scanTagStates(transaction, { ids: [id] }, (states) => {
-                const changes = states.map((stored) => ({ stored, next: item }));
-                return writeTagStates(transaction, changes);
-            });
+            await updateTagStates(transaction, { ids: [id] }, () => item);
         }
         return { previous, item };
     });

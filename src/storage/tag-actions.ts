@@ -1,11 +1,11 @@
 import type { ProgressListener } from "@/models/batches";
-import { changeTags } from "@/models/item-changes";
+import { changeTags, type TagState } from "@/models/item-changes";
 import { isSameTag, MAX_TAG_COUNT, normalizeTagKey, removeDuplicateTags, requireSingleTag } from "@/models/tags";
 
 import { readSetting, writeSetting } from "./settings";
 import type { Store } from "./store";
 import { readTagsByKey } from "./tag-queries";
-import { scanTagStates, writeTagStates, type ItemSelection, type StoredTagState } from "./tag-states";
+import { scanTagStates, updateTagStates, type ItemSelection } from "./tag-states";
 import type { Reader, Transaction } from "./transaction";
 
 /** What a bulk change did, or would do. */
@@ -23,25 +23,18 @@ function createEmptyResult(): BulkResult {
     return { changedCount: 0, lastTagCount: 0, tagLimitCount: 0 };
 }
 
-/** Returns the items of `batch` that `transform` changes, with their new tags. Adds the batch to `result`. */
-function planTagChanges(
-    batch: readonly StoredTagState[],
-    transform: TagTransform,
-    result: BulkResult,
-): { stored: StoredTagState; tags: string[] }[] {
-    const changes = [];
-    for (const stored of batch) {
-        const tags = removeDuplicateTags(transform(stored.state.tags));
-        if (tags.length === 0) {
-            result.lastTagCount += 1;
-        } else if (tags.length > MAX_TAG_COUNT) {
-            result.tagLimitCount += 1;
-        } else if (tags.join() !== stored.state.tags.join()) {
-            result.changedCount += 1;
-            changes.push({ stored, tags });
-        }
+/** Returns the tags that `transform` gives an item, or null when the item stays as it is. Counts it in `result`. */
+function planTagChange(previousTags: string[], transform: TagTransform, result: BulkResult): string[] | null {
+    const tags = removeDuplicateTags(transform(previousTags));
+    if (tags.length === 0) {
+        result.lastTagCount += 1;
+    } else if (tags.length > MAX_TAG_COUNT) {
+        result.tagLimitCount += 1;
+    } else if (tags.length !== previousTags.length || tags.some((tag, index) => tag !== previousTags[index])) {
+        result.changedCount += 1;
+        return tags;
     }
-    return changes;
+    return null;
 }
 
 async function previewTagChanges(
@@ -50,7 +43,9 @@ async function previewTagChanges(
     transform: TagTransform,
 ): Promise<BulkResult> {
     const result = createEmptyResult();
-    await scanTagStates(reader, selection, (batch) => void planTagChanges(batch, transform, result));
+    await scanTagStates(reader, selection, (batch) =>
+        batch.forEach(({ state }) => planTagChange(state.tags, transform, result)),
+    );
     return result;
 }
 
@@ -61,13 +56,11 @@ async function writeTagChanges(
     onProgress: ProgressListener | undefined,
 ): Promise<BulkResult> {
     const result = createEmptyResult();
-    function writeBatch(batch: StoredTagState[]): Promise<void> {
-        const changes = planTagChanges(batch, transform, result).map(({ stored, tags }) => {
-            return { stored, next: changeTags(stored.state, tags, transaction.now) };
-        });
-        return writeTagStates(transaction, changes);
+    function changeState(state: TagState): TagState | null {
+        const tags = planTagChange(state.tags, transform, result);
+        return tags === null ? null : changeTags(state, tags, transaction.now);
     }
-    await scanTagStates(transaction, selection, writeBatch, onProgress);
+    await updateTagStates(transaction, selection, changeState, onProgress);
     return result;
 }
 

@@ -1,6 +1,6 @@
-import { processInBatches, yieldToEventLoop } from "@/models/batches";
+import { processInBatches } from "@/models/batches";
 import { buildSearchText } from "@/models/search-text";
-import { normalizeTagKey } from "@/models/tags";
+import { normalizeTagKey, subtractSpellings } from "@/models/tags";
 
 import { IN_JSON_LIST } from "./bulk-sql";
 import { BATCH_SIZE } from "./item-rows";
@@ -9,8 +9,9 @@ import type { Transaction } from "./transaction";
 /** A pair is short, so a statement takes more of them than of rows. */
 const PAIR_BATCH_SIZE = 10 * BATCH_SIZE;
 
-/** Selects the columns of `item_tags` from a JSON array of [tag id, sort key]. */
-const SELECT_PAIRS = "SELECT value ->> 0, CAST(value ->> 1 AS INTEGER) FROM json_each(?)";
+/** Selects the columns of `item_tags` from a JSON object from tag id to sort keys. An id may repeat in it. */
+const SELECT_PAIRS =
+    "SELECT CAST(tag.key AS INTEGER), item.value FROM json_each(?) AS tag, json_each(tag.value) AS item";
 
 /** The sort keys of the items that gain or lose each spelling in one write. */
 export interface TagIndexChanges {
@@ -42,10 +43,8 @@ export function recordTagDifference(
     previousNames: readonly string[],
     nextNames: readonly string[],
 ): void {
-    const removedNames = previousNames.filter((name) => !nextNames.includes(name));
-    const addedNames = nextNames.filter((name) => !previousNames.includes(name));
-    recordTags(changes.removed, removedNames, sortKey);
-    recordTags(changes.added, addedNames, sortKey);
+    recordTags(changes.removed, subtractSpellings(previousNames, nextNames), sortKey);
+    recordTags(changes.added, subtractSpellings(nextNames, previousNames), sortKey);
 }
 
 /** Groups the spellings in `changes` by tag key. */
@@ -106,21 +105,17 @@ async function runForPairs(
     sortKeysByName: ReadonlyMap<string, string[]>,
     tagIds: ReadonlyMap<string, number>,
 ): Promise<void> {
-    let pairs: [tagId: number | undefined, sortKey: string][] = [];
+    const groups: { tagId: number; sortKeys: string[] }[] = [];
     for (const [name, sortKeys] of sortKeysByName) {
-        const tagId = tagIds.get(name);
-        for (const sortKey of sortKeys) {
-            pairs.push([tagId, sortKey]);
-            if (pairs.length === PAIR_BATCH_SIZE) {
-                await transaction.run(sql, [JSON.stringify(pairs)]);
-                await yieldToEventLoop();
-                pairs = [];
-            }
+        for (let index = 0; index < sortKeys.length; index += BATCH_SIZE) {
+            groups.push({ tagId: tagIds.get(name) as number, sortKeys: sortKeys.slice(index, index + BATCH_SIZE) });
         }
     }
-    if (pairs.length > 0) {
-        await transaction.run(sql, [JSON.stringify(pairs)]);
+    function runBatch(batch: typeof groups): Promise<void> {
+        const entries = batch.map(({ tagId, sortKeys }) => `"${tagId}":[${sortKeys.join()}]`);
+        return transaction.run(sql, [`{${entries.join()}}`]);
     }
+    await processInBatches(groups, PAIR_BATCH_SIZE, runBatch, (group) => group.sortKeys.length);
 }
 
 /** Applies `changes` to `tags` and `item_tags`. A tag is named after its oldest spelling that is still in use. */

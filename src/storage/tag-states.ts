@@ -2,10 +2,10 @@ import { processInBatches, type ProgressListener } from "@/models/batches";
 import type { TagChange } from "@/models/item";
 import type { TagState } from "@/models/item-changes";
 
-import { IN_JSON_LIST, updateRows } from "./bulk-sql";
+import { IN_JSON_LIST, updateRows, type SqlRow } from "./bulk-sql";
 import { logChangedIds } from "./change-log";
 import { updateItemHash } from "./item-hash";
-import { buildTagStateColumns, CURSOR_COLUMN, type CursorRow } from "./item-rows";
+import { buildTagStateColumns } from "./item-rows";
 import { createTagIndexChanges, recordTagDifference, updateTagIndex } from "./tag-index";
 import type { Reader, Transaction } from "./transaction";
 
@@ -16,25 +16,35 @@ const TAG_BATCH_SIZE = 500;
 export type ItemSelection = { ids: readonly string[] } | { tagKey: string };
 
 /** What a tag change reads of an item. Reading the text too would exceed the budget of a rename. */
-export interface StoredTagState {
+interface StoredTagState {
     id: string;
     sortKey: string;
     hash: string;
     state: TagState;
 }
 
-type TagStateRow = Pick<CursorRow, "cursor" | "id" | "tags" | "tag_changes" | "done_at" | "done_changed_at"> & {
-    hash: string;
-};
+type TagStateRow = [
+    sortKey: string,
+    id: string,
+    hash: string,
+    tags: string,
+    tagChanges: TagChange[],
+    doneAt: string | null,
+    doneChangedAt: string | null,
+];
 
-function convertTagStateRow(row: TagStateRow): StoredTagState {
-    const state = {
-        tags: row.tags.split(" "),
-        tagChanges: JSON.parse(row.tag_changes) as TagChange[],
-        doneAt: row.done_at,
-        doneChangedAt: row.done_changed_at,
-    };
-    return { id: row.id, sortKey: row.cursor, hash: row.hash, state };
+/** Selects a JSON array of `TagStateRow`. One value crosses from native code much faster than a row for each item. */
+const TAG_STATES_SQL = `
+    SELECT json_group_array(
+        json_array(CAST(sort_key AS TEXT), id, hash, tags, json(tag_changes), done_at, done_changed_at)
+    ) AS json
+    FROM items WHERE sort_key ${IN_JSON_LIST}`;
+
+async function readTagStates(reader: Reader, sortKeys: readonly string[]): Promise<StoredTagState[]> {
+    const [{ json }] = (await reader.query(TAG_STATES_SQL, [JSON.stringify(sortKeys)])) as [{ json: string }];
+    return (JSON.parse(json) as TagStateRow[]).map(([sortKey, id, hash, tags, tagChanges, doneAt, doneChangedAt]) => {
+        return { id, sortKey, hash, state: { tags: tags.split(" "), tagChanges, doneAt, doneChangedAt } };
+    });
 }
 
 function buildSelectionSource(selection: ItemSelection): { source: string; parameter: string } {
@@ -46,9 +56,9 @@ function buildSelectionSource(selection: ItemSelection): { source: string; param
 
 async function listSortKeys(reader: Reader, selection: ItemSelection): Promise<string[]> {
     const { source, parameter } = buildSelectionSource(selection);
-    const sql = `SELECT ${CURSOR_COLUMN} FROM ${source} ORDER BY sort_key`;
-    const rows = await reader.query<{ cursor: string }>(sql, [parameter]);
-    return rows.map((row) => row.cursor);
+    const sql = `SELECT group_concat(sort_key) AS sortKeys FROM (SELECT sort_key FROM ${source} ORDER BY sort_key)`;
+    const [row] = await reader.query<{ sortKeys: string | null }>(sql, [parameter]);
+    return row?.sortKeys?.split(",") ?? [];
 }
 
 /** Passes the tag states of `selection` to `processBatch`, oldest first. `processBatch` may change them. */
@@ -61,37 +71,41 @@ export async function scanTagStates(
     const sortKeys = await listSortKeys(reader, selection);
     onProgress?.(0, sortKeys.length);
     await processInBatches(sortKeys, TAG_BATCH_SIZE, async (batch, startIndex) => {
-        const rows = await reader.query<TagStateRow>(
-            `SELECT ${CURSOR_COLUMN}, id, hash, tags, tag_changes, done_at, done_changed_at FROM items
-             WHERE sort_key ${IN_JSON_LIST}`,
-            [JSON.stringify(batch)],
-        );
-        await processBatch(rows.map(convertTagStateRow));
+        await processBatch(await readTagStates(reader, batch));
         onProgress?.(startIndex + batch.length, sortKeys.length);
     });
 }
 
-/** Stores one batch of tag changes in place: no item moves, and the text and link indexes are not written. */
-export async function writeTagStates(
+/**
+ * Replaces each tag state of `selection` with what `changeState` returns, unless that is null. The change is in place:
+ * no item moves, and the text and link indexes are not written.
+ */
+export async function updateTagStates(
     transaction: Transaction,
-    changes: readonly { stored: StoredTagState; next: TagState }[],
+    selection: ItemSelection,
+    changeState: (state: TagState) => TagState | null,
+    onProgress?: ProgressListener,
 ): Promise<void> {
-    if (changes.length === 0) {
-        return;
-    }
-    const rows = changes.map(({ stored, next }) => {
-        const hash = updateItemHash(stored.hash, next, transaction.crypto);
-        return Object.assign({ sort_key: stored.sortKey, hash }, buildTagStateColumns(next));
-    });
-    await updateRows(transaction, "items", rows);
-
     const indexChanges = createTagIndexChanges();
-    for (const { stored, next } of changes) {
-        recordTagDifference(indexChanges, stored.sortKey, stored.state.tags, next.tags);
+    const changedIds: string[] = [];
+
+    async function writeBatch(batch: StoredTagState[]): Promise<void> {
+        const rows: SqlRow[] = [];
+        for (const { id, sortKey, hash, state } of batch) {
+            const next = changeState(state);
+            if (next !== null) {
+                const row = { sort_key: sortKey, hash: updateItemHash(hash, next, transaction.crypto) };
+                rows.push(Object.assign(row, buildTagStateColumns(next)));
+                recordTagDifference(indexChanges, sortKey, state.tags, next.tags);
+                changedIds.push(id);
+            }
+        }
+        await updateRows(transaction, "items", rows);
     }
-    await updateTagIndex(transaction, indexChanges);
-    await logChangedIds(
-        transaction,
-        changes.map(({ stored }) => stored.id),
-    );
+
+    await scanTagStates(transaction, selection, writeBatch, onProgress);
+    if (changedIds.length > 0) {
+        await updateTagIndex(transaction, indexChanges);
+        await logChangedIds(transaction, changedIds);
+    }
 }
