@@ -39,6 +39,12 @@ function refreshAffectedQueries(queryClient: QueryClient, writtenResources: Reso
     });
 }
 
+/** Queues the work that no user should wait for. Neither task rejects. */
+function runMaintenance(store: Store): void {
+    void store.runPendingErasure();
+    void store.checkpointLog();
+}
+
 /** Provides `store`, refreshes the queries that a commit affects, and runs expiry and erasure. */
 export function StoreProvider({ store, children }: PropsWithChildren<{ store: Store }>): ReactNode {
     const [queryClient] = useState(createQueryClient);
@@ -66,9 +72,9 @@ export function StoreProvider({ store, children }: PropsWithChildren<{ store: St
     useEffect(expireEntries, [expireEntries]);
     useVisibilityEffect("foreground", expireEntries);
 
-    useEffect(() => store.subscribeToIdle(store.runPendingErasure), [store]);
+    useEffect(() => store.subscribeToIdle(() => runMaintenance(store)), [store]);
     // The microtask lets the other listeners queue their writes first, so that a draft does not wait for an erasure.
-    useVisibilityEffect("background", () => queueMicrotask(store.runPendingErasure));
+    useVisibilityEffect("background", () => queueMicrotask(() => runMaintenance(store)));
 
     return (
         <StoreContext value={store}>

@@ -38,7 +38,10 @@ export interface PasswordAttempt extends Pick<Submission, "error" | "errorCode">
 }
 
 /** Runs `checkPassword` on submit, and tracks the stored attempt limit. */
-export function usePasswordAttempt(checkPassword: () => Promise<void>, { isFilled = true, isLimited = true }: AttemptOptions): PasswordAttempt {
+export function usePasswordAttempt(
+    checkPassword: () => Promise<void>,
+    { isFilled = true, isLimited = true }: AttemptOptions,
+): PasswordAttempt {
     const store = useStore();
     const [blockedUntil, setBlockedUntil] = useState<number | null>(null);
 

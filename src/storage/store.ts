@@ -41,6 +41,8 @@ export interface Store {
     subscribeToIdle(listener: () => void): () => void;
     /** Erases removed text from disk, if a write asked for that. A failure is an event, not a rejection. */
     runPendingErasure(): Promise<void>;
+    /** Copies the committed pages from the write-ahead log to the database file. It never rejects. */
+    checkpointLog(): Promise<void>;
     /** True from the first corruption error until `replaceConnection` succeeds. Meanwhile every write is refused. */
     isDamaged(): boolean;
     /** Closes the connection and continues on the one that `open` returns, which has the same schema. */
@@ -158,6 +160,12 @@ function createStore(
         }
     }
 
+    async function checkpointLog(): Promise<void> {
+        const runTask = async (): Promise<void> => (isDamaged ? undefined : database?.execute("PRAGMA wal_checkpoint"));
+        // After a failure the commits are still safe in the log, and the next checkpoint copies them.
+        await enqueueTask(runTask).catch(() => undefined);
+    }
+
     async function close(): Promise<void> {
         await eraseRemovedText();
         await enqueueTask(async () => database?.close());
@@ -175,6 +183,7 @@ function createStore(
         subscribeToIdle: idleTimer.subscribe,
         isDamaged: () => isDamaged,
         replaceConnection,
+        checkpointLog,
         runPendingErasure: () => closing ?? eraseRemovedText(),
         close: () => (closing ??= close()),
     };

@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 
 import { waitFor } from "@testing-library/react-native";
 
@@ -112,6 +112,15 @@ test("the damaged file is deleted only when the user confirms", async () => {
 
     await app.expectText("Damaged file deleted");
     expect(existsSync(`${files.path}.damaged-1`)).toBe(false);
+});
+
+test("a checkpoint runs when the app goes to the background", async () => {
+    const app = await startApp(await createFileDevice());
+    await app.saveNote("zqsavedzq", "a");
+
+    await setAppState("background");
+
+    await waitFor(() => expect(readFileSync(files.path, "latin1").includes("zqsavedzq")).toBe(true));
 });
 
 test("a pending erasure runs when the app goes to the background", async () => {
