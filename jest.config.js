@@ -20,13 +20,13 @@ const logicProject = {
 };
 
 /** The screens as a phone runs them: with React Compiler, and with styles compiled for native. */
-function buildPhoneProject(platform) {
+function buildPhoneProject(platform, testMatch) {
     const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
     const overrides = [{ include: `${__dirname}/src`, presets: ["nativewind/babel"] }];
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        testMatch: ["<rootDir>/test/**/*.test.tsx"],
+        testMatch,
         resolver: "react-native-worklets/jest/resolver",
         globalSetup: "<rootDir>/test/support/compile-styles.js",
         setupFiles: ["react-native-gesture-handler/jestSetup"],
@@ -44,8 +44,16 @@ function buildPhoneProject(platform) {
     };
 }
 
+const iosProject = buildPhoneProject("ios", ["<rootDir>/test/**/*.test.tsx"]);
+
+/** The acceptance checks, and the tests of what differs on Android. The other screen tests would only repeat iOS. */
+const androidProject = buildPhoneProject("android", [
+    "<rootDir>/test/{acceptance,native,styles}/*.test.tsx",
+    "<rootDir>/test/screens/{app,due-and-timeline,selection}.test.tsx",
+]);
+
 module.exports = {
-    projects: [logicProject, buildPhoneProject("ios"), buildPhoneProject("android")],
+    projects: [logicProject, iosProject, androidProject],
     testTimeout: 120_000,
     workerIdleMemoryLimit: "2GB",
 };

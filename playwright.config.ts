@@ -20,6 +20,14 @@ const chromium = {
     permissions: ["clipboard-read", "clipboard-write"],
 };
 
+/** A test's page closes before an optimizing compiler has paid off. The benchmark keeps them on. */
+const V8_TEST_FLAGS = "--no-maglev --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering";
+
+const testChromium = {
+    ...chromium,
+    launchOptions: { ...chromium.launchOptions, args: ["--disable-gpu", `--js-flags=${V8_TEST_FLAGS}`] },
+};
+
 /** A stock Firefox, driven over WebDriver BiDi. */
 const firefox = {
     browserName: "firefox",
@@ -54,8 +62,8 @@ export default defineConfig({
     timeout: 120_000,
     expect: { timeout: 15_000 },
     projects: [
-        { name: "app", testMatch: "test/browser/*.spec.ts", use: phone },
-        { name: "desktop", testMatch: "test/desktop/*.spec.ts", use: { ...desktop, ...chromium } },
+        { name: "app", testMatch: "test/browser/*.spec.ts", use: { ...phone, ...testChromium } },
+        { name: "desktop", testMatch: "test/desktop/*.spec.ts", use: { ...desktop, ...testChromium } },
         { name: "desktop-firefox", testMatch: "test/desktop/*.spec.ts", use: { ...desktop, ...firefox } },
         { name: "desktop-screenshots", testMatch: "test/desktop/screenshots.ts", use: { ...desktop, ...chromium } },
         { name: "screenshots", testMatch: "test/browser/screenshots.ts", use: { ...phone, deviceScaleFactor: 2 } },

@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell comes first: the full browser loads its own interface for each test, which takes seconds. */
+const EXECUTABLE_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** Returns `CHROMIUM_PATH`, or the path of the first Chromium executable on `PATH`. */
 export function findChromium(): string {

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
-import axe from "axe-core";
 
+import { DARK_AXE_OPTIONS, injectAxe, listViolations } from "../support/axe";
 import { enlargeText, narrowViewport } from "./large-text";
 import { listLayoutFaults } from "./layout-faults";
 import { SCENES, showScene } from "./scenes";
@@ -16,12 +16,6 @@ const AXE_OPTIONS = {
 
 /** A site's initial is an icon, which axe would take for a word missing from its row's label. */
 const HIDDEN_INITIALS_CSS = '[data-testid="site-initial"] { visibility: hidden }';
-
-async function listViolations(page) {
-    await page.evaluate(axe.source);
-    const { violations } = await page.evaluate((options) => window.axe.run(options), AXE_OPTIONS);
-    return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
-}
 
 function listSmallTargets(page) {
     const controls = page.locator(
@@ -41,10 +35,11 @@ for (const name of Object.keys(SCENES)) {
     test(`${name} is accessible in both themes, and holds at 200% text on 320 pt`, async ({ page }) => {
         await showScene(page, name);
         await page.addStyleTag({ content: HIDDEN_INITIALS_CSS });
-        const problems = [...(await listSmallTargets(page)), ...(await listViolations(page))];
+        await injectAxe(page);
+        const problems = [...(await listSmallTargets(page)), ...(await listViolations(page, AXE_OPTIONS))];
         await page.emulateMedia({ colorScheme: "dark" });
         await expect(page.locator("html")).toHaveCSS("color-scheme", "dark");
-        problems.push(...(await listViolations(page)));
+        problems.push(...(await listViolations(page, DARK_AXE_OPTIONS)));
         await narrowViewport(page);
         problems.push(...(await page.evaluate(listLayoutFaults)));
         await enlargeText(page);

@@ -1,5 +1,4 @@
-import axe from "axe-core";
-
+import { DARK_AXE_OPTIONS, injectAxe, listViolations } from "../support/axe";
 import { dropFile, expect, test } from "./fixtures";
 import { SCENES, visitVariants, writeSamples } from "./scenes";
 
@@ -13,13 +12,9 @@ function listOverflowingElements() {
 }
 
 async function expectSoundVariants(page) {
-    await page.evaluate(axe.source);
+    await injectAxe(page);
     await visitVariants(page, async (variant) => {
-        // Only colors differ in the dark theme.
-        const options = variant === "dark" ? { runOnly: ["color-contrast"] } : {};
-        const { violations } = await page.evaluate((runOptions) => window.axe.run(runOptions), options);
-        const descriptions = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
-        expect.soft(descriptions, variant).toEqual([]);
+        expect.soft(await listViolations(page, variant === "dark" ? DARK_AXE_OPTIONS : {}), variant).toEqual([]);
         expect.soft(await page.evaluate(listOverflowingElements), variant).toEqual([]);
     });
 }

@@ -1,4 +1,6 @@
-import { startAppWithNotes } from "../support/app";
+import { DeviceEventEmitter, Platform } from "react-native";
+
+import { performAction, startAppWithNotes } from "../support/app";
 import { listItems } from "../support/store";
 
 const listTags = async (app) => (await listItems(app.device.store)).map((item) => item.tags.join(" "));
@@ -78,3 +80,14 @@ test("setting another project in Tags ends the selection", async () => {
     await app.expectRows(["Tax"]);
     await app.expectNoText(/selected/);
 });
+
+if (Platform.OS === "android") {
+    test("the Back key ends the selection", async () => {
+        const app = await startSelecting();
+        await app.expectText("0 selected");
+
+        await performAction(() => DeviceEventEmitter.emit("hardwareBackPress"));
+
+        await app.expectNoText("0 selected");
+    });
+}
