@@ -54,6 +54,7 @@ const androidProject = buildPhoneProject("android", [
 
 module.exports = {
     projects: [logicProject, iosProject, androidProject],
+    testSequencer: "<rootDir>/test/support/sequencer.js",
     testTimeout: 120_000,
     workerIdleMemoryLimit: "2GB",
 };

@@ -9,11 +9,13 @@ const PORT = 8097;
 /** Set to the address of a running `npm run dev` to skip the production build. */
 const runningAppUrl = process.env.TAGLEAF_URL;
 
+const { values: options } = parseArgs({ options: { project: { type: "string", multiple: true } }, strict: false });
+
 /** Playwright starts `webServer` for every project, and the desktop's projects do not use the phone's preview. */
-function isDesktopRun(): boolean {
-    const { values } = parseArgs({ options: { project: { type: "string", multiple: true } }, strict: false });
-    return values.project?.every((name) => String(name).startsWith("desktop")) ?? false;
-}
+const isDesktopRun = options.project?.every((name) => String(name).startsWith("desktop")) ?? false;
+
+/** Minifying is a third of the build's time, and matters only to the benchmark. */
+const exportFlags = options.project?.includes("bench") ? "" : "--no-minify";
 
 const chromium = {
     launchOptions: { executablePath: findChromium() },
@@ -49,7 +51,7 @@ const phone = {
 const desktop = { timezoneId: "UTC", locale: "en-GB", viewport: { width: 1280, height: 800 }, actionTimeout: 20_000 };
 
 const previewServer = {
-    command: `npx expo export --platform web && npx expo serve --port ${PORT}`,
+    command: `npx expo export --platform web ${exportFlags} && npx expo serve --port ${PORT}`,
     cwd: "dev",
     port: PORT,
     timeout: 900_000,
@@ -69,5 +71,5 @@ export default defineConfig({
         { name: "screenshots", testMatch: "test/browser/screenshots.ts", use: { ...phone, deviceScaleFactor: 2 } },
         { name: "bench", testMatch: "bench/screens.ts", use: phone },
     ],
-    webServer: runningAppUrl || isDesktopRun() ? undefined : previewServer,
+    webServer: runningAppUrl || isDesktopRun ? undefined : previewServer,
 });

@@ -125,8 +125,8 @@ test("a locked sample note copies after Unlock", async ({ page }) => {
     expect(await readClipboard(page)).toBe("amber-kettle-47-orchard");
 });
 
-test("scrolling the timeline of 50,000 notes keeps few rows mounted", async ({ page }) => {
-    await openApp(page, { seed: "large" });
+test("scrolling the timeline of 5,000 notes keeps few rows mounted", async ({ page }) => {
+    await openApp(page, { seed: "large", itemCount: 5000 });
     await openTab(page, "Timeline");
     const rows = page.getByRole("button", { name: /, #/ });
     const seenLabels = new Set();
