@@ -40,7 +40,7 @@ test.each([
     ["mismatched brackets", "[{]}"],
     ["an open bracket after the document", "[] ["],
     ["a repeated key", '{"a":[1],"b":{},"a":[2]}'],
-    ["an object with 500 fields", JSON.stringify({ ...Array(500).fill("]") })],
+    ["a string of 6 million escapes", JSON.stringify(["\n".repeat(6_000_000)])],
 ])("equals JSON.parse on %s", (_, text) => expectSameOutcome(text));
 
 test("keeps a key named __proto__ as data", async () => {
