@@ -2,8 +2,10 @@ import { DatabaseDamagedError } from "@/models/damage";
 import type { Item } from "@/models/item";
 
 import { IN_JSON_LIST } from "./bulk-sql";
-import { BATCH_SIZE, convertItemRow, ITEM_COLUMNS, MAX_SORT_KEY, type ItemRow } from "./item-rows";
+import { convertItemRow, ITEM_COLUMNS, MAX_SORT_KEY, type ItemRow } from "./item-rows";
 import type { Reader } from "./transaction";
+
+const MAX_BATCH_ITEM_COUNT = 1000;
 
 /** Bounds the memory and the time of one batch. A single item may exceed it. */
 const MAX_BATCH_BYTE_COUNT = 512 * 1024;
@@ -42,7 +44,7 @@ export interface ItemBatch {
 export async function findNextBatch(
     reader: Reader,
     cursor: string | null,
-    batchSize: number = BATCH_SIZE,
+    batchSize: number = MAX_BATCH_ITEM_COUNT,
 ): Promise<{ batch: ItemBatch; nextCursor: string | null }> {
     const startSortKey = cursor ?? MAX_SORT_KEY;
     const [range] = (await reader.query<RangeRow>(RANGE_SQL, [startSortKey, batchSize])) as [RangeRow];

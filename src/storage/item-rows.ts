@@ -10,8 +10,11 @@ import { computeItemHash } from "./item-hash";
 
 export const PAGE_SIZE = 50;
 
-/** Rows per statement in bulk reads and writes. Each statement is one call into native code on a phone. */
-export const BATCH_SIZE = 1000;
+/**
+ * Rows per statement in bulk reads and writes. Each statement is one call into native code on a phone. Without a JIT
+ * compiler, a larger batch can block the event loop for over 100 ms.
+ */
+export const BATCH_SIZE = 500;
 
 /** The columns of `ItemRow`, common to every table that stores whole items. */
 export const ITEM_COLUMNS =

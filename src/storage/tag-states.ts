@@ -5,12 +5,9 @@ import type { TagState } from "@/models/item-changes";
 import { IN_JSON_LIST, updateRows, type SqlRow } from "./bulk-sql";
 import { logChangedIds } from "./change-log";
 import { updateItemHash } from "./item-hash";
-import { buildTagStateColumns } from "./item-rows";
+import { BATCH_SIZE, buildTagStateColumns } from "./item-rows";
 import { createTagIndexChanges, recordTagDifference, updateTagIndex } from "./tag-index";
 import type { Reader, Transaction } from "./transaction";
-
-/** Without a JIT compiler, a larger batch can block the event loop for over 100 ms. */
-const TAG_BATCH_SIZE = 500;
 
 /** The live items of a tag change: those among `ids`, or those that carry the tag whose key is `tagKey`. */
 export type ItemSelection = { ids: readonly string[] } | { tagKey: string };
@@ -70,7 +67,7 @@ export async function scanTagStates(
 ): Promise<void> {
     const sortKeys = await listSortKeys(reader, selection);
     onProgress?.(0, sortKeys.length);
-    await processInBatches(sortKeys, TAG_BATCH_SIZE, async (batch, startIndex) => {
+    await processInBatches(sortKeys, BATCH_SIZE, async (batch, startIndex) => {
         await processBatch(await readTagStates(reader, batch));
         onProgress?.(startIndex + batch.length, sortKeys.length);
     });
