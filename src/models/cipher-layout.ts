@@ -15,6 +15,8 @@ const KEY_CREATED_AT_OFFSET = SALT_OFFSET + SALT_LENGTH;
 const HEADER_LENGTH = KEY_CREATED_AT_OFFSET + 8;
 const CIPHERTEXT_OFFSET = HEADER_LENGTH + IV_LENGTH;
 const AUTHENTICATION_TAG_LENGTH = 16;
+/** In base64 characters: the length of the cipher of an empty text. */
+const MIN_CIPHER_LENGTH = ((CIPHERTEXT_OFFSET + AUTHENTICATION_TAG_LENGTH) / 3) * 4;
 const BASE64_PATTERN = /^[A-Za-z0-9+/]*={0,2}$/;
 
 export const DAMAGED_CIPHER_MESSAGE = "This locked note is damaged and cannot be opened.";
@@ -82,6 +84,11 @@ export function decodeCipher(cipher: string): CipherParts {
     };
 }
 
+/** Decodes only the start of `cipher`, so that a pass over every locked item does not depend on their length. */
+function decodeCipherHeader(cipher: string): CipherHeader {
+    return decodeCipher(cipher.slice(0, MIN_CIPHER_LENGTH)).header;
+}
+
 /** Returns the identifier of the key in `header`. One password gives the same key bytes for equal identifiers. */
 export function getKeyId({ iterationCount, salt }: CipherHeader): string {
     return `${iterationCount} ${fromByteArray(salt)}`;
@@ -89,10 +96,10 @@ export function getKeyId({ iterationCount, salt }: CipherHeader): string {
 
 /** Returns the identifier of the key that `cipher` is under. */
 export function getCipherKeyId(cipher: string): string {
-    return getKeyId(decodeCipher(cipher).header);
+    return getKeyId(decodeCipherHeader(cipher));
 }
 
 /** Returns the `keyCreatedAt` of `cipher`, or 0 for an unlocked item. */
 export function getKeyCreatedAt(cipher: string | null): number {
-    return cipher === null ? 0 : decodeCipher(cipher).header.keyCreatedAt;
+    return cipher === null ? 0 : decodeCipherHeader(cipher).keyCreatedAt;
 }

@@ -1,7 +1,7 @@
 import { webcrypto } from "node:crypto";
 
 import { createKeyDeriver, decryptCipher, encryptText } from "@/lock/cipher";
-import { decodeCipher } from "@/models/cipher-layout";
+import { decodeCipher, getCipherKeyId, getKeyId } from "@/models/cipher-layout";
 
 import { nodeCrypto } from "../../dev/node/store";
 import { createForeignKey, createRandomKey, decryptItems } from "./keys";
@@ -109,4 +109,9 @@ describe("under one key", () => {
     test("refuses text that is not base64", () => {
         expect(() => decodeCipher(`${cipher.slice(0, -4)}!!!!`)).toThrow(/damaged/);
     });
+});
+
+test.each([0, 1, 2, 3, 1000])("the key of a cipher of %i bytes is read from its header", async (byteCount) => {
+    const key = createRandomKey();
+    expect(getCipherKeyId(await encryptText(nodeCrypto, key, "x".repeat(byteCount)))).toBe(getKeyId(key.header));
 });
