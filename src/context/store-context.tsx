@@ -45,7 +45,7 @@ function runMaintenance(store: Store): void {
     void store.checkpointLog();
 }
 
-/** Provides `store`, refreshes the queries that a commit affects, and runs expiry and erasure. */
+/** Provides `store`, refreshes the queries that a commit affects, and runs expiry, erasure and checkpoints. */
 export function StoreProvider({ store, children }: PropsWithChildren<{ store: Store }>): ReactNode {
     const [queryClient] = useState(createQueryClient);
     const showToast = useShowToast();

@@ -15,16 +15,18 @@ const TERMINATOR = "\r\r";
 
 /** `octet_length` does not load the text. */
 const RANGE_SQL = `
-    SELECT count(*) AS itemCount, sum(size) AS byteCount, group_concat(id, ' ') AS joinedIds,
-        CAST(min(sort_key) AS TEXT) AS lastSortKey
+    SELECT count(*) AS itemCount, count(size) AS textCount, sum(size) AS byteCount,
+        group_concat(id, ' ') AS joinedIds, CAST(min(sort_key) AS TEXT) AS lastSortKey
     FROM (
         SELECT sort_key, id, coalesce(octet_length(cipher), octet_length(text)) AS size FROM items
         WHERE sort_key < CAST(? AS INTEGER) ORDER BY sort_key DESC LIMIT ?
     )`;
 
-/** The other fields are null when `itemCount` is 0. */
+/** The last three fields are null when `itemCount` is 0. */
 interface RangeRow {
     itemCount: number;
+    /** SQLite reads the missing columns of a damaged row as NULL, and `text` is the last column. */
+    textCount: number;
     byteCount: number;
     joinedIds: string;
     lastSortKey: string;
@@ -48,6 +50,9 @@ export async function findNextBatch(
 ): Promise<{ batch: ItemBatch; nextCursor: string | null }> {
     const startSortKey = cursor ?? MAX_SORT_KEY;
     const [range] = (await reader.query<RangeRow>(RANGE_SQL, [startSortKey, batchSize])) as [RangeRow];
+    if (range.textCount !== range.itemCount) {
+        throw new DatabaseDamagedError(`${range.itemCount} items after ${startSortKey} have ${range.textCount} texts`);
+    }
     if (range.itemCount === 0) {
         return { batch: buildBatchOfIds([]), nextCursor: null };
     }

@@ -86,6 +86,15 @@ describe("buildExportFile", () => {
         expect(await readOutputFile(buildExportFile(store)).catch(isCorruptionError)).toBe(true);
     });
 
+    test("reports a row that lacks its last column as damage", async () => {
+        await addItems(2);
+        await store.write(async (transaction) => {
+            await transaction.run("ALTER TABLE items DROP COLUMN text");
+            await transaction.run("ALTER TABLE items ADD COLUMN text");
+        });
+        await expect(readExportedItems(store)).rejects.toThrow(DatabaseDamagedError);
+    });
+
     test("counts items as progress", async () => {
         await addItems(1500);
         const onProgress = jest.fn();
