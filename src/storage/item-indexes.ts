@@ -12,6 +12,9 @@ import type { Transaction } from "./transaction";
 /** The tables that `rebuildIndexes` computes from `items`. Triggers on `item_texts` maintain `item_search`. */
 export const DERIVED_TABLES = ["tags", "item_tags", "item_links", "item_texts"];
 
+/** Stored with the index. By default FTS5 merges 4 segments at a time, which adds a tenth to an import. */
+const MERGE_OPTIONS_SQL = "INSERT INTO item_search (item_search, rank) VALUES ('automerge', 16), ('crisismerge', 32)";
+
 const CHARACTERS_PER_WEIGHT_UNIT = 250;
 
 /** The fields of an item that the text and link indexes hold. */
@@ -53,6 +56,7 @@ export async function rebuildIndexes(transaction: Transaction, onProgress: Progr
     for (const table of DERIVED_TABLES) {
         await transaction.run(`DELETE FROM ${table}`);
     }
+    await transaction.run(MERGE_OPTIONS_SQL);
     const totalCount = await countItems(transaction);
     const tagChanges = createTagIndexChanges();
     let completedCount = 0;

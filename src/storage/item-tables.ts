@@ -1,4 +1,4 @@
-import { processInBatches, type ProgressListener } from "@/models/batches";
+import { mapInBatches, processInBatches, type ProgressListener } from "@/models/batches";
 import type { Item } from "@/models/item";
 
 import { IN_JSON_LIST, insertRows, updateAndReadRows } from "./bulk-sql";
@@ -13,6 +13,9 @@ import {
     type TagIndexChanges,
 } from "./tag-index";
 import type { Transaction } from "./transaction";
+
+/** Each batch adds a segment to the text index, and merging small ones would put an import over its budget. */
+const WRITE_BATCH_SIZE = 2 * BATCH_SIZE;
 
 /** A new version of an item, live or a tombstone, with the stored version that it replaces, if there is one. */
 export interface ItemWrite {
@@ -73,7 +76,9 @@ async function insertLiveItems({ transaction, tagChanges }: RowWriter, items: re
         return;
     }
     const entries = await allocateSortKeys(transaction, items);
-    const rows = entries.map(({ sortKey, item }) => buildStoredItemRow(sortKey, item, transaction.crypto));
+    const rows = await mapInBatches(entries, BATCH_SIZE, ({ sortKey, item }) =>
+        buildStoredItemRow(sortKey, item, transaction.crypto),
+    );
     await insertRows(transaction, "items", rows);
     await indexTexts(
         transaction,
@@ -83,7 +88,7 @@ async function insertLiveItems({ transaction, tagChanges }: RowWriter, items: re
 }
 
 async function updateLiveItems({ transaction, tagChanges }: RowWriter, changes: readonly Replacement[]): Promise<void> {
-    const rows = changes.map(({ next }) => buildMutableColumns(next, transaction.crypto));
+    const rows = await mapInBatches(changes, BATCH_SIZE, ({ next }) => buildMutableColumns(next, transaction.crypto));
     const keyRows = await updateAndReadRows<KeyRow>(transaction, "items", rows, `id, ${CURSOR_COLUMN}`);
     const sortKeys = new Map(keyRows.map((row) => [row.id, row.cursor]));
     for (const { previous, next } of changes) {
@@ -131,7 +136,7 @@ export async function replaceItemRows(
     const writer = { transaction, tagChanges: createTagIndexChanges() };
     await processInBatches(
         changes,
-        BATCH_SIZE,
+        WRITE_BATCH_SIZE,
         async (batch, startIndex) => {
             await writeBatch(writer, batch);
             onProgress?.(startIndex + batch.length, changes.length);
