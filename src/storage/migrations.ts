@@ -29,13 +29,11 @@ export async function readSchemaVersion(reader: Reader): Promise<number> {
 /** Sets the pragmas of a new connection. */
 export function configureConnection(database: Database): Promise<void> {
     // temp_store keeps note text out of temporary files, which secure_delete does not cover.
-    // Checkpoints wait for an idle moment. The automatic one, which delays a commit, only bounds the log to 100 MB.
     return database.execute(`
         PRAGMA secure_delete = ON;
         PRAGMA journal_mode = WAL;
         PRAGMA synchronous = FULL;
-        PRAGMA wal_autocheckpoint = 25000;
-        PRAGMA journal_size_limit = 4000000;
+        PRAGMA journal_size_limit = 8000000;
         PRAGMA temp_store = MEMORY;
         PRAGMA cache_size = -32000;
     `);

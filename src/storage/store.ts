@@ -4,6 +4,7 @@ import type { Clock } from "@/services/clock";
 import type { Crypto } from "@/services/crypto";
 import type { Database } from "@/services/database";
 
+import { deferCheckpoint, LARGE_WRITE_LENGTH, runCheckpoint, sumParameterLengths } from "./checkpoint";
 import { runPendingErasure } from "./erasure";
 import { createIdleTimer } from "./idle-timer";
 import { configureConnection, readSchemaVersion, SCHEMA_VERSION, upgradeSchema } from "./migrations";
@@ -41,7 +42,7 @@ export interface Store {
     subscribeToIdle(listener: () => void): () => void;
     /** Erases removed text from disk, if a write asked for that. A failure is an event, not a rejection. */
     runPendingErasure(): Promise<void>;
-    /** Copies the committed pages from the write-ahead log to the database file. It never rejects. */
+    /** Runs the checkpoint that a large write has deferred, if any. It never rejects. */
     checkpointLog(): Promise<void>;
     /** True from the first corruption error until `replaceConnection` succeeds. Meanwhile every write is refused. */
     isDamaged(): boolean;
@@ -88,6 +89,7 @@ function createStore(
     let closing: Promise<void> | undefined;
     let isDamaged = wasDamaged;
     let hasErasureFailed = false;
+    let isCheckpointDeferred = false;
 
     function emitEvent(event: StoreEvent): void {
         listeners.forEach((listener) => listener(event));
@@ -125,12 +127,24 @@ function createStore(
 
     async function write<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result> {
         const writtenResources: Resources = new Set();
+        let parameterLength = 0;
+        async function runStatements(): Promise<Result> {
+            const statements = observeStatements(requireDatabase(), writtenResources, (resources, sql, parameters) => {
+                tracker.addWrittenResources(resources, sql, parameters);
+                parameterLength += sumParameterLengths(parameters);
+            });
+            const result = await task({ ...statements, crypto, now: clock.getNow() });
+            if (parameterLength >= LARGE_WRITE_LENGTH) {
+                isCheckpointDeferred = true;
+                await deferCheckpoint(requireDatabase());
+            }
+            return result;
+        }
         function runTask(): Promise<Result> {
             if (isDamaged) {
                 throw new DatabaseDamagedError("writes are refused after a corruption error");
             }
-            const statements = observeStatements(requireDatabase(), writtenResources, tracker.addWrittenResources);
-            return runInTransaction(requireDatabase(), () => task({ ...statements, crypto, now: clock.getNow() }));
+            return runInTransaction(requireDatabase(), runStatements);
         }
         const result = await idleTimer.trackActivity(enqueueTask(runTask));
         emitEvent({ type: "committed", writtenResources });
@@ -161,7 +175,12 @@ function createStore(
     }
 
     async function checkpointLog(): Promise<void> {
-        const runTask = async (): Promise<void> => (isDamaged ? undefined : database?.execute("PRAGMA wal_checkpoint"));
+        async function runTask(): Promise<void> {
+            if (isCheckpointDeferred && !isDamaged) {
+                await runCheckpoint(requireDatabase());
+                isCheckpointDeferred = false;
+            }
+        }
         // After a failure the commits are still safe in the log, and the next checkpoint copies them.
         await enqueueTask(runTask).catch(() => undefined);
     }

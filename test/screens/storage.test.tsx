@@ -114,9 +114,12 @@ test("the damaged file is deleted only when the user confirms", async () => {
     expect(existsSync(`${files.path}.damaged-1`)).toBe(false);
 });
 
-test("a checkpoint runs when the app goes to the background", async () => {
+test("the checkpoint of a large import runs when the app goes to the background", async () => {
     const app = await startApp(await createFileDevice());
-    await app.saveNote("zqsavedzq", "a");
+    const blocks = Array.from({ length: 8 }, (_, index) => `# a\nzqsavedzq ${index} ${"word ".repeat(18_000)}\n`);
+    await app.pickFile("Import app file", blocks.join("---\n"));
+    await app.press("Import 8 notes");
+    expect(readFileSync(files.path, "latin1").includes("zqsavedzq")).toBe(false);
 
     await setAppState("background");
 
