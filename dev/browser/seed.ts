@@ -1,5 +1,6 @@
 import type { Database } from "@/services/database";
 import type { CoreServices } from "@/services/services";
+import { BATCH_SIZE } from "@/storage/item-rows";
 import { openStore, type StoreServices } from "@/storage/store";
 import { writeItems } from "@/storage/write-items";
 
@@ -13,7 +14,8 @@ import { createBrowserDatabaseFiles, readOriginFile, writeOriginFile } from "./d
 const LARGE_ITEM_COUNT = 50_000;
 const SCHEMA_1_ITEM_COUNTS: Record<string, number> = { "1.0.0": 5000, "large-1.0.0": LARGE_ITEM_COUNT };
 const PAGE_SIZE = 4096;
-const PAUSED_BATCH_NUMBER = 3;
+const ITEM_COUNT_BEFORE_PAUSE = 2000;
+const PAUSED_BATCH_NUMBER = ITEM_COUNT_BEFORE_PAUSE / BATCH_SIZE + 1;
 
 /** The page that each value of the `damage` parameter zeroes. */
 const DAMAGED_PAGE_QUERIES: Record<string, string> = {
