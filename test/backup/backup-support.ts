@@ -2,8 +2,11 @@ import { writeBackup } from "@/backup/write-backup";
 
 import { MEMORY_LOCATION } from "../../dev/memory-backup-directory";
 import { parseExportEntries } from "../support/parse-export";
+import { buildCipher } from "./arbitraries";
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const LOCKED_CONTENT = { text: "", cipher: buildCipher(1) };
 
 /** Writes one backup of `store` into `directory`. */
 export function backUpStore(store, directory, yieldControl = async () => undefined) {

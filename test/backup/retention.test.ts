@@ -6,14 +6,11 @@ import { changePassword, setPassword } from "@/lock/password";
 import { buildTombstone, formatTimestamp } from "@/models/item";
 import { createItem, deleteItems, editItem } from "@/storage/item-actions";
 import { writeSetting } from "@/storage/settings";
-import { writeItems } from "@/storage/write-items";
 
 import { createMemoryBackupDirectory, MEMORY_LOCATION } from "../../dev/memory-backup-directory";
-import { addItem, openTestStore, START_TIME } from "../support/store";
+import { addItem, openTestStore, START_TIME, storeItems } from "../support/store";
 import { buildCipher } from "./arbitraries";
-import { backUpStore, DAY_MS, listBackupTexts } from "./backup-support";
-
-const LOCKED_CONTENT = { text: "", cipher: buildCipher(1) };
+import { backUpStore, DAY_MS, listBackupTexts, LOCKED_CONTENT } from "./backup-support";
 
 let store;
 let directory;
@@ -24,7 +21,6 @@ beforeEach(async () => {
 });
 afterEach(() => store.close());
 
-const storeItems = (items) => store.write((transaction) => writeItems(transaction, items));
 const listDays = () =>
     [...directory.files.keys()].map((name) => name.slice("tagleaf-backup-".length).slice(0, 10)).sort();
 
@@ -197,13 +193,13 @@ describe("the next copy replaces the earlier ones", () => {
     test("after a note that was locked and deleted elsewhere arrives", async () => {
         const item = await addItem(store, "secret", "a");
         const tombstone = buildTombstone({ ...item, locked: true }, formatTimestamp(START_TIME + 1));
-        await backUpAroundChange(() => storeItems([tombstone]));
+        await backUpAroundChange(() => storeItems(store, [tombstone]));
         expect(listBackupTexts(directory)).toEqual([[]]);
     });
 
     test("after another device's password change arrives", async () => {
         const item = await createItem(store, { ...LOCKED_CONTENT, tags: ["a"] });
-        await backUpAroundChange(() => storeItems([{ ...item, cipher: buildCipher(2) }]));
+        await backUpAroundChange(() => storeItems(store, [{ ...item, cipher: buildCipher(2) }]));
         expect(directory.files.size).toBe(1);
     });
 

@@ -1,14 +1,10 @@
 import { readBackupStatus } from "@/backup/backup-status";
 import { buildItem, formatTimestamp } from "@/models/item";
 import { editItem } from "@/storage/item-actions";
-import { writeItems } from "@/storage/write-items";
 
 import { createMemoryBackupDirectory } from "../../dev/memory-backup-directory";
-import { addItem, openTestStore } from "../support/store";
-import { buildCipher } from "./arbitraries";
-import { backUpStore, listBackupTexts } from "./backup-support";
-
-const LOCKED_CONTENT = { text: "", cipher: buildCipher(1) };
+import { addItem, openTestStore, storeItems } from "../support/store";
+import { backUpStore, listBackupTexts, LOCKED_CONTENT } from "./backup-support";
 
 let store;
 let directory;
@@ -19,16 +15,10 @@ beforeEach(async () => {
 });
 afterEach(() => store.close());
 
-const storeItems = (items) => store.write((transaction) => writeItems(transaction, items));
-
-async function backUpAt(localTime) {
-    store.clock.setNow(localTime);
-    return backUpStore(store, directory);
-}
-
 test("a backup is one complete export, with its name and counts in the result", async () => {
     await addItem(store, "Soup", "recipe");
-    const record = await backUpAt("2027-01-11T09:41:05");
+    store.clock.setNow("2027-01-11T09:41:05");
+    const record = await backUpStore(store, directory);
     expect(listBackupTexts(directory)).toEqual([["Soup"]]);
     expect(record).toMatchObject({ fileName: [...directory.files.keys()][0], itemCount: 1, copyCount: 1 });
     expect(record.fileName).toMatch(/^tagleaf-backup-2027-01-11-094105-[0-9a-f]{8}-0\.txt$/);
@@ -87,6 +77,7 @@ describe("a save during a backup", () => {
     test("completes before the backup has read all notes", async () => {
         const content = { text: "body", tags: ["a"], cipher: null };
         await storeItems(
+            store,
             Array.from({ length: 3000 }, (_, index) => buildItem(`id${index}`, content, formatTimestamp(index))),
         );
         const events = [];

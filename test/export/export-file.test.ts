@@ -8,12 +8,11 @@ import { DatabaseDamagedError, isCorruptionError } from "@/models/damage";
 import { buildItem, formatTimestamp } from "@/models/item";
 import { readBatchItems } from "@/storage/export-queries";
 import { createItem, deleteItems, editItem } from "@/storage/item-actions";
-import { writeItems } from "@/storage/write-items";
 
 import { CIPHER, itemsArbitrary } from "../backup/arbitraries";
 import { parseExportEntries } from "../support/parse-export";
 import { readOutputFile } from "../support/read-output";
-import { addItem, listItems, openTestStore, START_TIME } from "../support/store";
+import { addItem, listItems, openTestStore, START_TIME, storeItems } from "../support/store";
 
 let store;
 
@@ -21,8 +20,6 @@ beforeEach(async () => {
     store = await openTestStore();
 });
 afterEach(() => store.close());
-
-const storeItems = (target, items) => target.write((transaction) => writeItems(transaction, items));
 
 /** Stores `count` items with `text`. The item `id0` is the oldest. */
 function addItems(count, text = "body") {

@@ -1,6 +1,13 @@
 import { readImportFile } from "@/import/read-file";
 
-import { buildZip, getNonZeroCounts, importContent, importIntoEmptyStore } from "../support/import";
+import {
+    buildZip,
+    getNonZeroCounts,
+    importContent,
+    importIntoEmptyStore,
+    readFile,
+    readTexts,
+} from "../support/import";
 import { createMemoryFile } from "../support/memory-file";
 import { openTestStore, START_TIME } from "../support/store";
 import {
@@ -11,10 +18,6 @@ import {
     NOTE_SAMPLES,
     UPDATED_AT,
 } from "./note-samples";
-
-const readFile = (content, fileName = undefined) => readImportFile(createMemoryFile(content, fileName), START_TIME);
-const readTexts = async (content, fileName = undefined) =>
-    (await readFile(content, fileName)).entries.map((entry) => entry.text);
 
 describe.each(NOTE_SAMPLES)("a note from $sourceName", ({ sourceName, content, fileName, text, tags }) => {
     const variants = [["as exported", content]];

@@ -8,7 +8,7 @@ import { getTextValidationError, getTitleValidationError } from "@/models/item";
 import { getTagsValidationError, parseTags } from "@/models/tags";
 import { normalizeText } from "@/models/text";
 
-import { buildLinksCsv, buildNetscapeFile, buildZip } from "../support/import";
+import { buildLinksCsv, buildNetscapeFile, buildZip, readFile } from "../support/import";
 import { createMemoryFile } from "../support/memory-file";
 import { START_TIME } from "../support/store";
 import { SAMPLE_FILES } from "./bookmark-samples";
@@ -18,7 +18,6 @@ import { PASSWORD_SAMPLES } from "./password-samples";
 const ENTRY = '<DT><A HREF="https://e.com">Title</A>';
 const ZIP = buildZip({ "links.csv": buildLinksCsv(100) });
 
-const readFile = (content, fileName = undefined) => readImportFile(createMemoryFile(content, fileName), START_TIME);
 const encodeLatin1 = (text) => Buffer.from(text, "latin1");
 const nestDirectories = (depth) =>
     buildNetscapeFile("<DT><H3>A</H3><DL>".repeat(depth) + ENTRY + "</DL>".repeat(depth));

@@ -1,14 +1,7 @@
-import { readImportFile } from "@/import/read-file";
 import { MAX_TEXT_LENGTH } from "@/models/item";
 
-import { buildZip, getNonZeroCounts, importIntoEmptyStore } from "../support/import";
-import { createMemoryFile } from "../support/memory-file";
-import { START_TIME } from "../support/store";
+import { buildZip, getNonZeroCounts, importIntoEmptyStore, readFile, readTexts } from "../support/import";
 import { buildKeepNote } from "./note-samples";
-
-const readFile = (content, fileName = undefined) => readImportFile(createMemoryFile(content, fileName), START_TIME);
-const readTexts = async (content, fileName = undefined) =>
-    (await readFile(content, fileName)).entries.map((entry) => entry.text);
 
 describe("Markdown", () => {
     const readNote = async (markdown) => (await readFile(markdown, "Trip.md")).entries[0];

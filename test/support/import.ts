@@ -5,7 +5,7 @@ import { previewImport } from "@/import/preview";
 import { readImportFile } from "@/import/read-file";
 
 import { createMemoryFile } from "./memory-file";
-import { listItems, openTestStore } from "./store";
+import { listItems, openTestStore, START_TIME } from "./store";
 
 /** Reads text or bytes as a picked file. `request` is an `ImportRequest` with an optional `fileName`. */
 export function readContent(store, content, request = {}) {
@@ -56,4 +56,14 @@ export function buildZip(members, options = {}) {
         typeof content === "string" ? strToU8(content) : content,
     ]);
     return zipSync(Object.fromEntries(entries), { mtime: "2027-01-01", ...options });
+}
+
+/** Reads `content` as a file that is picked at `START_TIME`. */
+export function readFile(content, fileName = undefined) {
+    return readImportFile(createMemoryFile(content, fileName), START_TIME);
+}
+
+/** Returns the text of each entry that `readFile` finds. */
+export async function readTexts(content, fileName = undefined) {
+    return (await readFile(content, fileName)).entries.map((entry) => entry.text);
 }

@@ -1,5 +1,6 @@
 import { createItem } from "@/storage/item-actions";
 import { scanItems } from "@/storage/item-queries";
+import { writeItems } from "@/storage/write-items";
 
 import { openNodeStore } from "../../dev/node/store";
 
@@ -32,4 +33,9 @@ export async function listItems(store) {
     const items = [];
     await store.read((reader) => scanItems(reader, (batch) => items.push(...batch)));
     return items;
+}
+
+/** Writes `items` as they are, in one transaction. */
+export function storeItems(store, items) {
+    return store.write((transaction) => writeItems(transaction, items));
 }

@@ -9,8 +9,9 @@ import {
     dropAfterBytes,
     splitWrite,
 } from "../support/fake-network";
+import { storeItems } from "../support/store";
 import { readAllDeletedEntries, readAllItems, startReceiver, startSender, syncStores } from "../support/sync";
-import { advanceUntilSettled, buildTestItem, openStorePair, storeItems, installFakeTimeouts } from "./support";
+import { advanceUntilSettled, buildTestItem, openStorePair, installFakeTimeouts } from "./support";
 
 /** The frames of a sync between the stores of `openDivergedStores`, in order. */
 const FRAMES = [

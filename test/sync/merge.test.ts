@@ -7,7 +7,7 @@ import { setItemDone } from "@/storage/item-tag-actions";
 import { readSetting } from "@/storage/settings";
 
 import { applyToWrite, createFakeNetwork } from "../support/fake-network";
-import { addItem, listItems } from "../support/store";
+import { addItem, listItems, storeItems } from "../support/store";
 import {
     readAllConflicts,
     readAllDeletedEntries,
@@ -15,7 +15,7 @@ import {
     readEarlierVersions,
     syncStores,
 } from "../support/sync";
-import { buildTestItem, lockItem, NO_CHANGES, openStorePair, storeItems } from "./support";
+import { buildTestItem, lockItem, NO_CHANGES, openStorePair } from "./support";
 
 const listTexts = async (store) => (await listItems(store)).map((item) => item.text);
 

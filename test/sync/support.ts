@@ -2,7 +2,6 @@ import { buildExportFile } from "@/export/export-file";
 import { encryptText } from "@/lock/cipher";
 import { buildItem, formatTimestamp } from "@/models/item";
 import { editItem } from "@/storage/item-actions";
-import { writeItems } from "@/storage/write-items";
 import { openChannel } from "@/sync/channel";
 import { PROTOCOL_VERSION } from "@/sync/messages";
 import { decodePairingCode } from "@/sync/pairing-code";
@@ -19,10 +18,6 @@ export async function openStorePair() {
 
 export function buildTestItem(id, text = `text of ${id}`) {
     return buildItem(id, { text, tags: ["test"], cipher: null }, formatTimestamp(START_TIME));
-}
-
-export function storeItems(store, items) {
-    return store.write((transaction) => writeItems(transaction, items));
 }
 
 export function readExportText(store) {

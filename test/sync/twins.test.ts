@@ -2,9 +2,9 @@ import { editItem } from "@/storage/item-actions";
 import { setItemDone } from "@/storage/item-tag-actions";
 
 import { applyToWrite, createFakeNetwork, dropAfterBytes } from "../support/fake-network";
-import { listItems, openTestStore } from "../support/store";
+import { listItems, openTestStore, storeItems } from "../support/store";
 import { readAllDeletedEntries, readAllItems, syncStores } from "../support/sync";
-import { buildTestItem, lockItem, openStorePair, storeItems } from "./support";
+import { buildTestItem, lockItem, openStorePair } from "./support";
 
 let clock, first, second;
 

@@ -7,9 +7,9 @@ import { addTagToItems, renameTag } from "@/storage/tag-actions";
 
 import { decryptItems } from "../lock/keys";
 import { importContent } from "../support/import";
-import { addItem, listItems } from "../support/store";
+import { addItem, listItems, storeItems } from "../support/store";
 import { readAllConflicts, readAllDeletedEntries, readEarlierVersions, syncStores } from "../support/sync";
-import { lockItem, openStorePair, readExportText, storeItems } from "./support";
+import { lockItem, openStorePair, readExportText } from "./support";
 
 const BOOKMARKS =
     '<!DOCTYPE NETSCAPE-Bookmark-file-1><DL><DT><A HREF="https://a.example/">A</A><DT><A HREF="https://b.example/">B</A></DL>';
