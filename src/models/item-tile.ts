@@ -2,8 +2,11 @@ import type { ItemKind, ItemSummary } from "./item-summary";
 
 const SITE_TONES = ["accent", "teal", "rose", "success", "due", "lock"] as const;
 
-/** The name of a color that has a soft counterpart. */
+/** A tone that a tile can have. */
 export type TileTone = (typeof SITE_TONES)[number];
+
+/** The name of a color that has a soft counterpart. */
+export type Tone = TileTone | "error";
 
 /** The square at the start of a row: a site's initial, or else the icon of `kind`. */
 export interface ItemTile {

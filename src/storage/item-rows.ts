@@ -77,7 +77,7 @@ function parseItemRow(row: ItemRow): Item {
         doneAt: row.done_at,
         doneChangedAt: row.done_changed_at,
         revisions: row.revisions.split(" "),
-        // Most items have none, and parsing each empty list would add a tenth to the time of an export.
+        // Most items have none, so most rows skip the parser.
         tagChanges: row.tag_changes === "[]" ? [] : (JSON.parse(row.tag_changes) as TagChange[]),
     };
 }

@@ -4,6 +4,7 @@ import { REMEDY_LABELS, RETENTION_MESSAGE, type StatusSummary } from "@/backup/b
 import type { Backup, BackupOverview } from "@/hooks/use-backup";
 import { useRunAction } from "@/hooks/use-run-action";
 import { useSubmission } from "@/hooks/use-submission";
+import type { Tone } from "@/models/item-tile";
 
 import { useOpenDialog } from "../../context/dialog-context";
 import { useHostConnection } from "../../context/host-context";
@@ -11,7 +12,6 @@ import { prepareBackupDirectory } from "../../services/backup-directory";
 import { Button } from "../ui/Button";
 import { Dialog } from "../ui/Dialog";
 import { Switch, TextField } from "../ui/Fields";
-import type { Tone } from "../ui/Icon";
 import { Notice, Row, RowGroup } from "../ui/Rows";
 
 const STATUS_TONES: Record<StatusSummary["kind"], Tone> = {

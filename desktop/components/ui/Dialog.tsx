@@ -1,10 +1,12 @@
 import { useId, useLayoutEffect, useRef, type ComponentProps, type ReactNode, type SyntheticEvent } from "react";
 import { createPortal } from "react-dom";
 
+import type { Tone } from "@/models/item-tile";
+
 import { useDocumentEvent } from "../../hooks/use-document-event";
 import type { DesktopIconName } from "../../icons";
 import { IconButton } from "./Button";
-import { IconTile, type Tone } from "./Icon";
+import { IconTile } from "./Icon";
 
 interface ModalProps extends ComponentProps<"dialog"> {
     /** Called for Escape. The modal stays open until it is unmounted. */

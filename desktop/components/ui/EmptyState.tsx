@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 
+import type { Tone } from "@/models/item-tile";
 import { describeError } from "@/models/user-error";
 
 import type { DesktopIconName } from "../../icons";
 import { Button } from "./Button";
-import { IconTile, type Tone } from "./Icon";
+import { IconTile } from "./Icon";
 
 interface EmptyStateProps {
     icon: DesktopIconName;

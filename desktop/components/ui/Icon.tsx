@@ -1,11 +1,8 @@
 import type { ReactNode } from "react";
 
-import type { ItemTile, TileTone } from "@/models/item-tile";
+import type { ItemTile, Tone } from "@/models/item-tile";
 
 import type { DesktopIconName } from "../../icons";
-
-/** A color with a soft counterpart. */
-export type Tone = TileTone | "error";
 
 /** A decorative glyph in the current text color. */
 export function Icon({ name }: { name: DesktopIconName }): ReactNode {

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 
+import type { Tone } from "@/models/item-tile";
 import { formatNumber } from "@/models/text";
 
 import type { DesktopIconName } from "../../icons";
 import { Pressable } from "./Button";
-import { Icon, type Tone } from "./Icon";
+import { Icon } from "./Icon";
 
 interface RowGroupProps {
     label?: string;

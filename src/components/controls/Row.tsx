@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import type { Tone } from "@/models/item-tile";
+
 import { Icon, type IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
-import type { Tone } from "../ui/tones";
 import { SwitchIndicator } from "./SwitchIndicator";
 import { Touchable } from "./Touchable";
 

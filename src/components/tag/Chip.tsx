@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
+import type { Tone } from "@/models/item-tile";
 import { formatNumber } from "@/models/text";
 import { MOTION_TIMING } from "@/styles/motion";
 
 import { Touchable } from "../controls/Touchable";
 import { Icon, type IconName } from "../ui/Icon";
 import { Text } from "../ui/Text";
-import { SOFT_BACKGROUND_CLASSES, type Tone } from "../ui/tones";
+import { SOFT_BACKGROUND_CLASSES } from "../ui/tones";
 
 interface ChipProps {
     name: string;

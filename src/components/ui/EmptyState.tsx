@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
+import type { Tone } from "@/models/item-tile";
+
 import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
-import type { Tone } from "./tones";
 
 interface EmptyStateProps {
     icon: IconName;

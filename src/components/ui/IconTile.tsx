@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import type { Tone } from "@/models/item-tile";
+
 import { Icon, type IconName } from "./Icon";
-import { SOFT_BACKGROUND_CLASSES, type Tone } from "./tones";
+import { SOFT_BACKGROUND_CLASSES } from "./tones";
 
 interface IconTileProps {
     name: IconName;

@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import type { Tone } from "@/models/item-tile";
+
 import { IconButton } from "../controls/IconButton";
 import { Touchable } from "../controls/Touchable";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
-import { SOFT_BACKGROUND_CLASSES, type Tone } from "./tones";
+import { SOFT_BACKGROUND_CLASSES } from "./tones";
 
 interface NoticeProps {
     icon: IconName;

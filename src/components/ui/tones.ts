@@ -1,5 +1,7 @@
+import type { Tone } from "@/models/item-tile";
+
 /** The soft background that goes with each meaningful text color. */
-export const SOFT_BACKGROUND_CLASSES = {
+export const SOFT_BACKGROUND_CLASSES: Record<Tone, string> = {
     accent: "bg-accent-soft",
     due: "bg-due-soft",
     lock: "bg-lock-soft",
@@ -8,5 +10,3 @@ export const SOFT_BACKGROUND_CLASSES = {
     teal: "bg-teal-soft",
     rose: "bg-rose-soft",
 };
-
-export type Tone = keyof typeof SOFT_BACKGROUND_CLASSES;

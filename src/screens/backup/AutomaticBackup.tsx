@@ -8,10 +8,10 @@ import type { IconName } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Text } from "@/components/ui/Text";
-import type { Tone } from "@/components/ui/tones";
 import { useServices } from "@/context/services-context";
 import type { Backup, BackupOverview } from "@/hooks/use-backup";
 import { useRunAction } from "@/hooks/use-run-action";
+import type { Tone } from "@/models/item-tile";
 
 const LOSS_WARNING = "A folder on this phone is lost with the phone. Sync or send a copy elsewhere now and then.";
 

@@ -1,5 +1,5 @@
 import type { IconName } from "@/components/ui/Icon";
-import type { Tone } from "@/components/ui/tones";
+import type { Tone } from "@/models/item-tile";
 
 export interface HelpSection {
     icon: IconName;

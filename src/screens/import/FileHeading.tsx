@@ -4,7 +4,7 @@ import { View } from "react-native";
 import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
-import type { Tone } from "@/components/ui/tones";
+import type { Tone } from "@/models/item-tile";
 
 interface FileHeadingProps {
     icon: IconName;

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import type { IconName } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
-import type { Tone } from "@/components/ui/tones";
 import type { ImportNotice } from "@/import/wording";
+import type { Tone } from "@/models/item-tile";
 
 const STYLES: Record<ImportNotice["tone"], { icon: IconName; tone: Tone }> = {
     success: { icon: "checkmark-circle-outline", tone: "success" },

@@ -7,12 +7,12 @@ import { CountTable } from "@/components/ui/CountTable";
 import type { IconName } from "@/components/ui/Icon";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollContent } from "@/components/ui/ScrollContent";
-import type { Tone } from "@/components/ui/tones";
 import { useDateFormatter } from "@/context/today-context";
 import type { ImportKind } from "@/import/import-file";
 import type { ImportOptions } from "@/import/plan";
 import type { ImportPreview } from "@/import/preview";
 import { listCountLines, listOptionLines, listPreviewNotices } from "@/import/wording";
+import type { Tone } from "@/models/item-tile";
 import { buildRowContent } from "@/models/row-content";
 
 import { FileHeading } from "./FileHeading";
